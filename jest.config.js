@@ -1,0 +1,121 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+const EMULATOR_TEST_PATTERNS = [
+  '<rootDir>/test/(rules|acceptance)/',
+  '\\.emulator\\.test\\.ts$',
+];
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@?firebase/',
+];
+
+const sharedOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/functions/dist/'],
+};
+
+/** Creates a project without the React Native preset, which is slow to load. */
+function createNodeProject(options) {
+  return {
+    ...sharedOptions,
+    testEnvironment: 'node',
+    transform: {
+      ...iosPreset.transform,
+      [SOURCE_PATTERN]: [
+        'babel-jest',
+        {
+          configFile: false,
+          presets: ['@babel/preset-typescript'],
+          plugins: ['@babel/plugin-transform-modules-commonjs'],
+        },
+      ],
+    },
+    ...options,
+  };
+}
+
+function createNativeProject(preset, options) {
+  const { setupFiles = [], moduleNameMapper, ...otherOptions } = options;
+  return {
+    ...sharedOptions,
+    preset: `jest-expo/${preset.haste.defaultPlatform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.mjs$': preset.transform[SOURCE_PATTERN] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+      '\\.cjs\\.js$',
+    ],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      // ReanimatedSwipeable resolves to src/, and must share the root's state.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      ...moduleNameMapper,
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup', ...setupFiles],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/reactNative.ts'],
+    ...otherOptions,
+  };
+}
+
+function createScreenProject(preset) {
+  return createNativeProject(preset, {
+    displayName: preset.haste.defaultPlatform,
+    testMatch: ['**/*.test.tsx', '<rootDir>/lib/device/**/*.test.ts'],
+    testPathIgnorePatterns: ['/node_modules/', ...EMULATOR_TEST_PATTERNS],
+  });
+}
+
+function createAcceptanceProject(preset, options) {
+  return createNativeProject(preset, {
+    setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+    moduleNameMapper: {
+      // The React Native build needs XMLHttpRequest, which Node lacks.
+      '^@firebase/firestore$':
+        '<rootDir>/node_modules/@firebase/firestore/dist/index.node.cjs.js',
+    },
+    ...options,
+  });
+}
+
+// Keeps Node's fetch. Expo otherwise replaces it with a mocked native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  // The first render in a file transpiles React Native when the cache is cold.
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject({
+      displayName: 'node',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/lib/device/',
+        ...EMULATOR_TEST_PATTERNS,
+      ],
+    }),
+    createScreenProject(iosPreset),
+    createScreenProject(androidPreset),
+    createNodeProject({
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/rules/**/*.test.ts', '**/*.emulator.test.ts'],
+      setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+    }),
+    createAcceptanceProject(iosPreset, {
+      displayName: 'acceptance',
+      testMatch: ['<rootDir>/test/acceptance/**/*.test.ts?(x)'],
+    }),
+    // Check 5 covers the Lock Screen, which has separate code on each platform.
+    createAcceptanceProject(androidPreset, {
+      displayName: 'acceptance-android',
+      testMatch: ['<rootDir>/test/acceptance/05-*.test.ts?(x)'],
+    }),
+  ],
+};
