@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import {
+  MAX_COMPACT_FONT_SCALE,
+  type Tone,
+  radii,
+  tones,
+} from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+
+interface AvatarProps {
+  name: string;
+  size?: 'regular' | 'large';
+  tone?: Tone;
+}
+
+/** Returns the first letters of the first and last words of `name`. */
+function getInitials(name: string): string {
+  const [first = '', ...rest] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return `${first}${rest.pop() ?? ''}`.toUpperCase();
+}
+
+export function Avatar({
+  name,
+  size = 'regular',
+  tone = 'selected',
+}: AvatarProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        styles[size],
+        { backgroundColor: colors[tones[tone].fill] },
+      ]}
+    >
+      <AppText
+        variant={size === 'large' ? 'cardTitle' : 'bodyStrong'}
+        color={tones[tone].text}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {getInitials(name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  regular: { width: 44, height: 44 },
+  large: { width: 64, height: 64 },
+});

@@ -1,0 +1,139 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { OVERLAY_TRANSITION_MS, Overlay } from './Overlay';
+
+interface ConfirmDialogProps {
+  visible: boolean;
+  title: string;
+  message?: string;
+  icon?: IconSource;
+  confirmLabel: string;
+  onConfirm: () => void;
+  cancelLabel?: string;
+  onCancel: () => void;
+  /** A third action, between confirm and cancel. */
+  secondaryAction?: ButtonProps;
+  destructive?: boolean;
+  /** Shows a spinner on the confirm button and blocks the other actions. */
+  loading?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  visible,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  onCancel,
+  secondaryAction,
+  destructive = false,
+  loading = false,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!visible) return null;
+
+  function dismissDialog(): void {
+    if (!loading) onCancel();
+  }
+
+  return (
+    <Overlay onDismiss={dismissDialog}>
+      <View style={styles.container}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={dismissDialog}
+          entering={FadeIn.duration(OVERLAY_TRANSITION_MS)}
+          exiting={FadeOut.duration(OVERLAY_TRANSITION_MS)}
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.background, borderColor: colors.border },
+          ]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {icon && (
+              <IconTile
+                icon={icon}
+                tone={destructive ? 'danger' : 'selected'}
+                size={56}
+              />
+            )}
+            <AppText
+              role="heading"
+              variant="cardTitle"
+              color="textHeading"
+            >
+              {title}
+            </AppText>
+            {message ? (
+              <AppText color="textSecondary">{message}</AppText>
+            ) : null}
+            {children}
+            <View style={styles.actions}>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                loading={loading}
+                onPress={onConfirm}
+              />
+              {secondaryAction && (
+                <Button
+                  variant="secondary"
+                  disabled={loading}
+                  {...secondaryAction}
+                />
+              )}
+              <Button
+                label={cancelLabel ?? t('common.cancel')}
+                variant={secondaryAction ? 'link' : 'secondary'}
+                disabled={loading}
+                onPress={onCancel}
+              />
+            </View>
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '86%',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.sheet,
+  },
+  content: { gap: spacing.md, padding: spacing.xl },
+  actions: { gap: spacing.sm, paddingTop: spacing.sm },
+});

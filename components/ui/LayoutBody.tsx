@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { ScrollBody } from './ScrollBody';
+
+export interface LayoutBodyProps {
+  /** Controls that stay above the scrolling content, such as a search field. */
+  toolbar?: ReactNode;
+  /** `scroll` wraps `children` in a `ScrollBody`; `fill` is for an `ItemList` or a map. */
+  layout?: 'scroll' | 'fill';
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The area under the header of a screen or sheet. */
+export function LayoutBody({
+  toolbar,
+  layout = 'scroll',
+  scrollRef,
+  children,
+}: LayoutBodyProps): ReactElement {
+  return (
+    <>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {layout === 'scroll' ? (
+        <ScrollBody ref={scrollRef}>{children}</ScrollBody>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.md,
+  },
+  fill: { flex: 1 },
+});

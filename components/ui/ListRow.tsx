@@ -1,0 +1,127 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  valueCaption?: string;
+  icon?: IconSource;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasDivider?: boolean;
+  'aria-label'?: string;
+  /** Rendered under the subtitle, such as a `BadgeRow`. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  valueCaption,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  hasDivider = false,
+  'aria-label': accessibleName,
+  children,
+}: ListRowProps): ReactElement {
+  const { colors } = useTheme();
+  const rowStyle = [
+    styles.row,
+    hasDivider && [styles.divided, { borderColor: colors.border }],
+  ];
+
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} />}
+      <View style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={2}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {children ? <View style={styles.extra}>{children}</View> : null}
+      </View>
+      {value ? (
+        <View style={styles.value}>
+          <AppText
+            variant="bodyStrong"
+            align="right"
+            tabular
+          >
+            {value}
+          </AppText>
+          {valueCaption ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              tabular
+            >
+              {valueCaption}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+      {trailing}
+      {onPress && !trailing && !value && (
+        <Icon
+          source={IconChevronRight}
+          size={20}
+          color="textPrimary"
+        />
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      aria-label={accessibleName}
+      onPress={() => onPress()}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={rowStyle}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  divided: { paddingVertical: spacing.md, borderBottomWidth: 1 },
+  text: { flex: 1 },
+  extra: { paddingTop: spacing.xs },
+  value: { maxWidth: '45%' },
+});

@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+import { Icon, type IconSource } from './Icon';
+import { SelectionMark } from './SelectionMark';
+import { Touchable } from './Touchable';
+
+interface OptionRowProps {
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+  role?: 'checkbox' | 'radio';
+  icon?: IconSource;
+  hint?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  markPosition?: 'leading' | 'trailing';
+  disabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function OptionRow({
+  label,
+  checked,
+  onPress,
+  role = 'checkbox',
+  icon,
+  hint,
+  leading,
+  trailing,
+  markPosition = 'trailing',
+  disabled = false,
+  'aria-label': accessibleName,
+}: OptionRowProps): ReactElement {
+  const { colors } = useTheme();
+
+  function selectOption(): void {
+    if (!checked) void impactAsync(ImpactFeedbackStyle.Light);
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibleName}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={selectOption}
+      style={[
+        styles.row,
+        disabled && styles.disabled,
+        {
+          backgroundColor: checked ? colors.surfaceSelected : colors.background,
+          borderColor: checked ? colors.accent : colors.border,
+        },
+      ]}
+    >
+      {markPosition === 'leading' && <SelectionMark checked={checked} />}
+      {leading}
+      {icon && (
+        <Icon
+          source={icon}
+          color="textPrimary"
+        />
+      )}
+      <View style={styles.text}>
+        <AppText variant={markPosition === 'leading' ? 'bodyStrong' : 'option'}>
+          {label}
+        </AppText>
+        {hint ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {markPosition === 'trailing' && <SelectionMark checked={checked} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.row,
+  },
+  text: { flex: 1 },
+  trailing: { maxWidth: '50%' },
+  disabled: { opacity: 0.55 },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface RoundActionProps {
+  icon: IconSource;
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function RoundAction({
+  icon,
+  label,
+  onPress,
+  disabled = false,
+}: RoundActionProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.action, disabled && styles.disabled]}
+    >
+      <IconTile
+        icon={icon}
+        size={68}
+      />
+      <AppText
+        variant="bodyMedium"
+        align="center"
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  disabled: { opacity: 0.4 },
+});

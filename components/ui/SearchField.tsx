@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import IconSearch from '@tabler/icons-react-native/IconSearch';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+
+import { radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { BareInput } from './BareInput';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  'aria-label': accessibleName,
+  style,
+}: SearchFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surface }, style]}>
+      <Icon
+        source={IconSearch}
+        size={20}
+        color="textSecondary"
+      />
+      <BareInput
+        role="searchbox"
+        aria-label={accessibleName ?? t('common.search')}
+        variant="callout"
+        value={value}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+      />
+      {value !== '' && (
+        <IconButton
+          icon={IconX}
+          label={t('common.clearText')}
+          variant="plain"
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radii.full,
+  },
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { radii, shadows, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+/** Segments share this much of the track equally; longer labels take the rest. */
+const MIN_TOTAL_WIDTH_PERCENT = 84;
+
+interface SegmentedControlProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  'aria-label'?: string;
+}
+
+export function SegmentedControl<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  'aria-label': accessibleName,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      role="tablist"
+      aria-label={accessibleName}
+      style={[styles.track, { backgroundColor: colors.surface }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              { minWidth: `${MIN_TOTAL_WIDTH_PERCENT / options.length}%` },
+            ]}
+          >
+            <View
+              style={[
+                styles.pill,
+                isSelected && {
+                  backgroundColor: colors.background,
+                  boxShadow: shadows.raised,
+                },
+              ]}
+            >
+              <AppText
+                variant="calloutStrong"
+                color={isSelected ? 'textHeading' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.sheet },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    padding: spacing.xs,
+  },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.full,
+  },
+});

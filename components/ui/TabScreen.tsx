@@ -1,0 +1,85 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  createContext,
+  useContext,
+} from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+import { AppText } from './AppText';
+import { LayoutBody, type LayoutBodyProps } from './LayoutBody';
+import { BottomInsetContext, useTabBarOffset, useTopPadding } from './insets';
+
+/** The actions that the tab navigator shows in the header of every tab. */
+export const TabHeaderActionsContext = createContext<ReactNode>(null);
+
+interface TabScreenProps extends LayoutBodyProps {
+  title: string;
+  subtitle?: string;
+  /** This screen's own header actions, shown before the shared ones. */
+  actions?: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  ...bodyProps
+}: TabScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const sharedActions = useContext(TabHeaderActionsContext);
+  const paddingTop = useTopPadding();
+  const bottomInset = useTabBarOffset() + sizes.tabBar + spacing.lg;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop, backgroundColor: colors.background },
+      ]}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="textHeading"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {actions}
+        {sharedActions}
+      </View>
+      <BottomInsetContext value={bottomInset}>
+        <LayoutBody {...bodyProps} />
+      </BottomInsetContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.gutter - spacing.xxs,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1 },
+});

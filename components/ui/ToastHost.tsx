@@ -1,0 +1,120 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import { spacing } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Card } from './Card';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { useTopPadding } from './insets';
+import type { ToastTone } from './showToast';
+
+const TONE_ICONS: Record<ToastTone, IconSource> = {
+  success: IconCheck,
+  info: IconInfoCircle,
+  warning: IconAlertTriangle,
+  danger: IconAlertCircle,
+};
+
+interface ToastCardProps extends ToastConfigParams<unknown> {
+  tone: ToastTone;
+}
+
+function ToastCard({
+  tone,
+  text1,
+  text2,
+  isVisible,
+  onPress,
+}: ToastCardProps): ReactElement {
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={styles.container}
+    >
+      <Card
+        role="alert"
+        variant="floating"
+        onPress={onPress}
+        style={styles.card}
+      >
+        <IconTile
+          icon={TONE_ICONS[tone]}
+          tone={tone}
+          size={40}
+        />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{text1}</AppText>
+          {text2 ? (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+            >
+              {text2}
+            </AppText>
+          ) : null}
+        </View>
+      </Card>
+    </View>
+  );
+}
+
+const TOAST_RENDERERS: ToastConfig = {
+  success: (params) => (
+    <ToastCard
+      tone="success"
+      {...params}
+    />
+  ),
+  info: (params) => (
+    <ToastCard
+      tone="info"
+      {...params}
+    />
+  ),
+  warning: (params) => (
+    <ToastCard
+      tone="warning"
+      {...params}
+    />
+  ),
+  danger: (params) => (
+    <ToastCard
+      tone="danger"
+      {...params}
+    />
+  ),
+};
+
+/** Displays what `showToast` requests. Render it last, so that it covers sheets and dialogs. */
+export function ToastHost(): ReactElement {
+  return (
+    <Toast
+      config={TOAST_RENDERERS}
+      topOffset={useTopPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', maxWidth: 480, paddingHorizontal: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});
