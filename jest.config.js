@@ -55,7 +55,9 @@ function createNativeProject(preset, options) {
     ],
     moduleNameMapper: {
       ...sharedOptions.moduleNameMapper,
-      // ReanimatedSwipeable resolves to src/, and must share the root's state.
+      // Metro uses src/ too. Babel finds no worklets in the CommonJS build.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       ...moduleNameMapper,
     },
