@@ -22,7 +22,7 @@ const lightColors = {
   textPrimary: '#00201C',
   textHeading: '#064E3B',
   textSecondary: '#4F5559',
-  textPlaceholder: '#63746B',
+  textPlaceholder: '#64756C',
   border: '#DDE3E0',
   inputBorder: '#687076',
   link: '#064E3B',
