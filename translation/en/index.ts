@@ -1,0 +1,7 @@
+import { common } from './common';
+import { failures } from './failures';
+
+export const en = {
+  common,
+  failures,
+};
