@@ -30,8 +30,10 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
-      backgroundColor: BRAND_COLOR,
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#EFFAD1',
     },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
   },
   extra: {

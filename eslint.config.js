@@ -4,7 +4,7 @@ const { defineConfig } = require('eslint/config');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
-const UNSHIPPED_FILES = ['dev/**', ...TEST_FILES];
+const UNSHIPPED_FILES = ['dev/**', 'playwright.config.ts', ...TEST_FILES];
 const UI_DIRECTORIES = ['app', 'components', 'hooks', 'contexts'];
 
 /** Each zone forbids the files in `target` to import the files in `from`. */

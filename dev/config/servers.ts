@@ -1,16 +1,26 @@
+import firebaseConfig from '@/firebase.dev.json';
+
+const { emulators } = firebaseConfig;
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** The `demo-` prefix keeps the Firebase tools from contacting a real project. */
 export const PROJECT_ID = 'demo-cartside';
 
-/** The emulator ports repeat `firebase.dev.json`, which the Firebase CLI reads. */
-export const PORTS = {
-  preview: 8081,
-  auth: 9099,
-  firestore: 8080,
-  functions: 5001,
-  bucket: 9000,
-} as const;
+export const EMULATOR_PORTS = {
+  auth: emulators.auth.port,
+  firestore: emulators.firestore.port,
+  firestoreWebSocket: emulators.firestore.websocketPort,
+  functions: emulators.functions.port,
+  hub: emulators.hub.port,
+  logging: emulators.logging.port,
+  eventarc: emulators.eventarc.port,
+  tasks: emulators.tasks.port,
+};
+
+export const PORTS = { ...EMULATOR_PORTS, preview: 8081, bucket: 9000 };
+
+export const PREVIEW_URL = `http://localhost:${PORTS.preview}`;
 
 export const DEV_BUCKET = {
   bucket: 'cartside-videos',

@@ -1,0 +1,18 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from '@/dev/config/servers';
+import { connectFirebase } from '@/lib/firebase/connectFirebase';
+import type { ServerConnection } from '@/lib/services/authService';
+
+export function connectEmulators(): ServerConnection {
+  const emulators = {
+    host: LOOPBACK_HOST,
+    authPort: PORTS.auth,
+    firestorePort: PORTS.firestore,
+    functionsPort: PORTS.functions,
+  };
+  return connectFirebase(
+    { options: FIREBASE_OPTIONS, emulators },
+    browserLocalPersistence
+  );
+}
