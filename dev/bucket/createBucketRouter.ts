@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { appendFile, readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+
+import { type Request, type Response, Router } from 'express';
+
+interface StoredFile {
+  /** Also the file's name and its ETag. */
+  id: string;
+  bytes: number;
+}
+
+interface Upload {
+  contentType: string;
+  parts: Map<number, StoredFile>;
+}
+
+function sendXml(response: Response, rootTag: string, content: string): void {
+  response.type('xml').send(`<${rootTag}>${content}</${rootTag}>`);
+}
+
+export function sendError(
+  response: Response,
+  status: number,
+  code: string
+): void {
+  sendXml(response.status(status), 'Error', `<Code>${code}</Code>`);
+}
+
+function getContentType(request: Request): string {
+  return request.get('Content-Type') ?? 'application/octet-stream';
+}
+
+/** Serves the object and multipart operations of S3 from files in `directory`. */
+export function createBucketRouter(directory: string): Router {
+  const objects = new Map<string, { id: string; contentType: string }>();
+  const uploads = new Map<unknown, Upload>();
+
+  async function storeBody(request: Request): Promise<StoredFile> {
+    const id = randomUUID();
+    const fileStream = createWriteStream(join(directory, id));
+    await pipeline(request, fileStream);
+    return { id, bytes: fileStream.bytesWritten };
+  }
+
+  async function removeUpload(request: Request, upload: Upload): Promise<void> {
+    uploads.delete(request.query.uploadId);
+    for (const { id } of upload.parts.values()) await rm(join(directory, id));
+  }
+
+  function createUpload(request: Request, response: Response): void {
+    const uploadId = randomUUID();
+    uploads.set(uploadId, {
+      contentType: getContentType(request),
+      parts: new Map(),
+    });
+    sendXml(
+      response,
+      'InitiateMultipartUploadResult',
+      `<UploadId>${uploadId}</UploadId>`
+    );
+  }
+
+  function listParts(response: Response, upload: Upload): void {
+    const elements = [...upload.parts]
+      .sort(([left], [right]) => left - right)
+      .map(
+        ([partNumber, { id, bytes }]) =>
+          `<Part><PartNumber>${partNumber}</PartNumber><ETag>"${id}"</ETag><Size>${bytes}</Size></Part>`
+      );
+    sendXml(response, 'ListPartsResult', elements.join(''));
+  }
+
+  async function completeUpload(
+    request: Request,
+    response: Response,
+    upload: Upload
+  ): Promise<void> {
+    const partIds = (await text(request)).match(/(?<=<ETag>")[^"]+/g);
+    const storedIds = [...upload.parts.values()].map((part) => part.id);
+    if (!partIds?.every((partId) => storedIds.includes(partId)))
+      return sendError(response, 400, 'InvalidPart');
+
+    const id = randomUUID();
+    for (const partId of partIds) {
+      await appendFile(
+        join(directory, id),
+        await readFile(join(directory, partId))
+      );
+    }
+    objects.set(request.path, { id, contentType: upload.contentType });
+    await removeUpload(request, upload);
+    sendXml(response, 'CompleteMultipartUploadResult', `<ETag>"${id}"</ETag>`);
+  }
+
+  async function handleUploadRequest(
+    request: Request,
+    response: Response
+  ): Promise<void> {
+    const upload = uploads.get(request.query.uploadId);
+    if (!upload) return sendError(response, 404, 'NoSuchUpload');
+    if (request.method === 'GET') return listParts(response, upload);
+    if (request.method === 'POST')
+      return completeUpload(request, response, upload);
+
+    if (request.method === 'PUT') {
+      const partNumber = Number(request.query.partNumber);
+      upload.parts.set(partNumber, await storeBody(request));
+    }
+    if (request.method === 'DELETE') await removeUpload(request, upload);
+    response.end();
+  }
+
+  async function handleObjectRequest(
+    request: Request,
+    response: Response
+  ): Promise<void> {
+    if (request.method === 'POST') return createUpload(request, response);
+
+    const storedObject = objects.get(request.path);
+    if (request.method === 'PUT') {
+      const { id } = await storeBody(request);
+      objects.set(request.path, { id, contentType: getContentType(request) });
+      response.end();
+    } else if (request.method === 'DELETE') {
+      objects.delete(request.path);
+      response.end();
+    } else if (storedObject) {
+      // sendFile serves HEAD and Range requests.
+      response
+        .type(storedObject.contentType)
+        .sendFile(storedObject.id, { root: directory });
+    } else {
+      sendError(response, 404, 'NoSuchKey');
+    }
+  }
+
+  return Router().use((request, response) =>
+    'uploadId' in request.query
+      ? handleUploadRequest(request, response)
+      : handleObjectRequest(request, response)
+  );
+}
