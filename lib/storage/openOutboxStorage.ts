@@ -7,6 +7,7 @@ import type {
   OutboxStatus,
 } from '@/lib/sync/outboxTypes';
 import { createMutex } from '@/lib/utils/createMutex';
+import { logError } from '@/lib/utils/logError';
 
 import type { VersionedStorage } from './createVersionedStorage';
 
@@ -17,7 +18,7 @@ export interface OutboxState {
   entries: OutboxEntry[];
 }
 
-/** Each method changes `store` only after its disk write succeeded. */
+/** An entry enters or leaves `store` only after its disk write succeeded. */
 export interface OutboxStorage {
   store: StoreApi<OutboxState>;
   addEntry(record: OutboxRecord): Promise<void>;
@@ -64,10 +65,14 @@ export async function openOutboxStorage(
       status,
       status_changed_at: clock.getNow().toISOString(),
     };
-    await storage.writeValue(`${KEY_PREFIX}${sequence}`, changedEntry);
     store.setState({
       entries: entries.map((other) => (other === entry ? changedEntry : other)),
     });
+    // A full disk must not block sending, which frees space. If this write
+    // fails, the next launch only resends the entry.
+    await storage
+      .writeValue(`${KEY_PREFIX}${sequence}`, changedEntry)
+      .catch(logError);
   }
 
   async function removeEntry(sequence: number): Promise<void> {
