@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui/showToast';
+import { useSession } from '@/contexts/sessionContext';
+import type { Coordinates } from '@/domain/geo/types';
+import { formatE164 } from '@/domain/phone/phoneNumbers';
+
+export interface LinkActions {
+  openDirections: (destination: string | Coordinates) => void;
+  openCall: (phone: string) => void;
+  openText: (phone: string, body?: string) => void;
+  openPhoneSettings: () => void;
+}
+
+/** Opens other apps, and shows a toast when a link does not open. */
+export function useLinks(): LinkActions {
+  const { t } = useTranslation();
+  const { links } = useSession().services;
+
+  async function reportFailure(
+    request: Promise<boolean>,
+    kind: 'directions' | 'call' | 'text' | 'settings',
+    phone = ''
+  ): Promise<void> {
+    if (await request) return;
+    showToast({
+      title: t(`links.${kind}.title`),
+      message: t(`links.${kind}.message`, { phone: formatE164(phone) }),
+      tone: 'warning',
+    });
+  }
+
+  return {
+    openDirections: (destination) =>
+      void reportFailure(links.openDirections(destination), 'directions'),
+    openCall: (phone) =>
+      void reportFailure(links.openCall(phone), 'call', phone),
+    openText: (phone, body = '') =>
+      void reportFailure(links.openText(phone, body), 'text', phone),
+    openPhoneSettings: () =>
+      void reportFailure(links.openPhoneSettings(), 'settings'),
+  };
+}
