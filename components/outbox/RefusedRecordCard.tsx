@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/showToast';
+import { useSession } from '@/contexts/sessionContext';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { discardRefusedGroup } from '@/lib/sync/discardRefusedGroup';
+import type { UnsentGroup } from '@/lib/sync/groupUnsentEntries';
+
+import { UnsentRecordRow, useUnsentTitle } from './UnsentRecordRow';
+import { showStorageError } from './showStorageError';
+
+interface RefusedRecordCardProps {
+  group: UnsentGroup;
+}
+
+export function RefusedRecordCard({
+  group,
+}: RefusedRecordCardProps): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const isConnected = useIsConnected();
+  const title = useUnsentTitle(group);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function retryRecords(): void {
+    const message = t(isConnected ? 'unsent.retrying' : 'unsent.retryingLater');
+    session.outbox
+      .retryRefused()
+      .then(
+        () => showToast({ title: message, tone: 'info' }),
+        showStorageError
+      );
+  }
+
+  function discardRecords(): void {
+    setIsConfirming(false);
+    discardRefusedGroup(session, group).then(
+      () => showToast({ title: t('unsent.discarded') }),
+      showStorageError
+    );
+  }
+
+  return (
+    <Card>
+      <UnsentRecordRow group={group} />
+      <AppText
+        variant="caption"
+        color="danger"
+      >
+        {t('unsent.refusedMessage')}
+      </AppText>
+      <ButtonRow>
+        <Button
+          label={t('common.discard')}
+          aria-label={t('unsent.discardRecord', { title })}
+          variant="secondary"
+          size="compact"
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          label={t('common.retry')}
+          aria-label={t('unsent.retryRecord', { title })}
+          size="compact"
+          onPress={retryRecords}
+        />
+      </ButtonRow>
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        icon={IconTrash}
+        title={t('unsent.discardTitle', { title })}
+        message={t(`unsent.loss.${group.kind}`)}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('unsent.keep')}
+        onConfirm={discardRecords}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { countDaysBetween } from '@/domain/time/calendarDates';
+import { getCompanyDateTime } from '@/domain/time/companyTime';
+import { formatCalendarDate } from '@/domain/time/formatDates';
+import { formatTimeOfDay } from '@/domain/time/formatTimes';
+import type { CalendarDate, Instant } from '@/domain/time/types';
+
+import { translator } from './index';
+
+/** Returns "Yesterday", "Today", "Tomorrow" or "Sat, Jul 17". */
+export function formatRelativeDate(
+  date: CalendarDate,
+  today: CalendarDate
+): string {
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return translator.t('common.yesterday');
+    case 0:
+      return translator.t('common.today');
+    case 1:
+      return translator.t('common.tomorrow');
+    default:
+      return formatCalendarDate(date, 'medium');
+  }
+}
+
+/** Returns "Today, 8:12 AM". */
+export function formatRelativeInstant(
+  instant: Instant,
+  today: CalendarDate,
+  timeZone: string
+): string {
+  const { date, time } = getCompanyDateTime(instant, timeZone);
+  return `${formatRelativeDate(date, today)}, ${formatTimeOfDay(time)}`;
+}
