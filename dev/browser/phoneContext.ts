@@ -1,9 +1,12 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import type {
   BrowserContext,
   BrowserContextOptions,
   Page,
 } from '@playwright/test';
 
+import { ScriptError } from '@/dev/cli/runScript';
 import { SAMPLE_COMPANY } from '@/lib/demo/sample/sampleTeam';
 
 /** The first load from Metro builds the bundle. */
@@ -36,7 +39,9 @@ export async function loadPreview(page: Page, url: string): Promise<void> {
     // Chromium discards the body of a script that failed to load.
     const errorResponse = await page.request.get(bundleResponse.url());
     const { message } = await errorResponse.json();
-    throw new Error(`Metro could not bundle the preview:\n${message}`);
+    throw new ScriptError(
+      `Metro could not bundle the preview:\n${stripVTControlCharacters(message)}`
+    );
   }
   try {
     await page.locator('.phone').waitFor();

@@ -53,6 +53,8 @@ runScript(async () => {
       await captureScenario(browser, previewUrl, scenario);
       console.log(`screenshots/${scenario.name}-*.png`);
     } catch (error) {
+      // A bundling error would fail every remaining scenario too.
+      if (error instanceof ScriptError) throw error;
       console.error(
         `${scenario.name} failed:`,
         error instanceof Error ? error.stack : error

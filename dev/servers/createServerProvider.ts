@@ -2,6 +2,7 @@ import { ScriptError } from '@/dev/cli/runScript';
 import { PORTS, PREVIEW_URL } from '@/dev/config/servers';
 
 import { isPortOpen } from './ports';
+import { startBackend } from './startBackend';
 import { startPreviewBuild } from './startPreviewBuild';
 
 export interface ServerProvider {
@@ -35,8 +36,7 @@ export function createServerProvider(shouldReuse: boolean): ServerProvider {
   let backend: Promise<void> | undefined;
   let previewUrl: Promise<string> | undefined;
   return {
-    requireBackend: () =>
-      (backend ??= require('./startBackend').startBackend()),
+    requireBackend: () => (backend ??= startBackend()),
     requirePreview: () => (previewUrl ??= startPreviewBuild()),
   };
 }

@@ -1,8 +1,9 @@
-import { once } from 'node:events';
+import { createServer } from 'node:http';
 import path from 'node:path';
 
 import express from 'express';
 
+import { listenOnPort } from '@/dev/bucket/listenOnPort';
 import { CACHE_DIRECTORY } from '@/dev/cli/paths';
 import { runExpo } from '@/dev/cli/processes';
 import { LOOPBACK_HOST } from '@/dev/config/servers';
@@ -17,13 +18,6 @@ export async function startPreviewBuild(): Promise<string> {
     `--output-dir=${OUTPUT_DIRECTORY}`,
     'dev',
   ]);
-  const server = express()
-    .use(express.static(OUTPUT_DIRECTORY))
-    .listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  const address = server.address();
-  if (typeof address !== 'object' || !address) {
-    throw new Error(`expected a TCP address, received ${address}`);
-  }
-  return `http://${LOOPBACK_HOST}:${address.port}`;
+  const server = createServer(express().use(express.static(OUTPUT_DIRECTORY)));
+  return listenOnPort(server, LOOPBACK_HOST, 0);
 }
