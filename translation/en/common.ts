@@ -24,6 +24,7 @@ export const common = {
   clearText: 'Clear text',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  roles: { driver: 'Driver', office: 'Office', owner: 'Owner' },
   cart: 'Cart',
   cartNumber: 'Cart {{number}}',
   stopType: { dropoff: 'Drop-off', pickup: 'Pickup' },
@@ -32,12 +33,12 @@ export const common = {
   waiverSigned: 'Waiver',
   waiverNotSigned: 'Waiver not signed',
   loadError: {
-    title: "Couldn't load this",
+    title: 'Couldn’t load this',
     message: 'Check your signal and try again.',
   },
   offline: {
     title: 'No signal',
-    message: "This needs a connection. Try again when you're back in range.",
+    message: 'This needs a connection. Try again when you’re back in range.',
   },
   noResults: {
     title: 'No matches',
@@ -46,7 +47,7 @@ export const common = {
   },
   unsavedInput: {
     title: 'Discard your changes?',
-    message: "What you entered here hasn't been saved.",
+    message: 'What you entered here hasn’t been saved.',
     discard: 'Discard changes',
     keepEditing: 'Keep editing',
   },

@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+
+import { palettes } from '@/constants/theme';
+import {
+  buildAssignedStop,
+  buildInspection,
+  buildShift,
+  buildStopEvent,
+  buildVideo,
+} from '@/test/builders';
+import { pressByRole } from '@/test/pressByRole';
+import { renderApp, runInAct } from '@/test/renderApp';
+
+async function openSettings(options) {
+  const app = await renderApp(options);
+  await pressByRole('button', 'Settings');
+  return app;
+}
+
+async function openSignOutWithUnsentRecord(record) {
+  const app = await openSettings({
+    documents: { stops: [buildAssignedStop()] },
+  });
+  await app.setConnected(false);
+  await runInAct(() => app.phone.session.outbox.enqueueRecord(record));
+  await pressByRole('button', 'Sign out');
+  return app;
+}
+
+describe('Settings', () => {
+  it('shows the profile and the app version', async () => {
+    await openSettings({ services: { appVersion: '3.1.4' } });
+
+    expect(screen.getByText('Driver · Coastal Carts')).toBeOnTheScreen();
+    expect(screen.getByText('Cartside 3.1.4')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['owner-1', 1],
+    ['office-1', 0],
+    ['driver-1', 0],
+  ])('shows %s %d links to company settings', async (userId, expectedCount) => {
+    await openSettings({ userId });
+
+    expect(screen.queryAllByText('Company settings')).toHaveLength(
+      expectedCount
+    );
+  });
+
+  it('keeps the chosen theme after a restart', async () => {
+    const app = await openSettings();
+
+    await pressByRole('tab', 'Dark');
+    await app.restartApp();
+    await app.openScreen('Settings');
+
+    expect(screen.getByText('Appearance')).toHaveStyle({
+      color: palettes.dark.textHeading,
+    });
+  });
+});
+
+describe('sign-out', () => {
+  const checkInRecord = {
+    kind: 'inspection',
+    inspection: buildInspection(),
+    video: buildVideo(),
+  };
+
+  it('returns to the sign-in screen after confirmation', async () => {
+    await openSettings();
+
+    await pressByRole('button', 'Sign out');
+    await pressByRole('button', 'Sign out');
+
+    expect(
+      await screen.findByRole('button', { name: 'Sign in' })
+    ).toBeOnTheScreen();
+  });
+
+  it('sends a clocked-in driver to the Time Clock instead', async () => {
+    await openSettings({ documents: { shifts: [buildShift()] } });
+
+    await pressByRole('button', 'Sign out');
+    expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
+    await pressByRole('button', 'Go to Time Clock');
+
+    expect(
+      screen.getByRole('tab', { name: 'Clock', selected: true })
+    ).toBeOnTheScreen();
+  });
+
+  it('says that unsent records stay on the phone', async () => {
+    await openSignOutWithUnsentRecord({
+      kind: 'stop_event',
+      event: buildStopEvent(),
+    });
+
+    expect(screen.getByText(/stay on this phone/)).toBeOnTheScreen();
+  });
+
+  it('keeps a pending video when the user cancels', async () => {
+    const app = await openSignOutWithUnsentRecord(checkInRecord);
+    expect(screen.getByText('Discard 1 unsent video?')).toBeOnTheScreen();
+
+    await pressByRole('button', 'Cancel');
+
+    expect(app.phone.getData().videos['video-1'].state).toBe('queued');
+  });
+
+  it('discards a pending video when the user confirms', async () => {
+    const app = await openSignOutWithUnsentRecord(checkInRecord);
+    const { data } = app.phone.session;
+
+    await pressByRole('button', 'Discard and sign out');
+
+    expect(data.getState().videos['video-1'].state).toBe('discarded');
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconBuildingStore from '@tabler/icons-react-native/IconBuildingStore';
+import IconLogout from '@tabler/icons-react-native/IconLogout';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationSettings } from '@/components/notifications/NotificationSettings';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SignOutDialog } from '@/components/settings/SignOutDialog';
+import { ThemeSelector } from '@/components/settings/ThemeSelector';
+import { useDemo } from '@/components/shell/useDemo';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/contexts/sessionContext';
+import { useData } from '@/hooks/useData';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { appVersion, isDemo } = useSession().services;
+  const { exitDemo } = useDemo();
+  const isOwner = useData((state) => state.user.role === 'owner');
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <StackScreen title={t('settings.title')}>
+      <ProfileCard />
+      {isOwner && (
+        <Card>
+          <ListRow
+            icon={IconBuildingStore}
+            title={t('settings.companySettings')}
+            subtitle={t('settings.companySettingsHint')}
+            onPress={() => navigation.navigate('CompanySettings')}
+          />
+        </Card>
+      )}
+      <NotificationSettings />
+      <SectionHeader title={t('settings.appearance')} />
+      <ThemeSelector />
+      <View style={styles.footer}>
+        <Button
+          variant="secondary"
+          icon={IconLogout}
+          label={t(isDemo ? 'shell.demo.exit' : 'settings.signOut.action')}
+          onPress={isDemo ? exitDemo : () => setIsConfirmingSignOut(true)}
+        />
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+        >
+          {t('settings.version', { version: appVersion })}
+        </AppText>
+      </View>
+      {isConfirmingSignOut && (
+        <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, marginTop: 'auto', paddingTop: spacing.md },
+});

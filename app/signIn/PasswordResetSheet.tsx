@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+
+import { yupResolver } from '@hookform/resolvers/yup';
+import IconMailCheck from '@tabler/icons-react-native/IconMailCheck';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
+import { useAppRuntime } from '@/contexts/appContext';
+
+import { resetRequestSchema } from './signInSchemas';
+
+interface PasswordResetSheetProps {
+  initialEmail: string;
+  onClose: () => void;
+}
+
+export function PasswordResetSheet({
+  initialEmail,
+  onClose,
+}: PasswordResetSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { sessionManager } = useAppRuntime();
+  const [recipient, setRecipient] = useState<string | null>(null);
+  const {
+    control,
+    handleSubmit,
+    setError,
+    formState: { isSubmitting },
+  } = useForm({
+    resolver: yupResolver(resetRequestSchema),
+    defaultValues: { email: initialEmail },
+  });
+
+  const sendResetLink = handleSubmit(async ({ email }) => {
+    const result = await sessionManager.sendPasswordReset(email);
+    if (result.ok) setRecipient(email);
+    else setError('email', { message: t(`signIn.failures.${result.code}`) });
+  });
+
+  return (
+    <BottomSheet
+      visible
+      title={t('signIn.reset.title')}
+      onClose={onClose}
+      footer={
+        recipient ? (
+          <Button
+            label={t('signIn.reset.backToSignIn')}
+            onPress={onClose}
+          />
+        ) : (
+          <Button
+            label={t('signIn.reset.submit')}
+            loading={isSubmitting}
+            onPress={sendResetLink}
+          />
+        )
+      }
+    >
+      {recipient ? (
+        <EmptyState
+          icon={IconMailCheck}
+          title={t('signIn.reset.sentTitle')}
+          message={t('signIn.reset.sentMessage', { email: recipient })}
+        />
+      ) : (
+        <>
+          <AppText color="textSecondary">
+            {t('signIn.reset.instructions')}
+          </AppText>
+          <FormTextField
+            {...EMAIL_INPUT_PROPS}
+            control={control}
+            name="email"
+            label={t('signIn.emailLabel')}
+            placeholder={t('signIn.emailPlaceholder')}
+            returnKeyType="send"
+            onSubmitEditing={() => sendResetLink()}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconMail from '@tabler/icons-react-native/IconMail';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { spacing } from '@/constants/theme';
+import { formatE164 } from '@/domain/phone/phoneNumbers';
+import { useData } from '@/hooks/useData';
+
+export function ProfileCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useData((state) => state.user);
+  const companyName = useData((state) => state.company.name);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar
+          name={user.full_name}
+          size="large"
+        />
+        <View style={styles.names}>
+          <AppText
+            variant="cardTitle"
+            color="textHeading"
+          >
+            {user.full_name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{`${t(`common.roles.${user.role}`)} · ${companyName}`}</AppText>
+        </View>
+      </View>
+      <DetailRow
+        icon={IconMail}
+        label={t('settings.email')}
+        value={user.email}
+      />
+      <DetailRow
+        icon={IconPhone}
+        label={t('settings.phone')}
+        value={user.phone ? formatE164(user.phone) : t('settings.noPhone')}
+      />
+      <Button
+        variant="secondary"
+        size="compact"
+        icon={IconPencil}
+        label={t('settings.editProfile')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingVertical: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import IconClock from '@tabler/icons-react-native/IconClock';
+import IconDeviceMobile from '@tabler/icons-react-native/IconDeviceMobile';
+import IconLogout from '@tabler/icons-react-native/IconLogout';
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { reportStorageError } from '@/components/ui/reportStorageError';
+import { useAppRuntime } from '@/contexts/appContext';
+import { useData } from '@/hooks/useData';
+import { useOpenShift } from '@/hooks/useOpenShift';
+import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { useUploadCounts } from '@/hooks/useUploadCounts';
+
+interface SignOutDialogProps {
+  onClose: () => void;
+}
+
+/** Confirms sign-out. An open shift blocks it, and pending videos must be discarded. */
+export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sessionManager } = useAppRuntime();
+  const openShift = useOpenShift();
+  const { pendingCount } = useUploadCounts();
+  const hasUnsentRecords = useOutboxEntries().some(
+    (entry) => entry.status !== 'delivered'
+  );
+  const isDriver = useData((state) => state.user.role === 'driver');
+  const currentWork = {
+    videoCount: pendingCount,
+    hasRecords: isDriver && hasUnsentRecords,
+  };
+  // Signing out changes both values, and the dialog keeps showing what was confirmed.
+  const [confirmedWork, setConfirmedWork] = useState<typeof currentWork | null>(
+    null
+  );
+  const { videoCount, hasRecords } = confirmedWork ?? currentWork;
+
+  function openTab(screen: 'Clock' | 'Videos'): void {
+    onClose();
+    navigation.navigate('Tabs', { screen }, { pop: true });
+  }
+
+  async function signOut(): Promise<void> {
+    setConfirmedWork(currentWork);
+    await sessionManager.signOut().catch(reportStorageError);
+    onClose();
+  }
+
+  if (openShift) {
+    return (
+      <ConfirmDialog
+        visible
+        icon={IconClock}
+        title={t('settings.signOut.clockedInTitle')}
+        message={t('settings.signOut.clockedInMessage')}
+        confirmLabel={t('settings.signOut.openClock')}
+        onConfirm={() => openTab('Clock')}
+        onCancel={onClose}
+      />
+    );
+  }
+
+  const dialogContent =
+    videoCount > 0
+      ? {
+          icon: IconVideoOff,
+          title: t('settings.signOut.videosTitle', { count: videoCount }),
+          message: t('settings.signOut.videosMessage', { count: videoCount }),
+          confirmLabel: t('settings.signOut.discardVideos'),
+          secondaryAction: {
+            label: t('settings.signOut.openVideos'),
+            onPress: () => openTab('Videos'),
+          },
+          destructive: true,
+        }
+      : {
+          icon: IconLogout,
+          title: t('settings.signOut.title'),
+          message: t('settings.signOut.message'),
+          confirmLabel: t('settings.signOut.action'),
+        };
+
+  return (
+    <ConfirmDialog
+      visible
+      loading={confirmedWork !== null}
+      onConfirm={signOut}
+      onCancel={onClose}
+      {...dialogContent}
+    >
+      {(videoCount > 0 || hasRecords) && (
+        <Banner
+          icon={IconDeviceMobile}
+          message={t('settings.signOut.recordsStay')}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,11 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { runInAct } from './renderApp';
+
+/** Presses the control with `role` and `name`, and waits for the work that it starts. */
+export async function pressByRole(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await runInAct(() => {
+    fireEvent.press(control);
+  });
+}
