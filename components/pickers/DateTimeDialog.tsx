@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { useSession } from '@/contexts/sessionContext';
+import { useTheme } from '@/contexts/themeContext';
+import type { DateTimePickerProps } from '@/lib/services/dateTimePicker';
+
+interface DateTimeDialogProps extends Omit<
+  DateTimePickerProps,
+  'colorScheme' | 'renderSheet'
+> {
+  title: string;
+}
+
+/** The platform's picker, open while it is mounted. */
+export function DateTimeDialog({
+  title,
+  ...pickerProps
+}: DateTimeDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { scheme } = useTheme();
+  const { DateTimePicker } = useSession().services.views;
+
+  return (
+    <DateTimePicker
+      {...pickerProps}
+      colorScheme={scheme}
+      renderSheet={(control, onDone) => (
+        <BottomSheet
+          visible
+          title={title}
+          onClose={pickerProps.onDismiss}
+          footer={
+            <Button
+              label={t('common.done')}
+              onPress={onDone}
+            />
+          }
+        >
+          {control}
+        </BottomSheet>
+      )}
+    />
+  );
+}
