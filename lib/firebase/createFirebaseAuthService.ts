@@ -1,0 +1,64 @@
+import { FirebaseError } from 'firebase/app';
+import {
+  type Auth,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut,
+} from 'firebase/auth';
+
+import type {
+  AuthFailure,
+  AuthFailureCode,
+  AuthService,
+} from '@/lib/services/authService';
+import { logError } from '@/lib/utils/logError';
+
+const FAILURE_CODES: Record<string, AuthFailureCode> = {
+  'auth/invalid-credential': 'wrong_credentials',
+  'auth/invalid-email': 'wrong_credentials',
+  'auth/missing-email': 'wrong_credentials',
+  'auth/missing-password': 'wrong_credentials',
+  'auth/user-not-found': 'wrong_credentials',
+  'auth/wrong-password': 'wrong_credentials',
+  'auth/too-many-requests': 'too_many_attempts',
+  'auth/user-disabled': 'deactivated',
+  'auth/network-request-failed': 'unreachable',
+};
+
+function toAuthFailure(error: unknown): AuthFailure {
+  const code =
+    error instanceof FirebaseError ? FAILURE_CODES[error.code] : undefined;
+  // A wrong API key or a disabled sign-in method is for a developer to fix.
+  if (!code) logError(error);
+  return { ok: false, code: code ?? 'unreachable' };
+}
+
+export function createFirebaseAuthService(auth: Auth): AuthService {
+  return {
+    async signIn(email, password) {
+      try {
+        const { user } = await signInWithEmailAndPassword(
+          auth,
+          email,
+          password
+        );
+        return { ok: true, userId: user.uid };
+      } catch (error) {
+        return toAuthFailure(error);
+      }
+    },
+    async sendPasswordReset(email) {
+      try {
+        await sendPasswordResetEmail(auth, email);
+        return { ok: true };
+      } catch (error) {
+        const failure = toAuthFailure(error);
+        return failure.code === 'wrong_credentials' ? { ok: true } : failure;
+      }
+    },
+    signOut: () => signOut(auth),
+    subscribeToUserId: (listener) =>
+      onAuthStateChanged(auth, (account) => listener(account?.uid ?? null)),
+  };
+}
