@@ -1,1 +1,4 @@
-export interface FileSharing {}
+export interface FileSharing {
+  /** Opens the share sheet for a CSV file, and resolves when the sheet closes. */
+  shareCsv(fileName: string, content: string): Promise<void>;
+}

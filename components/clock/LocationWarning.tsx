@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+
+import IconCurrentLocationOff from '@tabler/icons-react-native/IconCurrentLocationOff';
+import { useTranslation } from 'react-i18next';
+
+import { useLinks } from '@/components/links/useLinks';
+import { Banner } from '@/components/ui/Banner';
+import type { ButtonProps } from '@/components/ui/Button';
+import { useSession } from '@/contexts/sessionContext';
+import { useLocationProblem } from '@/hooks/useLocationProblem';
+
+import { LocationExplanationDialog } from './LocationExplanationDialog';
+
+/** Says why the open shift's mileage is not being tracked, with the action that fixes it. */
+export function LocationWarning(): ReactElement | null {
+  const { t } = useTranslation();
+  const { tracker } = useSession();
+  const { openPhoneSettings } = useLinks();
+  const problem = useLocationProblem();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  function getAction(): ButtonProps {
+    switch (problem) {
+      case 'undetermined':
+        return {
+          label: t('clock.locationProblem.allow'),
+          onPress: () => setIsDialogVisible(true),
+        };
+      case 'failed':
+        return {
+          label: t('common.retry'),
+          onPress: () => void tracker.retryRecording(),
+        };
+      default:
+        return { label: t('common.openSettings'), onPress: openPhoneSettings };
+    }
+  }
+
+  if (!problem) return null;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon={IconCurrentLocationOff}
+        title={t('clock.locationProblem.title')}
+        message={t(`clock.locationProblem.${problem}`)}
+        action={getAction()}
+        actionPosition="below"
+      />
+      <LocationExplanationDialog
+        visible={isDialogVisible}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,156 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from 'react-i18next';
+import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { fontFamilies, radii, spacing, textStyles } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+import { createProjection } from '@/domain/geo/createProjection';
+import type { LocationPoint } from '@/domain/shifts/types';
+import type { Instant } from '@/domain/time/types';
+
+const FRAME = { width: 320, height: 170, padding: 14 };
+const END_MARKER_RADIUS = 6;
+const STOP_MARKER_RADIUS = 9;
+
+interface PathDrawingProps {
+  path: LocationPoint[];
+  /** Each gets a numbered marker at the truck's position at that time. */
+  stopTimes: Instant[];
+  isShiftOpen: boolean;
+}
+
+export function PathDrawing({
+  path,
+  stopTimes,
+  isShiftOpen,
+}: PathDrawingProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const vertices = path.map(createProjection(path, FRAME));
+  const [start] = vertices;
+  const end = vertices.at(-1);
+  const stopVertices = stopTimes.map(
+    (time) => vertices[path.findLastIndex((point) => point.recorded_at <= time)]
+  );
+
+  return (
+    <Card variant="filled">
+      <View
+        accessible
+        role="img"
+        aria-label={t('clock.path.label')}
+        style={styles.drawing}
+      >
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${FRAME.width} ${FRAME.height}`}
+        >
+          <G
+            stroke={colors.link}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            <Polyline
+              points={vertices
+                .map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`)
+                .join(' ')}
+              fill="none"
+            />
+            {end && (
+              <Rect
+                x={end.x - END_MARKER_RADIUS}
+                y={end.y - END_MARKER_RADIUS}
+                width={2 * END_MARKER_RADIUS}
+                height={2 * END_MARKER_RADIUS}
+                fill={colors.link}
+              />
+            )}
+            {start && (
+              <Circle
+                cx={start.x}
+                cy={start.y}
+                r={END_MARKER_RADIUS}
+                fill={colors.background}
+              />
+            )}
+          </G>
+          {stopVertices.map(
+            (vertex, index) =>
+              vertex && (
+                <G key={index}>
+                  <Circle
+                    cx={vertex.x}
+                    cy={vertex.y}
+                    r={STOP_MARKER_RADIUS}
+                    fill={colors.accent}
+                    stroke={colors.surface}
+                    strokeWidth={1.5}
+                  />
+                  <Text
+                    x={vertex.x}
+                    y={vertex.y + spacing.xs}
+                    textAnchor="middle"
+                    fontFamily={fontFamilies.bold}
+                    fontSize={textStyles.tileLabel.fontSize}
+                    fill={colors.onAccent}
+                  >
+                    {index + 1}
+                  </Text>
+                </G>
+              )
+          )}
+        </Svg>
+      </View>
+      <View
+        aria-hidden
+        style={styles.legend}
+      >
+        <View
+          style={[
+            styles.symbol,
+            styles.startSymbol,
+            { borderColor: colors.link, backgroundColor: colors.background },
+          ]}
+        />
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+        >
+          {t('clock.path.start')}
+        </AppText>
+        <View
+          style={[
+            styles.symbol,
+            styles.endSymbol,
+            { backgroundColor: colors.link },
+          ]}
+        />
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+        >
+          {t(isShiftOpen ? 'clock.path.latest' : 'clock.path.end')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { aspectRatio: FRAME.width / FRAME.height },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+  },
+  symbol: { width: 2 * END_MARKER_RADIUS, height: 2 * END_MARKER_RADIUS },
+  startSymbol: { borderWidth: 2, borderRadius: radii.full },
+  endSymbol: { marginLeft: spacing.md, borderRadius: spacing.xxs },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import IconDeviceMobile from '@tabler/icons-react-native/IconDeviceMobile';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import type { ShiftSummary } from '@/domain/shifts/shiftSummary';
+import { getCompanyDate } from '@/domain/time/companyTime';
+import { formatCalendarDate } from '@/domain/time/formatDates';
+import { useData } from '@/hooks/useData';
+
+import { formatShiftRange } from './formatShiftText';
+
+interface ShiftChangesProps {
+  summary: ShiftSummary;
+}
+
+/** Lists the phone's times and each correction, when the paid times are not the phone's. */
+export function ShiftChanges({
+  summary: { shift, end },
+}: ShiftChangesProps): ReactElement | null {
+  const { t } = useTranslation();
+  const timeZone = useData((state) => state.company.timezone);
+  const { clock_in, clock_out, corrections = [] } = shift;
+  if (corrections.length === 0 && end === clock_out) return null;
+
+  return (
+    <Card>
+      <DetailRow
+        icon={IconDeviceMobile}
+        label={t('clock.detail.phoneTimes')}
+        value={formatShiftRange(
+          { start: clock_in, end: clock_out },
+          timeZone,
+          t('clock.detail.noClockOut')
+        )}
+      />
+      {corrections.map((correction, index) => (
+        <DetailRow
+          key={index}
+          icon={IconPencil}
+          label={t('clock.detail.correctedBy', {
+            name: correction.corrected_by_name,
+            date: formatCalendarDate(
+              getCompanyDate(correction.corrected_at, timeZone),
+              'short'
+            ),
+          })}
+          value={`${formatShiftRange({ start: correction.clock_in, end: correction.clock_out }, timeZone)}\n“${correction.reason}”`}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Coordinates } from '@/domain/geo/types';
+import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
+import { MINUTE_MS } from '@/domain/time/durations';
+
+import { type Departures, MAX_POSITION_ACCURACY_M } from './arrival';
+import { EMPTY_ODOMETER, advanceOdometer, isSampleDue } from './mileage';
+import type { LocationPoint, Odometer, Shift } from './types';
+
+export const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
+
+/** The phone's state for one shift. Its size does not grow with the shift's length. */
+export interface Recording {
+  shiftId: string;
+  odometer: Odometer;
+  lastFix: LocationPoint | null;
+  lastSample: LocationPoint | null;
+  /** Samples that are not in the outbox yet. */
+  pendingPoints: LocationPoint[];
+  departures: Departures;
+}
+
+/** Continues from the server's odometer when `shift` started on another phone. */
+export function createRecording({
+  id,
+  odometer = EMPTY_ODOMETER,
+}: Shift): Recording {
+  return {
+    shiftId: id,
+    odometer,
+    lastFix: odometer.last_accepted,
+    lastSample: odometer.last_accepted,
+    pendingPoints: [],
+    departures: {},
+  };
+}
+
+/** Keeps the last fix as a sample, unless it already is one. */
+export function sampleLastFix(recording: Recording): Recording {
+  const { lastFix, lastSample, odometer, pendingPoints } = recording;
+  if (!lastFix || lastFix.recorded_at === lastSample?.recorded_at)
+    return recording;
+  return {
+    ...recording,
+    odometer: advanceOdometer(odometer, lastFix),
+    lastSample: lastFix,
+    pendingPoints: [...pendingPoints, lastFix],
+  };
+}
+
+/** The incremental form of `samplePoints`. `fix` must be later than `recording.lastFix`. */
+export function addFix(recording: Recording, fix: LocationPoint): Recording {
+  const recordingWithFix = { ...recording, lastFix: fix };
+  return isSampleDue(recording.lastSample, fix)
+    ? sampleLastFix(recordingWithFix)
+    : recordingWithFix;
+}
+
+export function isBatchDue({ pendingPoints }: Recording, now: Date): boolean {
+  const [firstPoint] = pendingPoints;
+  if (!firstPoint) return false;
+  return (
+    pendingPoints.length >= MAX_POINTS_PER_BATCH ||
+    now.getTime() - Date.parse(firstPoint.recorded_at) >= BATCH_INTERVAL_MS
+  );
+}
+
+/** Returns the last fix's position, or null when it is too old or inaccurate to place a cart. */
+export function getRecentPosition(
+  { lastFix }: Recording,
+  now: Date
+): Coordinates | null {
+  if (!lastFix || lastFix.accuracy_m > MAX_POSITION_ACCURACY_M) return null;
+  const ageMs = now.getTime() - Date.parse(lastFix.recorded_at);
+  return ageMs < MAX_POSITION_AGE_MS
+    ? { lat: lastFix.lat, lng: lastFix.lng }
+    : null;
+}

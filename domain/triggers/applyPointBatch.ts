@@ -1,0 +1,61 @@
+import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
+import type { Trigger } from '@/domain/server/trigger';
+import type { DatabaseReader } from '@/domain/services/database';
+import type { ServerServices } from '@/domain/services/serverServices';
+import { getBatchPoints } from '@/domain/shifts/getBatchPoints';
+import {
+  advanceOdometer,
+  getOdometerMiles,
+  sortPoints,
+} from '@/domain/shifts/mileage';
+import type { Odometer, PointBatch, Shift } from '@/domain/shifts/types';
+import { recalculateOdometer } from '@/domain/shifts/writeShift';
+
+/** Reads the shift's other batches only when `batch` arrived out of order. */
+async function addBatchToOdometer(
+  reader: DatabaseReader,
+  shift: Shift,
+  batch: PointBatch
+): Promise<Odometer> {
+  const { odometer } = shift;
+  const points = sortPoints(getBatchPoints(shift, [batch]));
+  const isInOrder = points.every(
+    (point) => point.recorded_at > (odometer?.last_point_at ?? '')
+  );
+  return odometer && isInOrder
+    ? points.reduce(advanceOdometer, odometer)
+    : recalculateOdometer(reader, shift);
+}
+
+/** Adds a batch to its shift's miles, also after the shift has closed. */
+export function applyPointBatch(
+  { database, clock }: ServerServices,
+  batchId: string
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const batch = await transaction.get('points', batchId);
+    if (!batch || batch.applied_at) return;
+    transaction.update('points', batch.id, {
+      applied_at: clock.getNow().toISOString(),
+    });
+
+    const shift = await getCompanyDocument(
+      transaction,
+      batch.company_id,
+      'shifts',
+      batch.shift_id
+    );
+    if (shift?.user_id !== batch.user_id) return;
+    const odometer = await addBatchToOdometer(transaction, shift, batch);
+    transaction.update('shifts', shift.id, {
+      odometer,
+      miles: getOdometerMiles(odometer),
+    });
+  });
+}
+
+export const applyPointBatchTrigger: Trigger = {
+  collection: 'points',
+  event: 'created',
+  handler: applyPointBatch,
+};

@@ -1,0 +1,74 @@
+import { indexById } from '@/domain/database/mergeDocuments';
+import {
+  queryShiftAndNext,
+  queryShiftAndPrevious,
+} from '@/domain/queries/shiftQueries';
+import type { Trigger } from '@/domain/server/trigger';
+import type { Transaction } from '@/domain/services/database';
+import type { ServerServices } from '@/domain/services/serverServices';
+import { compareShifts, getShiftEnd } from '@/domain/shifts/shiftTimes';
+import type { Shift } from '@/domain/shifts/types';
+import { isShiftOutdated, writeShift } from '@/domain/shifts/writeShift';
+
+/** Returns `shift` closed at the start of `nextShift`, or null when they do not overlap. */
+function closeOverlap(
+  shift: Shift | undefined,
+  nextShift: Shift | undefined
+): Shift | null {
+  if (!shift || !nextShift) return null;
+  const end = getShiftEnd(shift);
+  if (end !== null && end <= nextShift.clock_in) return null;
+  return {
+    ...shift,
+    closure: { reason: 'second_clock_in', closed_at: nextShift.clock_in },
+  };
+}
+
+/** An offline phone can deliver the earlier clock-in last, so both neighbors are checked. */
+async function applyClockIn(
+  transaction: Transaction,
+  shift: Shift,
+  now: Date
+): Promise<void> {
+  const { company_id, user_id, clock_in } = shift;
+  const results = await Promise.all([
+    transaction.query(queryShiftAndPrevious(company_id, user_id, clock_in)),
+    transaction.query(queryShiftAndNext(company_id, user_id, clock_in)),
+  ]);
+  const shifts = Object.values(indexById([...results.flat(), shift])).sort(
+    compareShifts
+  );
+  const index = shifts.indexOf(shift);
+
+  const closedPreviousShift = closeOverlap(shifts[index - 1], shift);
+  if (closedPreviousShift)
+    await writeShift(transaction, closedPreviousShift, now);
+
+  const newShift = closeOverlap(shift, shifts[index + 1]) ?? shift;
+  await writeShift(
+    transaction,
+    { ...newShift, applied_at: now.toISOString() },
+    now
+  );
+}
+
+/** Keeps one shift open per user, and the server-only fields in step with the times. */
+export function applyShift(
+  { database, clock }: ServerServices,
+  shiftId: string
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const now = clock.getNow();
+    const shift = await transaction.get('shifts', shiftId);
+    if (!shift) return;
+    if (!shift.applied_at) await applyClockIn(transaction, shift, now);
+    else if (isShiftOutdated(shift, now))
+      await writeShift(transaction, shift, now);
+  });
+}
+
+export const applyShiftTrigger: Trigger = {
+  collection: 'shifts',
+  event: 'written',
+  handler: applyShift,
+};

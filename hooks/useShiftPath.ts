@@ -1,0 +1,37 @@
+import { useStore } from 'zustand';
+
+import { useSession } from '@/contexts/sessionContext';
+import { queryShiftPoints } from '@/domain/queries/shiftQueries';
+import { getBatchPoints } from '@/domain/shifts/getBatchPoints';
+import { getDrivenPath } from '@/domain/shifts/mileage';
+import type { LocationPoint, Shift } from '@/domain/shifts/types';
+
+import { useDocuments } from './useDocuments';
+import type { LoadState } from './useLoadState';
+import { useOutboxEntries } from './useOutboxEntries';
+
+export interface ShiftPathResult extends LoadState {
+  path: LocationPoint[];
+}
+
+/** Returns the path driven during `shift`, including points that are not sent yet. */
+export function useShiftPath(shift: Shift): ShiftPathResult {
+  const { documents, ...loadState } = useDocuments(
+    queryShiftPoints(shift.company_id, shift.user_id, shift.id)
+  );
+  const outboxBatches = useOutboxEntries().flatMap(({ record }) =>
+    record.kind === 'points' && record.batch.shift_id === shift.id
+      ? [record.batch]
+      : []
+  );
+  const pendingPoints = useStore(
+    useSession().tracker.recordings,
+    (recordings) => recordings[shift.id]?.pendingPoints
+  );
+  const batches = [
+    ...documents,
+    ...outboxBatches,
+    { points: pendingPoints ?? [] },
+  ];
+  return { ...loadState, path: getDrivenPath(getBatchPoints(shift, batches)) };
+}

@@ -1,0 +1,9 @@
+export function createFakeFileSharing() {
+  const sharedFiles = [];
+  return {
+    sharedFiles,
+    async shareCsv(fileName, content) {
+      sharedFiles.push({ fileName, content });
+    },
+  };
+}
