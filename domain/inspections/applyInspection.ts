@@ -1,43 +1,26 @@
-import type { Booking } from '@/domain/bookings/types';
-import type { Company } from '@/domain/company/types';
-import type { Cart } from '@/domain/fleet/types';
-import type { Stop } from '@/domain/stops/types';
-
+import {
+  type CompletionChanges,
+  type CompletionTarget,
+  completeStop,
+} from './completeStop';
 import type { Inspection } from './types';
 
-export interface InspectionTarget {
-  company: Company;
-  stop: Stop;
-  booking: Booking;
-  /** The booking's stops, `stop` included. The phone passes those it holds. */
-  bookingStops: Stop[];
-  /** The cart named by the inspection. */
-  cart: Cart;
-}
-
-export interface InspectionChanges {
-  stops: Stop[];
-  carts: Cart[];
-  bookings: Booking[];
-}
-
+/**
+ * Returns the documents that a Check In or Check Out changes. The server and
+ * the phone's outbox both call it. The stop is credited to the inspecting
+ * driver, whoever it was assigned to.
+ */
 export function applyInspection(
-  target: InspectionTarget,
+  target: CompletionTarget,
   inspection: Inspection
-): InspectionChanges {
-  if (target.stop.status === 'done')
-    return { stops: [], carts: [], bookings: [] };
-  return {
-    stops: [
-      {
-        ...target.stop,
-        status: 'done',
-        completed_at: inspection.completed_at,
-        completed_by: inspection.user_id,
-        inspection_id: inspection.id,
-      },
-    ],
-    carts: [],
-    bookings: [],
-  };
+): CompletionChanges {
+  return completeStop(target, {
+    driver_id: inspection.user_id,
+    completed_by: inspection.user_id,
+    completed_at: inspection.completed_at,
+    inspection_id: inspection.id,
+    close_reason: null,
+    lat: inspection.lat,
+    lng: inspection.lng,
+  });
 }

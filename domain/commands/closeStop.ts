@@ -1,0 +1,69 @@
+import { object, string } from 'yup';
+
+import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
+import { idSchema } from '@/domain/database/idSchema';
+import { completeStop } from '@/domain/inspections/completeStop';
+import { loadCompletionTarget } from '@/domain/inspections/loadCompletionTarget';
+import { writeCompletion } from '@/domain/inspections/writeCompletion';
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { notifyStopDrivers } from '@/domain/notifications/writeNotifications';
+import {
+  type CommandContext,
+  NOT_FOUND,
+  type NotFound,
+  defineCommand,
+} from '@/domain/server/defineCommand';
+import { OFFICE_ROLES } from '@/domain/users/types';
+
+export const closeReasonSchema = string()
+  .trim()
+  .required()
+  .max(MAX_NOTE_LENGTH);
+
+type CloseStopResult =
+  { ok: true } | { ok: false; code: 'stop_canceled' | 'stop_done' } | NotFound;
+
+/** Completes a stop without a video, with the effects of its inspection. */
+export function closeStop(
+  context: CommandContext,
+  input: { stop_id: string; reason: string }
+): Promise<CloseStopResult> {
+  const { caller, clock, company, database } = context;
+  return database.runTransaction<CloseStopResult>(async (transaction) => {
+    const stop = await getCompanyDocument(
+      transaction,
+      company.id,
+      'stops',
+      input.stop_id
+    );
+    const target =
+      stop && (await loadCompletionTarget(transaction, stop, stop.cart_id));
+    if (!target) return NOT_FOUND;
+    if (stop.close_reason !== null) return { ok: true };
+    if (stop.status === 'done') return { ok: false, code: 'stop_done' };
+    if (stop.status === 'canceled') return { ok: false, code: 'stop_canceled' };
+
+    const changes = completeStop(target, {
+      driver_id: stop.driver_id,
+      completed_by: caller.id,
+      completed_at: clock.getNow().toISOString(),
+      inspection_id: null,
+      close_reason: input.reason,
+      lat: null,
+      lng: null,
+    });
+    await writeCompletion(transaction, stop.booking_id, changes);
+    // For its driver, a closed stop is a canceled trip.
+    await notifyStopDrivers(context, transaction, {
+      kind: 'canceled',
+      stops: [stop],
+    });
+    return { ok: true };
+  });
+}
+
+export const closeStopCommand = defineCommand({
+  roles: OFFICE_ROLES,
+  schema: object({ stop_id: idSchema, reason: closeReasonSchema }),
+  handler: closeStop,
+});

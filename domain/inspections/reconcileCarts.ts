@@ -1,0 +1,124 @@
+import type { Rental } from '@/domain/bookings/loadRental';
+import { createOpenStop, isStopUnfinished } from '@/domain/stops/stopStatus';
+import type { Stop, StopType } from '@/domain/stops/types';
+
+export function replaceStops(
+  stops: readonly Stop[],
+  ...changedStops: Stop[]
+): Stop[] {
+  return stops.map(
+    (stop) => changedStops.find(({ id }) => id === stop.id) ?? stop
+  );
+}
+
+function getCartStops(
+  { stops }: Rental,
+  cartId: string,
+  type: StopType
+): Stop[] {
+  return stops.filter((stop) => stop.cart_id === cartId && stop.type === type);
+}
+
+function replaceId(
+  ids: readonly string[],
+  oldId: string,
+  newId: string
+): string[] {
+  return [...new Set([...ids.map((id) => (id === oldId ? newId : id)), newId])];
+}
+
+/** Returns null unless `cartId` has another unfinished stop of the same type. */
+function exchangeStops(
+  rental: Rental,
+  stop: Stop,
+  cartId: string
+): Rental | null {
+  const otherStop = getCartStops(rental, cartId, stop.type).find(
+    (candidate) => candidate.id !== stop.id && isStopUnfinished(candidate)
+  );
+  if (!otherStop) return null;
+  return {
+    booking: rental.booking,
+    stops: replaceStops(
+      rental.stops,
+      { ...stop, cart_id: cartId },
+      {
+        ...otherStop,
+        cart_id: stop.cart_id,
+        status: stop.status === 'canceled' ? 'canceled' : otherStop.status,
+      }
+    ),
+  };
+}
+
+/** Points the booking, `dropoff` and its pickup at `cartId`. */
+function followDeliveredCart(
+  rental: Rental,
+  dropoff: Stop,
+  cartId: string
+): Rental {
+  const pickups = getCartStops(rental, dropoff.cart_id, 'pickup');
+  const pickup =
+    pickups.find(isStopUnfinished) ??
+    pickups.find((stop) => stop.status === 'canceled') ??
+    pickups[0];
+  const changedStops = [dropoff];
+  if (pickup)
+    changedStops.push(
+      pickup.status === 'canceled' ? createOpenStop(pickup) : pickup
+    );
+
+  const { booking } = rental;
+  return {
+    stops: replaceStops(
+      rental.stops,
+      ...changedStops.map((stop) => ({ ...stop, cart_id: cartId }))
+    ),
+    booking: {
+      ...booking,
+      cart_ids: replaceId(booking.cart_ids, dropoff.cart_id, cartId),
+      // The Check Out can arrive before the Check In.
+      uncollected_cart_ids:
+        pickup?.status === 'done'
+          ? replaceId(booking.uncollected_cart_ids, dropoff.cart_id, cartId)
+          : booking.uncollected_cart_ids,
+      // The office must be able to find a booking whose cart is out.
+      deleted: false,
+      revision: booking.revision + 1,
+    },
+  };
+}
+
+/**
+ * Returns `rental` adjusted to the fact that `cartId` was handled at `stop`.
+ * `uncollected_cart_ids` can gain a cart that another pickup already collected,
+ * which `completeStop` then removes.
+ */
+export function reconcileCarts(
+  rental: Rental,
+  stop: Stop,
+  cartId: string
+): Rental {
+  if (cartId === stop.cart_id && stop.status !== 'canceled') return rental;
+  const exchangedRental = exchangeStops(rental, stop, cartId);
+  if (exchangedRental) return exchangedRental;
+
+  const { booking, stops } = rental;
+  if (stop.type === 'pickup') {
+    const uncollectedCartIds = replaceId(
+      booking.uncollected_cart_ids,
+      cartId,
+      stop.cart_id
+    );
+    return {
+      stops,
+      booking: { ...booking, uncollected_cart_ids: uncollectedCartIds },
+    };
+  }
+
+  // When two Check Ins name one cart, the planned cart is probably with the
+  // guest too, so it keeps its pickup.
+  const isRepeatedCart =
+    cartId !== stop.cart_id && booking.held_cart_ids.includes(cartId);
+  return isRepeatedCart ? rental : followDeliveredCart(rental, stop, cartId);
+}

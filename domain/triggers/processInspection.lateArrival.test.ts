@@ -1,0 +1,234 @@
+import fc from 'fast-check';
+
+import {
+  buildAssignedStop,
+  buildBooking,
+  buildCart,
+  buildInspection,
+  buildPickupStop,
+  buildStop,
+} from '@/test/builders';
+import {
+  PICKUP_TIME,
+  buildCheckout,
+  buildTwoCartRental,
+  createInspectionServer,
+} from '@/test/createInspectionServer';
+
+const CANCELED_STOPS = [
+  buildAssignedStop({ status: 'canceled' }),
+  buildPickupStop({ status: 'canceled', driver_id: 'driver-2' }),
+];
+
+describe('the stop changed before the inspection arrived', () => {
+  it.each([
+    ['reassigned', buildAssignedStop({ driver_id: 'driver-2' })],
+    ['given back', buildStop()],
+  ])('credits a stop that was %s to the inspecting driver', async (_, stop) => {
+    const server = createInspectionServer({ stops: [stop, buildPickupStop()] });
+
+    await server.receiveInspections(buildInspection());
+
+    expect(server.getDocument('stops', 'stop-1')).toMatchObject({
+      status: 'done',
+      driver_id: 'driver-1',
+      completed_by: 'driver-1',
+    });
+  });
+
+  it('keeps a second inspection of a done stop without side effects', async () => {
+    const server = createInspectionServer();
+    await server.receiveInspections(buildInspection());
+    const listSharedDocuments = () =>
+      ['stops', 'carts', 'bookings', 'alerts'].map((collection) =>
+        server.database.listDocuments(collection)
+      );
+    const expectedDocuments = listSharedDocuments();
+
+    await server.receiveInspections(
+      buildInspection({
+        id: 'inspection-2',
+        user_id: 'driver-2',
+        cart_id: 'cart-17',
+      })
+    );
+
+    expect(listSharedDocuments()).toEqual(expectedDocuments);
+    expect(server.database.listDocuments('inspections')).toHaveLength(2);
+  });
+
+  it('reports a problem from a second inspection of a done stop', async () => {
+    const server = createInspectionServer();
+
+    await server.receiveInspections(
+      buildInspection(),
+      buildInspection({ id: 'inspection-2', problems: ['damage'] })
+    );
+
+    expect(server.listAlertDetails()).toMatchObject([{ kind: 'cart_problem' }]);
+  });
+
+  it('keeps a newer cart status and position', async () => {
+    const cart = buildCart({
+      status: 'maintenance',
+      status_changed_at: PICKUP_TIME,
+      last_lat: 33.8,
+      last_lng: -78,
+    });
+    const server = createInspectionServer({ carts: [cart] });
+
+    await server.receiveInspections(buildInspection());
+
+    expect(server.getDocument('stops', 'stop-1').status).toBe('done');
+    expect(server.getDocument('carts', 'cart-42')).toEqual(cart);
+  });
+});
+
+describe('the drop-off was canceled', () => {
+  function createServerAfterCartEdit() {
+    return createInspectionServer({
+      bookings: [buildBooking({ cart_ids: ['cart-17'] })],
+      stops: [...CANCELED_STOPS, ...buildTwoCartRental().stops.slice(2)],
+    });
+  }
+
+  it.each([false, true])(
+    'rents the cart, reopens the pickup and flags the canceled booking (deleted: %s)',
+    async (deleted) => {
+      const server = createInspectionServer({
+        bookings: [
+          buildBooking({ status: 'canceled', held_cart_ids: [], deleted }),
+        ],
+        stops: CANCELED_STOPS,
+      });
+
+      await server.receiveInspections(buildInspection());
+
+      expect(server.getDocument('stops', 'stop-1').status).toBe('done');
+      expect(server.getDocument('carts', 'cart-42').status).toBe('rented');
+      expect(server.getDocument('stops', 'pickup-1')).toEqual(
+        buildPickupStop()
+      );
+      expect(server.getDocument('bookings', 'booking-1')).toMatchObject({
+        status: 'canceled',
+        deleted: false,
+        held_cart_ids: ['cart-42'],
+      });
+      expect(server.listAlertDetails()).toMatchObject([
+        { kind: 'delivered_after_cancel', booking_id: 'booking-1' },
+      ]);
+    }
+  );
+
+  it('restores a cart that an edit removed', async () => {
+    const server = createServerAfterCartEdit();
+
+    await server.receiveInspections(buildInspection());
+
+    expect(server.getDocument('stops', 'pickup-1').status).toBe('open');
+    expect(server.getDocument('bookings', 'booking-1')).toMatchObject({
+      status: 'active',
+      cart_ids: ['cart-17', 'cart-42'],
+    });
+    expect(server.listAlertDetails()).toMatchObject([
+      { kind: 'delivered_after_cancel' },
+    ]);
+  });
+
+  it('leaves no second drop-off when the driver delivered the cart that the edit added', async () => {
+    const server = createServerAfterCartEdit();
+
+    await server.receiveInspections(buildInspection({ cart_id: 'cart-17' }));
+
+    expect(server.getDocument('stops', 'stop-2').status).toBe('canceled');
+    expect(server.getDocument('bookings', 'booking-1')).toMatchObject({
+      status: 'active',
+      held_cart_ids: ['cart-17'],
+    });
+  });
+});
+
+describe('arrival order', () => {
+  async function getOutcome(inspections) {
+    const server = createInspectionServer(buildTwoCartRental());
+    await server.receiveInspections(...inspections);
+    const { status, cart_ids, held_cart_ids } = server.getDocument(
+      'bookings',
+      'booking-1'
+    );
+    return {
+      status,
+      held_cart_ids,
+      cart_ids: [...cart_ids].sort(),
+      carts: ['cart-42', 'cart-17', 'cart-9'].map((id) =>
+        server.getDocument('carts', id)
+      ),
+      stopStatuses: server.database
+        .listDocuments('stops')
+        .map((stop) => stop.status),
+    };
+  }
+
+  it('completes the booking when the Check Out of a substitute cart arrives first', async () => {
+    const server = createInspectionServer();
+
+    await server.receiveInspections(
+      buildCheckout({ cart_id: 'cart-17' }),
+      buildInspection({ cart_id: 'cart-17' })
+    );
+
+    expect(server.getDocument('bookings', 'booking-1')).toMatchObject({
+      status: 'completed',
+      held_cart_ids: [],
+    });
+    expect(server.getDocument('carts', 'cart-17').status).toBe('available');
+  });
+
+  it('does not affect the booking or the carts, whichever carts were handled', async () => {
+    const cartPair = fc.shuffledSubarray(['cart-42', 'cart-17', 'cart-9'], {
+      minLength: 2,
+      maxLength: 2,
+    });
+    const permutation = fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 });
+
+    await fc.assert(
+      fc.asyncProperty(
+        cartPair,
+        cartPair,
+        permutation,
+        async (deliveredIds, collectedIds, indexes) => {
+          const inspections = [
+            buildInspection({ cart_id: deliveredIds[0] }),
+            buildInspection({
+              id: 'inspection-2',
+              stop_id: 'stop-2',
+              cart_id: deliveredIds[1],
+            }),
+            buildCheckout({ cart_id: collectedIds[0] }),
+            buildCheckout({
+              id: 'checkout-2',
+              stop_id: 'pickup-2',
+              cart_id: collectedIds[1],
+            }),
+          ];
+
+          const outcome = await getOutcome(
+            indexes.map((index) => inspections[index])
+          );
+
+          expect(outcome).toEqual(await getOutcome(inspections));
+          expect(outcome.stopStatuses).toEqual([
+            'done',
+            'done',
+            'done',
+            'done',
+          ]);
+          expect(outcome.held_cart_ids).toEqual(
+            deliveredIds.filter((id) => !collectedIds.includes(id))
+          );
+        }
+      ),
+      { numRuns: 1000 }
+    );
+  });
+});
