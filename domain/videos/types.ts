@@ -33,8 +33,16 @@ export interface Video extends CompanyDocument, VideoFile {
   created_at: Instant;
   /** Server-only, as are the fields below. */
   remote_key?: string;
-  upload_id?: string;
-  /** The `file_id` that `upload_id` was created for. */
-  upload_file_id?: string;
   uploaded_at?: Instant;
+  /** The latest multipart upload, which can belong to a replaced file. */
+  upload_id?: string;
+  upload_key?: string;
+  /** True until that upload is completed or removed from the bucket. */
+  upload_open?: boolean;
+}
+
+/** Identifies one file of one video. */
+export interface VideoKey {
+  video_id: string;
+  file_id: string;
 }
