@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { useVideoCapture } from '@/components/inspections/useVideoCapture';
+import { useLinks } from '@/components/links/useLinks';
+import { showStorageError } from '@/components/outbox/showStorageError';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { showToast } from '@/components/ui/showToast';
+import { useSession } from '@/contexts/sessionContext';
+import type { Video, VideoSource } from '@/domain/videos/types';
+
+const SOURCES: VideoSource[] = ['library', 'camera'];
+
+interface ReplaceVideoActionsProps {
+  video: Video;
+}
+
+export function ReplaceVideoActions({
+  video,
+}: ReplaceVideoActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { uploads } = useSession();
+  const { openPhoneSettings } = useLinks();
+  const { captureVideo, deniedSources, activeSource } = useVideoCapture();
+  const sources = SOURCES.filter((source) => !deniedSources.includes(source));
+
+  async function replaceVideo(source: VideoSource): Promise<void> {
+    const file = await captureVideo({ source, targetId: video.id });
+    if (!file) return;
+    await uploads.replaceFile(video, file);
+    showToast({ title: t('videos.replaced') });
+  }
+
+  if (sources.length === 0) {
+    return (
+      <>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >
+          {t('videos.sourcesDenied')}
+        </AppText>
+        <Button
+          label={t('common.openSettings')}
+          variant="secondary"
+          size="compact"
+          onPress={openPhoneSettings}
+        />
+      </>
+    );
+  }
+
+  return (
+    <ButtonRow>
+      {sources.map((source) => (
+        <Button
+          key={source}
+          label={t(`videos.replace.${source}`)}
+          variant={source === sources.at(-1) ? 'primary' : 'secondary'}
+          size="compact"
+          loading={activeSource === source}
+          onPress={() => replaceVideo(source).catch(showStorageError)}
+        />
+      ))}
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import {
+  THUMBNAIL_SIZE,
+  VideoThumbnail,
+} from '@/components/inspections/VideoThumbnail';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/contexts/sessionContext';
+import type { UploadItem } from '@/lib/uploads/types';
+import {
+  UPLOAD_PHASES,
+  getSentPercent,
+  needsAttention,
+} from '@/lib/uploads/uploadPhases';
+
+import { ReplaceVideoActions } from './ReplaceVideoActions';
+import { UploadAccessory } from './UploadAccessory';
+import { UploadStatusLine } from './UploadStatusLine';
+
+interface UploadCardProps {
+  item: UploadItem;
+}
+
+export function UploadCard({ item }: UploadCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { uploads } = useSession();
+  const { uploadId, video, title, status } = item;
+  const sentBytes = useStore(uploads.progress, (state) => state[uploadId] ?? 0);
+  const percent = getSentPercent(item, sentBytes);
+  const isFileMissing = status === 'missing_file';
+  const hasProgressBar =
+    status === 'sending' || UPLOAD_PHASES[status] === 'waiting';
+
+  function retryUpload(): void {
+    uploads.retryUpload(uploadId);
+  }
+
+  return (
+    <Card testID={`upload-${video.id}`}>
+      <View style={styles.row}>
+        {isFileMissing ? (
+          <IconTile
+            icon={IconVideoOff}
+            tone="danger"
+            shape="square"
+            size={THUMBNAIL_SIZE}
+          />
+        ) : (
+          <VideoThumbnail localUri={video.local_uri} />
+        )}
+        <View
+          accessible
+          style={styles.text}
+        >
+          <AppText variant="bodyStrong">{title}</AppText>
+          <UploadStatusLine
+            item={item}
+            sentBytes={sentBytes}
+          />
+        </View>
+        <UploadAccessory
+          status={status}
+          percent={percent}
+          onRetry={retryUpload}
+        />
+      </View>
+      {hasProgressBar && (
+        <ProgressBar
+          // A recycled row must not animate from another video's progress.
+          key={uploadId}
+          progress={percent / 100}
+          label={t('videos.progressLabel', { title })}
+        />
+      )}
+      {isFileMissing && <ReplaceVideoActions video={video} />}
+      {needsAttention(item) && !isFileMissing && (
+        <Button
+          label={t('common.retry')}
+          size="compact"
+          onPress={retryUpload}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { formatMegabytes } from '@/domain/inspections/formatVideo';
+import { useData } from '@/hooks/useData';
+import type { UploadItem } from '@/lib/uploads/types';
+import { needsAttention } from '@/lib/uploads/uploadPhases';
+import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+
+import { RetryCountdown } from './RetryCountdown';
+
+interface UploadStatusLineProps {
+  item: UploadItem;
+  sentBytes: number;
+}
+
+export function UploadStatusLine({
+  item,
+  sentBytes,
+}: UploadStatusLineProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useData((state) => state.today);
+  const timeZone = useData((state) => state.company.timezone);
+
+  function renderStatus({ status, retryAt, video }: UploadItem): ReactNode {
+    switch (status) {
+      case 'sent':
+      case 'discarded':
+        return formatRelativeInstant(video.created_at, today, timeZone);
+      case 'retrying':
+        return (
+          retryAt && (
+            <RetryCountdown
+              key={retryAt}
+              retryAt={retryAt}
+            />
+          )
+        );
+      case 'sending':
+        return t('videos.status.sending', {
+          sent: formatMegabytes(sentBytes),
+          total: formatMegabytes(video.bytes),
+        });
+      default:
+        return t(`videos.status.${status}`);
+    }
+  }
+
+  return (
+    <AppText
+      variant="caption"
+      color={needsAttention(item) ? 'danger' : 'textSecondary'}
+    >
+      {renderStatus(item)}
+    </AppText>
+  );
+}
