@@ -1,5 +1,40 @@
 import type { ReactNode } from 'react';
 
-export function LockScreenSection(): ReactNode {
-  return null;
+import { useStore } from 'zustand';
+
+import { standInLockScreen } from '@/dev/standIns/createStandInLockScreen';
+
+declare module '@/dev/preview/types' {
+  interface PreviewControls {
+    lockScreen: typeof standInLockScreen;
+  }
+}
+
+export const title = 'Lock Screen';
+
+export const controls = { lockScreen: standInLockScreen };
+
+export function Section(): ReactNode {
+  const { content, tapCount } = useStore(standInLockScreen);
+  if (!content) return <p>No uploads to show.</p>;
+  return (
+    <>
+      <p>{content.summary}</p>
+      {content.uploads.map((upload) => (
+        <div key={upload.videoId}>
+          {upload.title}
+          <p>{upload.statusText}</p>
+          <progress
+            value={upload.progress}
+            style={{ width: '100%' }}
+          />
+        </div>
+      ))}
+      <button
+        onClick={() => standInLockScreen.setState({ tapCount: tapCount + 1 })}
+      >
+        Tap the status
+      </button>
+    </>
+  );
 }
