@@ -1,5 +1,7 @@
+import type { Stop } from '@/domain/stops/types';
 import type { VideoFile } from '@/domain/videos/types';
 
+import { INSPECTION_KIND_BY_STOP_TYPE } from './checklists';
 import type { Inspection } from './types';
 import type { VideoFailure } from './videoFailures';
 
@@ -21,6 +23,16 @@ export interface InspectionDraft
   video: VideoFile | null;
   /** Why the latest attempt attached no video. */
   video_failure: VideoFailure | null;
+}
+
+export function getStopSubject(stop: Stop): InspectionSubject {
+  return {
+    kind: INSPECTION_KIND_BY_STOP_TYPE[stop.type],
+    stop_id: stop.id,
+    booking_id: stop.booking_id,
+    cart_id: stop.cart_id,
+    truck_id: null,
+  };
 }
 
 export function createBlankDraft(

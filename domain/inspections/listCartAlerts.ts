@@ -3,6 +3,7 @@ import type { Booking } from '@/domain/bookings/types';
 import { getCompanyDate } from '@/domain/time/companyTime';
 
 import type { CompletionChanges, CompletionTarget } from './completeStop';
+import { hasProblemReport } from './problemReports';
 import type { Inspection } from './types';
 
 interface AppliedInspection {
@@ -91,7 +92,7 @@ export function listCartAlerts(applied: AppliedInspection): AlertDetails[] {
   if (stop.type === 'dropoff' && stop.status === 'canceled')
     alerts.push({ ...references, kind: 'delivered_after_cancel' });
   // A report reaches the office even when the stop was already done.
-  if (problems.length > 0 || note !== '')
+  if (hasProblemReport(applied.inspection))
     alerts.push({ ...references, kind: 'cart_problem', problems, note });
   return alerts;
 }

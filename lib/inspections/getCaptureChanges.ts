@@ -8,5 +8,8 @@ export function getCaptureChanges(
 ): Partial<InspectionDraft> {
   if (result.status === 'captured')
     return { video: result.file, video_failure: null };
-  return { video_failure: result.status === 'failed' ? result.failure : null };
+  // A denial is not stored, because the phone's settings can end it at any time.
+  const hasFailed =
+    result.status === 'failed' && result.failure.code !== 'denied';
+  return { video_failure: hasFailed ? result.failure : null };
 }

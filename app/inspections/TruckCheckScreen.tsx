@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import IconTruck from '@tabler/icons-react-native/IconTruck';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { TruckCheckForm } from '@/components/inspections/TruckCheckForm';
+import { UnavailableInspection } from '@/components/inspections/UnavailableInspection';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
+import { useData } from '@/hooks/useData';
+import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+
+export function TruckCheckScreen({
+  navigation,
+  route,
+}: StackScreenProps<'TruckCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const { kind } = route.params;
+  const loadState = useDataLoadState();
+  const hasDraft = useInspectionDrafts().drafts.some(
+    (draft) => draft.kind === kind
+  );
+  const trucks = Object.values(useData((state) => state.trucks))
+    .filter((truck) => !truck.retired)
+    .sort((left, right) => compareCartNumbers(left.name, right.name));
+
+  if (trucks.length === 0 && !hasDraft) {
+    return (
+      <StackScreen title={t(`inspections.title.${kind}`)}>
+        <UnavailableInspection
+          loadState={loadState}
+          icon={IconTruck}
+          title={t('inspections.truck.emptyTitle')}
+          message={t('inspections.truck.emptyMessage')}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <TruckCheckForm
+      key={kind}
+      kind={kind}
+      trucks={trucks}
+      onChangeKind={(nextKind) => navigation.setParams({ kind: nextKind })}
+    />
+  );
+}

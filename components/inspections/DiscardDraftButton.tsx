@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import { useTranslation } from 'react-i18next';
+
+import { showStorageError } from '@/components/outbox/showStorageError';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useSession } from '@/contexts/sessionContext';
+import type { InspectionDraft } from '@/domain/inspections/drafts';
+
+interface DiscardDraftButtonProps {
+  draft: InspectionDraft;
+  onDiscarded: () => void;
+}
+
+export function DiscardDraftButton({
+  draft,
+  onDiscarded,
+}: DiscardDraftButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { drafts } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function discardDraft(): void {
+    setIsConfirming(false);
+    drafts.discardDraft(draft.id).then(onDiscarded, showStorageError);
+  }
+
+  return (
+    <>
+      <Button
+        label={t('inspections.discard.action')}
+        icon={IconTrash}
+        variant="link"
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        destructive
+        icon={IconTrash}
+        title={t('inspections.discard.title')}
+        message={t(
+          `inspections.discard.${draft.video ? 'messageWithVideo' : 'message'}`
+        )}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('inspections.discard.keep')}
+        onConfirm={discardDraft}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SelectionMark } from '@/components/ui/SelectionMark';
+import { spacing } from '@/constants/theme';
+import {
+  DRAFT_STEPS,
+  type DraftProgress,
+  type DraftStep,
+} from '@/domain/inspections/getDraftProgress';
+
+interface StepSectionProps {
+  step: DraftStep;
+  progress: DraftProgress;
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}
+
+/** A numbered section whose number becomes a check mark when `step` is done. */
+export function StepSection({
+  step,
+  progress,
+  title,
+  hint,
+  children,
+}: StepSectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={title}
+        leading={
+          <SelectionMark
+            checked={progress[step]}
+            stepNumber={DRAFT_STEPS.indexOf(step) + 1}
+          />
+        }
+      />
+      <View style={styles.content}>
+        {hint ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >
+            {hint}
+          </AppText>
+        ) : null}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  content: { gap: spacing.sm },
+});
