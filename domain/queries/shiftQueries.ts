@@ -57,6 +57,20 @@ export function queryShiftsBetween(
   ]);
 }
 
+/** `until` is exclusive. */
+export function queryUserShiftsBetween(
+  companyId: string,
+  userId: string,
+  since: Instant,
+  until: Instant
+): Query<'shifts'> {
+  return createCompanyQuery('shifts', companyId, [
+    ['user_id', '==', userId],
+    ['clock_in', '>=', since],
+    ['clock_in', '<', until],
+  ]);
+}
+
 export function queryShiftPoints(
   companyId: string,
   userId: string,

@@ -1,0 +1,71 @@
+import { unparse } from 'papaparse';
+
+import {
+  MINUTES_PER_HOUR,
+  formatMilesFigure,
+} from '@/domain/shifts/formatShifts';
+import { type ShiftSummary, getShiftNotes } from '@/domain/shifts/shiftSummary';
+import { getLastCorrection } from '@/domain/shifts/shiftTimes';
+import type { Timesheet } from '@/domain/shifts/timesheets';
+import { getCompanyDateTime } from '@/domain/time/companyTime';
+import type { Instant } from '@/domain/time/types';
+import type { User } from '@/domain/users/types';
+import { translator } from '@/translation';
+
+/** Without it, Excel reads accented names in the system's legacy encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+/** Papa Parse's default pattern misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+
+function buildRow(
+  user: User,
+  summary: ShiftSummary,
+  timeZone: string
+): Record<string, string> {
+  const { t } = translator;
+  const { shift, date, start, end, minutes, miles } = summary;
+  const correction = getLastCorrection(shift);
+  const hasServerTimes = correction !== null || end !== shift.clock_out;
+
+  function formatInstant(instant: Instant | null): string {
+    if (!instant) return '';
+    const local = getCompanyDateTime(instant, timeZone);
+    return `${local.date} ${local.time}`;
+  }
+
+  return {
+    [t('timesheets.csv.driver')]: user.full_name,
+    [t('timesheets.csv.email')]: user.email,
+    [t('timesheets.csv.date')]: date,
+    [t('timesheets.csv.clockIn')]: formatInstant(start),
+    [t('timesheets.csv.clockOut')]: formatInstant(end),
+    // An open shift has no payable hours yet.
+    [t('timesheets.csv.hours')]: end
+      ? (minutes / MINUTES_PER_HOUR).toFixed(2)
+      : '',
+    [t('timesheets.csv.minutes')]: end ? String(minutes) : '',
+    [t('timesheets.csv.miles')]: miles === null ? '' : formatMilesFigure(miles),
+    [t('timesheets.csv.notes')]: getShiftNotes(summary)
+      .map((note) => t(`clock.notes.${note}`))
+      .join('; '),
+    [t('timesheets.csv.originalClockIn')]: hasServerTimes
+      ? formatInstant(shift.clock_in)
+      : '',
+    [t('timesheets.csv.originalClockOut')]: hasServerTimes
+      ? formatInstant(shift.clock_out)
+      : '',
+    [t('timesheets.csv.correctedBy')]: correction?.corrected_by_name ?? '',
+    [t('timesheets.csv.reason')]: correction?.reason ?? '',
+  };
+}
+
+/** Returns one row per shift, with times in `timeZone`. */
+export function buildTimesheetCsv(
+  timesheets: readonly Timesheet[],
+  timeZone: string
+): string {
+  const rows = timesheets.flatMap(({ user, summaries }) =>
+    summaries.map((summary) => buildRow(user, summary, timeZone))
+  );
+  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+}
