@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { BookingForm } from '@/components/bookings/BookingForm';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useSession } from '@/contexts/sessionContext';
+import { createIdQuery } from '@/domain/database/query';
+import { useDocuments } from '@/hooks/useDocuments';
+
+export function BookingFormScreen({
+  navigation,
+  route,
+}: StackScreenProps<'BookingForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { companyId } = useSession();
+  const { bookingId, step } = route.params ?? {};
+  const {
+    documents: [booking],
+    status,
+    retryLoad,
+  } = useDocuments(
+    bookingId ? createIdQuery('bookings', companyId, bookingId) : null
+  );
+
+  if (!bookingId) return <BookingForm booking={null} />;
+  if (booking)
+    return (
+      <BookingForm
+        key={booking.id}
+        booking={booking}
+        initialStep={step}
+      />
+    );
+
+  return (
+    <StackScreen title={t('bookings.form.editTitle')}>
+      {status === 'loading' && <SkeletonList />}
+      {(status === 'offline' || status === 'error') && (
+        <ErrorState
+          variant={status}
+          onRetry={retryLoad}
+        />
+      )}
+      {status === 'ready' && (
+        <EmptyState
+          icon={IconCalendarX}
+          title={t('bookings.notFound.title')}
+          message={t('bookings.notFound.message')}
+          action={{
+            label: t('common.close'),
+            onPress: () => navigation.goBack(),
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}

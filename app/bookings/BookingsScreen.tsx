@@ -1,0 +1,140 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useTranslation } from 'react-i18next';
+
+import { BookingList } from '@/components/bookings/BookingList';
+import {
+  BOOKING_SEGMENTS,
+  type BookingSegment,
+} from '@/components/bookings/buildBookingRows';
+import { SetupGuide } from '@/components/setup/SetupGuide';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { NoResultsState } from '@/components/ui/NoResultsState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { spacing } from '@/constants/theme';
+import { useSession } from '@/contexts/sessionContext';
+import {
+  queryPastBookings,
+  queryUpcomingBookings,
+} from '@/domain/queries/bookingQueries';
+import { queryActiveBookings } from '@/domain/queries/syncQueries';
+import { useBookingSearch } from '@/hooks/useBookingSearch';
+import { useDocuments } from '@/hooks/useDocuments';
+import { usePagedDocuments } from '@/hooks/usePagedDocuments';
+
+export function BookingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { companyId } = useSession();
+  const [segment, setSegment] = useState<BookingSegment>('upcoming');
+  const [searchText, setSearchText] = useState('');
+  const isSearch = searchText.trim() !== '';
+
+  const upcoming = usePagedDocuments(queryUpcomingBookings(companyId));
+  const active = useDocuments(queryActiveBookings(companyId));
+  const past = usePagedDocuments(
+    segment === 'past' ? queryPastBookings(companyId) : null
+  );
+  const searchResult = useBookingSearch(searchText);
+  const hasCounts =
+    upcoming.status === 'ready' ||
+    upcoming.documents.length + active.documents.length > 0;
+
+  function openNewBooking(): void {
+    navigation.navigate('BookingForm');
+  }
+
+  return (
+    <TabScreen
+      title={t('bookings.title')}
+      subtitle={
+        hasCounts
+          ? t('bookings.counts', {
+              active: active.documents.length,
+              upcoming: `${upcoming.documents.length}${upcoming.hasNextPage ? '+' : ''}`,
+            })
+          : undefined
+      }
+      layout="fill"
+      toolbar={
+        <>
+          <View style={styles.searchRow}>
+            <SearchField
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t('bookings.searchPlaceholder')}
+              style={styles.searchField}
+            />
+            <Button
+              label={t('bookings.new')}
+              aria-label={t('bookings.newBooking')}
+              icon={IconPlus}
+              size="compact"
+              onPress={openNewBooking}
+            />
+          </View>
+          {!isSearch && (
+            <SegmentedControl
+              aria-label={t('bookings.title')}
+              options={BOOKING_SEGMENTS.map((value) => ({
+                value,
+                label: t(`bookings.segments.${value}`),
+              }))}
+              value={segment}
+              onChange={setSegment}
+            />
+          )}
+        </>
+      }
+    >
+      {isSearch ? (
+        <BookingList
+          isSearch
+          result={searchResult}
+          emptyState={
+            <NoResultsState
+              query={searchText.trim()}
+              onClear={() => setSearchText('')}
+            />
+          }
+        />
+      ) : (
+        <BookingList
+          key={segment}
+          isSearch={false}
+          result={{ upcoming, active, past }[segment]}
+          emptyState={
+            <>
+              <SetupGuide />
+              <EmptyState
+                title={t(`bookings.empty.${segment}.title`)}
+                message={t(`bookings.empty.${segment}.message`)}
+                action={
+                  segment === 'upcoming'
+                    ? {
+                        label: t('bookings.addBooking'),
+                        icon: IconPlus,
+                        onPress: openNewBooking,
+                      }
+                    : undefined
+                }
+              />
+            </>
+          }
+        />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  searchField: { flex: 1 },
+});

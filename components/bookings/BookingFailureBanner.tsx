@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
+import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { useData } from '@/hooks/useData';
+import type { CommandResponse } from '@/lib/session/sendCommand';
+
+import { type ConflictActions, ConflictBanner } from './ConflictBanner';
+
+export type BookingFailure = Exclude<
+  CommandResponse<
+    'saveBooking' | 'cancelBooking' | 'rescheduleStop' | 'replaceCart'
+  >,
+  { ok: true } | { code: 'booking_changed' }
+>;
+
+interface BookingFailureBannerProps extends ConflictActions {
+  failure: BookingFailure | null;
+}
+
+export function BookingFailureBanner({
+  failure,
+  ...actions
+}: BookingFailureBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  const carts = useData((state) => state.carts);
+  if (!failure) return null;
+
+  switch (failure.code) {
+    case 'cart_conflict':
+      return (
+        <ConflictBanner
+          conflicts={failure.conflicts}
+          {...actions}
+        />
+      );
+    case 'offline':
+    case 'unreachable':
+      return (
+        <Banner
+          tone="danger"
+          icon={IconCloudOff}
+          message={t(`failures.${failure.code}`)}
+        />
+      );
+    case 'server_error':
+    case 'forbidden':
+    case 'invalid_input':
+    case 'not_found':
+      return (
+        <Banner
+          tone="danger"
+          icon={IconAlertTriangle}
+          message={t(`failures.${failure.code}`)}
+        />
+      );
+    default: {
+      const cart = 'cart_id' in failure ? carts[failure.cart_id] : undefined;
+      return (
+        <Banner
+          tone="danger"
+          icon={IconAlertTriangle}
+          message={t(`bookings.refusals.${failure.code}`, {
+            number: cart?.number ?? '',
+          })}
+        />
+      );
+    }
+  }
+}

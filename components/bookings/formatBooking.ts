@@ -1,0 +1,63 @@
+import type { StopSchedule } from '@/domain/bookings/bookingSchedule';
+import { BOOKING_ERROR_CODES } from '@/domain/bookings/bookingSchema';
+import type { Booking } from '@/domain/bookings/types';
+import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
+import type { Cart } from '@/domain/fleet/types';
+import {
+  formatDateFromToday,
+  getCalendarYear,
+} from '@/domain/time/formatDateFromToday';
+import { formatWindow } from '@/domain/time/formatTimes';
+import type { CalendarDate } from '@/domain/time/types';
+import { translator } from '@/translation';
+
+/** Returns "Cart 42" or "Carts 2, 10", with "+3" for those beyond `maxCount`. */
+export function formatCartList(
+  cartIds: readonly string[],
+  cartsById: Record<string, Cart>,
+  maxCount = cartIds.length
+): string {
+  const numbers = cartIds
+    .flatMap((id) => cartsById[id]?.number ?? [])
+    .sort(compareCartNumbers);
+  const carts = translator.t('bookings.carts', {
+    count: numbers.length,
+    numbers: numbers.slice(0, maxCount).join(', '),
+  });
+  return numbers.length > maxCount
+    ? translator.t('bookings.moreCarts', {
+        carts,
+        count: numbers.length - maxCount,
+      })
+    : carts;
+}
+
+/** Returns the year in which `booking` starts, or null for the year of `today`. */
+export function formatBookingYear(
+  booking: Booking,
+  today: CalendarDate
+): string | null {
+  const year = getCalendarYear(booking.start_date);
+  return year === getCalendarYear(today) ? null : year;
+}
+
+/** Returns the text for an error `message` of the booking schema. */
+export function formatBookingError(message: string): string {
+  const code = BOOKING_ERROR_CODES.find((knownCode) => knownCode === message);
+  return translator.t(
+    code ? `bookings.errors.${code}` : 'failures.invalid_input'
+  );
+}
+
+/** Returns "Sat, Jul 17 · 2–4 PM". */
+export function formatStopSchedule(
+  schedule: StopSchedule,
+  today: CalendarDate
+): string {
+  const windowText = formatWindow(
+    schedule.window_start,
+    schedule.window_end,
+    'compact'
+  );
+  return `${formatDateFromToday(schedule.date, today)} · ${windowText}`;
+}

@@ -1,0 +1,72 @@
+import { useEffect, useState } from 'react';
+
+import { useSession } from '@/contexts/sessionContext';
+import { toSearchToken } from '@/domain/bookings/buildSearchTokens';
+import { indexById } from '@/domain/database/mergeDocuments';
+import {
+  queryBookingsByCart,
+  queryBookingsByToken,
+} from '@/domain/queries/bookingQueries';
+import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
+import { parseSearchText } from '@/domain/search/parseSearchText';
+
+import { useData } from './useData';
+import {
+  type PagedDocumentsResult,
+  usePagedDocuments,
+} from './usePagedDocuments';
+
+export const SEARCH_DEBOUNCE_MS = 250;
+
+/**
+ * Matches the phone's bookings on each keystroke, and adds the server's once
+ * typing pauses. The documents are unordered.
+ */
+export function useBookingSearch(
+  searchText: string
+): PagedDocumentsResult<'bookings'> {
+  const {
+    companyId,
+    services: { clock },
+  } = useSession();
+  const carts = useData((state) => state.carts);
+  const syncedBookings = useData((state) => state.bookings);
+  const [debouncedText, setDebouncedText] = useState(searchText);
+
+  useEffect(
+    () =>
+      clock.setTimer(() => setDebouncedText(searchText), SEARCH_DEBOUNCE_MS),
+    [clock, searchText]
+  );
+
+  // A query has one array filter, so it takes the longest term and the matcher the rest.
+  const [term] = parseSearchText(debouncedText, Object.values(carts)).sort(
+    (left, right) => (right.prefix?.length ?? 0) - (left.prefix?.length ?? 0)
+  );
+  const byToken = usePagedDocuments(
+    term?.prefix
+      ? queryBookingsByToken(companyId, toSearchToken(term.prefix))
+      : null
+  );
+  const byCart = usePagedDocuments(
+    term?.cartIds[0] ? queryBookingsByCart(companyId, term.cartIds[0]) : null
+  );
+  const results = [byToken, byCart];
+  const candidates = Object.values({
+    ...syncedBookings,
+    ...indexById(results.flatMap((result) => result.documents)),
+  });
+  const matchesSearch = createRentalMatcher(searchText, carts);
+  const serverStatus =
+    byToken.status === 'ready' ? byCart.status : byToken.status;
+
+  return {
+    documents: candidates.filter(
+      (booking) => !booking.deleted && matchesSearch(booking)
+    ),
+    status: debouncedText === searchText ? serverStatus : 'loading',
+    hasNextPage: results.some((result) => result.hasNextPage),
+    loadNextPage: () => results.forEach((result) => result.loadNextPage()),
+    retryLoad: () => results.forEach((result) => result.retryLoad()),
+  };
+}
