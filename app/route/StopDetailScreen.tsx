@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { StopDetailView } from '@/components/stopDetail/StopDetailView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useStopDetail } from '@/hooks/useStopDetail';
+
+export function StopDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'StopDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { stop, booking, status, retryLoad } = useStopDetail(
+    route.params.stopId
+  );
+
+  // A notification can change `stopId` while a sheet for the previous stop is open.
+  if (stop && booking)
+    return (
+      <StopDetailView
+        key={stop.id}
+        stop={stop}
+        booking={booking}
+      />
+    );
+
+  return (
+    <StackScreen title={t('stopDetail.title')}>
+      {status === 'loading' && <SkeletonList />}
+      {(status === 'offline' || status === 'error') && (
+        <ErrorState
+          variant={status}
+          onRetry={retryLoad}
+        />
+      )}
+      {status === 'ready' && (
+        <EmptyState
+          icon={IconMapPinOff}
+          title={t('stopDetail.missing.title')}
+          message={t('stopDetail.missing.message')}
+          action={{
+            label: t('stopDetail.missing.action'),
+            onPress: navigation.goBack,
+          }}
+        />
+      )}
+    </StackScreen>
+  );
+}

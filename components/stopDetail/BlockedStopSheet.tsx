@@ -1,0 +1,133 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { yupResolver } from '@hookform/resolvers/yup';
+import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
+import IconDots from '@tabler/icons-react-native/IconDots';
+import IconMapPinQuestion from '@tabler/icons-react-native/IconMapPinQuestion';
+import IconTool from '@tabler/icons-react-native/IconTool';
+import IconUserOff from '@tabler/icons-react-native/IconUserOff';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { showStorageError } from '@/components/outbox/showStorageError';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { Button } from '@/components/ui/Button';
+import { FieldMessage } from '@/components/ui/FieldMessage';
+import { FormTextField } from '@/components/ui/FormTextField';
+import type { IconSource } from '@/components/ui/Icon';
+import { OptionRow } from '@/components/ui/OptionRow';
+import { showToast } from '@/components/ui/showToast';
+import { spacing } from '@/constants/theme';
+import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import {
+  type BlockedReport,
+  blockedReportSchema,
+} from '@/domain/stops/blockedReportSchema';
+import { BLOCKED_REASONS, type BlockedReason } from '@/domain/stops/types';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
+
+const REASON_ICONS: Record<BlockedReason, IconSource> = {
+  guest_absent: IconUserOff,
+  no_access: IconBarrierBlock,
+  wrong_address: IconMapPinQuestion,
+  cart_problem: IconTool,
+  other: IconDots,
+};
+
+interface BlockedStopSheetProps {
+  stopId: string;
+  onClose: () => void;
+}
+
+/** Asks why a stop cannot be completed. Mount it only while it is open. */
+export function BlockedStopSheet({
+  stopId,
+  onClose,
+}: BlockedStopSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  const recordStopEvent = useRecordStopEvent(stopId);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: yupResolver(blockedReportSchema),
+    defaultValues: { note: '' },
+  });
+  const { errors, dirtyFields, isSubmitting } = formState;
+  const { field: reasonField } = useController({
+    control,
+    name: 'reason',
+    rules: { deps: 'note' },
+  });
+  const noteError =
+    errors.note?.type === 'max'
+      ? t('stopDetail.blocked.noteTooLong', { limit: MAX_NOTE_LENGTH })
+      : t('stopDetail.blocked.noteRequired');
+
+  function confirmReport(): void {
+    showToast({
+      title: t('stopDetail.blocked.saved'),
+      message: t(
+        `stopDetail.blocked.${isConnected ? 'sending' : 'sendingLater'}`
+      ),
+    });
+    onClose();
+  }
+
+  function submitReport(report: BlockedReport): Promise<void> {
+    return recordStopEvent({ kind: 'blocked', ...report }).then(
+      confirmReport,
+      showStorageError
+    );
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t('stopDetail.blocked.title')}
+      subtitle={t('stopDetail.blocked.subtitle')}
+      hasUnsavedInput={dirtyFields.note}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('stopDetail.blocked.submit')}
+          loading={isSubmitting}
+          onPress={handleSubmit(submitReport)}
+        />
+      }
+    >
+      <View
+        role="radiogroup"
+        style={styles.options}
+      >
+        {BLOCKED_REASONS.map((reason) => (
+          <OptionRow
+            key={reason}
+            role="radio"
+            icon={REASON_ICONS[reason]}
+            label={t(`route.blockedReason.${reason}`)}
+            checked={reasonField.value === reason}
+            onPress={() => reasonField.onChange(reason)}
+          />
+        ))}
+        <FieldMessage
+          error={errors.reason && t('stopDetail.blocked.reasonRequired')}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t(
+          `stopDetail.blocked.${reasonField.value === 'other' ? 'note' : 'optionalNote'}`
+        )}
+        formatError={() => noteError}
+        multiline
+      />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { showStorageError } from '@/components/outbox/showStorageError';
+import { StartInspectionButton } from '@/components/route/StartInspectionButton';
+import { useStopOwnership } from '@/components/route/useStopOwnership';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { showToast } from '@/components/ui/showToast';
+import type { Stop } from '@/domain/stops/types';
+import { useData } from '@/hooks/useData';
+import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
+
+import { BlockedStopSheet } from './BlockedStopSheet';
+
+interface DriverStopActionsProps {
+  /** An open stop, or an unfinished stop of the signed-in driver. */
+  stop: Stop;
+}
+
+export function DriverStopActions({
+  stop,
+}: DriverStopActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isSynced = useData((data) => stop.id in data.stops);
+  const isDue = useData((data) => stop.date <= data.today);
+  const { pendingStopIds, takeStop, giveBackStop } = useStopOwnership();
+  const recordStopEvent = useRecordStopEvent(stop.id);
+  const [isReporting, setIsReporting] = useState(false);
+  const isPending = pendingStopIds.includes(stop.id);
+
+  function undoArrival(): void {
+    recordStopEvent({ kind: 'arrival_undone', reason: null, note: '' }).then(
+      () => showToast({ title: t('stopDetail.arrivalUndone') }),
+      showStorageError
+    );
+  }
+
+  if (stop.status === 'open') {
+    return (
+      <Button
+        label={t('stopDetail.takeStop')}
+        loading={isPending}
+        onPress={() => takeStop(stop.id)}
+      />
+    );
+  }
+  return (
+    <>
+      {isSynced && <StartInspectionButton stop={stop} />}
+      <ButtonRow>
+        {stop.status === 'arrived' ? (
+          <Button
+            label={t('stopDetail.notHereYet')}
+            variant="secondary"
+            size="compact"
+            onPress={undoArrival}
+          />
+        ) : (
+          <Button
+            label={t('route.giveBack')}
+            variant="secondary"
+            size="compact"
+            loading={isPending}
+            onPress={() => giveBackStop(stop.id)}
+          />
+        )}
+        {isDue && (
+          <Button
+            label={t('route.blocked')}
+            variant="secondary"
+            size="compact"
+            onPress={() => setIsReporting(true)}
+          />
+        )}
+      </ButtonRow>
+      {isReporting && (
+        <BlockedStopSheet
+          stopId={stop.id}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
+    </>
+  );
+}

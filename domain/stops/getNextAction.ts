@@ -1,0 +1,51 @@
+import type { TruckInspectionKind } from '@/domain/inspections/types';
+import type { CalendarDate } from '@/domain/time/types';
+
+import type { DriverRoute } from './buildDriverRoute';
+import type { Stop } from './types';
+
+export type NextAction =
+  | { kind: 'stop'; stop: Stop }
+  | { kind: TruckInspectionKind }
+  | { kind: 'clock_out' };
+
+/** `skipped` also applies when the company has no truck. */
+export type TruckCheckState = 'due' | 'done' | 'skipped';
+
+export interface DriverDay {
+  today: CalendarDate;
+  route: DriverRoute;
+  truckChecks: Record<TruckInspectionKind, TruckCheckState>;
+  isClockedIn: boolean;
+}
+
+/**
+ * Returns the next of: the morning truck check, each stop that is not blocked,
+ * the end-of-day truck check, and clocking out.
+ */
+export function getNextAction({
+  today,
+  route,
+  truckChecks,
+  isClockedIn,
+}: DriverDay): NextAction | null {
+  const workableStops = route.dueStops.filter((stop) => !stop.blocked_reason);
+  // Today's windows can still be met, so they come before overdue stops.
+  const stop =
+    workableStops.find(({ date }) => date === today) ?? workableStops[0];
+  const hasStartedRoute =
+    route.doneStops.length > 0 ||
+    route.dueStops.some(
+      ({ date, status, blocked_reason }) =>
+        date === today && (status === 'arrived' || blocked_reason !== null)
+    );
+
+  if (stop) {
+    return truckChecks.truck_morning === 'due' && !hasStartedRoute
+      ? { kind: 'truck_morning' }
+      : { kind: 'stop', stop };
+  }
+  if (!hasStartedRoute && truckChecks.truck_eod !== 'done') return null;
+  if (truckChecks.truck_eod === 'due') return { kind: 'truck_eod' };
+  return isClockedIn ? { kind: 'clock_out' } : null;
+}

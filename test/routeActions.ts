@@ -1,0 +1,23 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { runInAct } from './renderApp';
+
+/** Runs the swipe action of `card` as a screen reader does. */
+export function fireSwipeAction(card, actionName) {
+  expect(card.props.accessibilityActions).toMatchObject([{ name: actionName }]);
+  fireEvent(card, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+export async function swipeStop(name, actionName) {
+  const card = await screen.findByRole('button', { name });
+  await runInAct(() => fireSwipeAction(card, actionName));
+}
+
+/** Changes a stop on the in-memory server, as the office would. */
+export function updateStop(app, stopId, fields) {
+  return runInAct(() =>
+    app.database.runTransaction(async (transaction) =>
+      transaction.update('stops', stopId, fields)
+    )
+  );
+}
