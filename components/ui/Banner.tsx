@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   /** The semibold start of the line. */
@@ -34,6 +35,7 @@ export function Banner({
   onPress,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' ? [title, message].join(' ') : undefined);
   const { text, fill } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[fill] }];
 

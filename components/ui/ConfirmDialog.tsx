@@ -13,6 +13,7 @@ import { Button, type ButtonProps } from './Button';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { OVERLAY_TRANSITION_MS, Overlay } from './Overlay';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -47,6 +48,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useAnnouncement(visible ? title : undefined);
   if (!visible) return null;
 
   function dismissDialog(): void {
@@ -69,6 +71,7 @@ export function ConfirmDialog({
         >
           <ScrollView
             alwaysBounceVertical={false}
+            style={styles.scrollView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -134,6 +137,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xl },
   actions: { gap: spacing.sm, paddingTop: spacing.sm },
 });

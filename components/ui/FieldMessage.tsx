@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldMessageProps {
   error?: string;
@@ -19,6 +20,7 @@ export function FieldMessage({
   error,
   hint,
 }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   if (!error && !hint) return null;
 
   return (

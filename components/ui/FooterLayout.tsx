@@ -20,6 +20,8 @@ export function FooterLayout({
 }: FooterLayoutProps): ReactElement {
   const { colors } = useTheme();
   const paddingBottom = useBottomPadding();
+  const borderColor =
+    bodyProps.layout === 'fit' ? colors.transparent : colors.border;
 
   return (
     <>
@@ -29,9 +31,7 @@ export function FooterLayout({
         <LayoutBody {...bodyProps} />
       </BottomInsetContext>
       {footer ? (
-        <View
-          style={[styles.footer, { paddingBottom, borderColor: colors.border }]}
-        >
+        <View style={[styles.footer, { paddingBottom, borderColor }]}>
           {footer}
         </View>
       ) : null}

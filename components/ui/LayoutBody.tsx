@@ -9,8 +9,11 @@ import { ScrollBody } from './ScrollBody';
 export interface LayoutBodyProps {
   /** Controls that stay above the scrolling content, such as a search field. */
   toolbar?: ReactNode;
-  /** `scroll` wraps `children` in a `ScrollBody`; `fill` is for an `ItemList` or a map. */
-  layout?: 'scroll' | 'fill';
+  /**
+   * `scroll` wraps `children` in a `ScrollBody`, and `fit` in one of their own
+   * height. `fill` is for an `ItemList` or a map.
+   */
+  layout?: 'scroll' | 'fit' | 'fill';
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
@@ -25,8 +28,13 @@ export function LayoutBody({
   return (
     <>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      {layout === 'scroll' ? (
-        <ScrollBody ref={scrollRef}>{children}</ScrollBody>
+      {layout !== 'fill' ? (
+        <ScrollBody
+          ref={scrollRef}
+          fitsContent={layout === 'fit'}
+        >
+          {children}
+        </ScrollBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

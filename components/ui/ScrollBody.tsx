@@ -8,18 +8,27 @@ import { useBottomInset } from './insets';
 
 interface ScrollBodyProps {
   ref?: Ref<ScrollView>;
+  /** Takes only the height of `children`. By default it takes all available height. */
+  fitsContent?: boolean;
   children: ReactNode;
 }
 
 /** A scrolling column with the screen gutters and bottom inset. */
-export function ScrollBody({ ref, children }: ScrollBodyProps): ReactElement {
+export function ScrollBody({
+  ref,
+  fitsContent = false,
+  children,
+}: ScrollBodyProps): ReactElement {
   const paddingBottom = useBottomInset();
+  // Yoga stretches a content-sized parent to its maximum when a child has flexGrow.
+  const flexGrow = fitsContent ? 0 : 1;
 
   return (
     <ScrollView
       ref={ref}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      style={{ flexGrow }}
+      contentContainerStyle={[styles.content, { flexGrow, paddingBottom }]}
     >
       {children}
     </ScrollView>
@@ -27,5 +36,5 @@ export function ScrollBody({ ref, children }: ScrollBodyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });

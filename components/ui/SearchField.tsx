@@ -17,6 +17,7 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
+  autoFocus?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -25,6 +26,7 @@ export function SearchField({
   value,
   onChangeText,
   placeholder,
+  autoFocus,
   'aria-label': accessibleName,
   style,
 }: SearchFieldProps): ReactElement {
@@ -46,6 +48,7 @@ export function SearchField({
         onChangeText={onChangeText}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -74,11 +74,11 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
     padding: spacing.xs,
   },
   pill: {
-    flexGrow: 1,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.full,

@@ -21,6 +21,7 @@ import { FooterLayout, type FooterLayoutProps } from './FooterLayout';
 import { IconButton } from './IconButton';
 import { OVERLAY_TRANSITION_MS } from './Overlay';
 import { useTopPadding } from './insets';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHEET_SPRING = {
   damping: 32,
@@ -42,6 +43,7 @@ export function SheetPanel({
   title,
   subtitle,
   onClose,
+  layout,
   ...layoutProps
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
@@ -52,8 +54,9 @@ export function SheetPanel({
     transform: [{ translateY: offsetY.get() }],
   }));
   const heightStyle =
-    layoutProps.layout === 'fill' ? styles.fullHeight : styles.contentHeight;
+    layout === 'fill' ? styles.fullHeight : styles.contentHeight;
 
+  useAnnouncement(title);
   useEffect(() => {
     offsetY.set(withSpring(0, SHEET_SPRING));
   }, [offsetY]);
@@ -126,7 +129,10 @@ export function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        <FooterLayout {...layoutProps} />
+        <FooterLayout
+          layout={layout === 'fill' ? 'fill' : 'fit'}
+          {...layoutProps}
+        />
       </Animated.View>
     </Animated.View>
   );

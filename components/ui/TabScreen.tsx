@@ -13,6 +13,7 @@ import { useTheme } from '@/contexts/themeContext';
 import { AppText } from './AppText';
 import { LayoutBody, type LayoutBodyProps } from './LayoutBody';
 import { BottomInsetContext, useTabBarOffset, useTopPadding } from './insets';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 /** The actions that the tab navigator shows in the header of every tab. */
 export const TabHeaderActionsContext = createContext<ReactNode>(null);
@@ -22,18 +23,23 @@ interface TabScreenProps extends LayoutBodyProps {
   subtitle?: string;
   /** This screen's own header actions, shown before the shared ones. */
   actions?: ReactNode;
+  /** Shows the content below the tab bar too, as a map needs. */
+  isFullBleed?: boolean;
 }
 
 export function TabScreen({
   title,
   subtitle,
   actions,
+  isFullBleed = false,
   ...bodyProps
 }: TabScreenProps): ReactElement {
   const { colors } = useTheme();
   const sharedActions = useContext(TabHeaderActionsContext);
   const paddingTop = useTopPadding();
-  const bottomInset = useTabBarOffset() + sizes.tabBar + spacing.lg;
+  const tabBarOffset = useTabBarOffset();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = tabBarOffset + sizes.tabBar + spacing.lg;
 
   return (
     <View
@@ -67,6 +73,17 @@ export function TabScreen({
       <BottomInsetContext value={bottomInset}>
         <LayoutBody {...bodyProps} />
       </BottomInsetContext>
+      {!isFullBleed && !isKeyboardVisible && (
+        <View
+          style={[
+            styles.mask,
+            {
+              height: tabBarOffset + sizes.tabBar / 2,
+              backgroundColor: colors.background,
+            },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -81,5 +98,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.gutter - spacing.xxs,
     paddingBottom: spacing.md,
   },
+  mask: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   titles: { flex: 1 },
 });

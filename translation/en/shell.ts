@@ -26,8 +26,8 @@ export const shell = {
     action: 'Reopen Cartside',
   },
   storageError: {
-    title: 'Can’t open your saved work',
+    title: 'Can’t open Cartside',
     message:
-      'Nothing was deleted. If your phone is full, free up some space, then try again.',
+      'Your saved work couldn’t be read, but nothing was deleted. If your phone is full, free up some space.',
   },
 } as const;

@@ -25,6 +25,19 @@ export const scenarios: ScreenshotScenario[] = [
     },
   },
   {
+    name: 'crash',
+    async prepareScreen(page) {
+      await page.getByRole('tab', { name: 'Route' }).waitFor();
+      await page.evaluate(() => {
+        const state = window.cartside.sessionManager.store.getState();
+        // Formatting this date throws while Route renders.
+        if (state.status === 'active')
+          state.session.data.setState({ today: 'invalid' });
+      });
+      await page.getByText('Something went wrong').waitFor();
+    },
+  },
+  {
     name: 'storage-error',
     user: null,
     hasSmallVariant: true,
