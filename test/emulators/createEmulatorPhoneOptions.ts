@@ -43,6 +43,12 @@ function createPhoneConnection(company, deviceStatus) {
   };
 }
 
+/** Stores a part of zeros in the dev bucket, for the fake video store. */
+async function putPart(url, byteCount) {
+  const body = new Uint8Array(byteCount);
+  return (await fetch(url, { method: 'PUT', body })).status;
+}
+
 /**
  * Returns `options` for `createTestPhone` or `renderApp`, changed so that the
  * phone uses the emulators. Its fake clock starts at the real time.
@@ -58,6 +64,7 @@ export function createEmulatorPhoneOptions(company, options = {}) {
       clock: createFakeClock(options.now ?? new Date().toISOString()),
       createId: () => randomUUID(),
       database: company.database,
+      objectStorage: { putPart },
     },
     services: {
       server: createPhoneConnection(company, deviceStatus),

@@ -1,0 +1,39 @@
+import type { Messaging } from 'firebase-admin/messaging';
+
+import type { PushSender } from '@/domain/services/pushSender';
+
+import { getErrorCode } from '../firebase/getErrorCode';
+
+/** The notification channel that the app creates. */
+const CHANNEL_ID = 'stops';
+
+/** Rejects when FCM refuses a push for any reason other than its token. */
+export function createFcmSender(
+  messaging: Pick<Messaging, 'send'>
+): PushSender {
+  return {
+    async sendPush({ token, title, body, data }) {
+      try {
+        await messaging.send({
+          token,
+          notification: { title, body },
+          // expo-notifications parses `data.body` as JSON into `content.data`.
+          // After a tap it has only `data`, so the text is repeated there.
+          data: { title, message: body, body: JSON.stringify(data) },
+          android: {
+            priority: 'high',
+            notification: { channelId: CHANNEL_ID },
+          },
+        });
+        return 'sent';
+      } catch (error) {
+        if (
+          getErrorCode(error) === 'messaging/registration-token-not-registered'
+        ) {
+          return 'unregistered';
+        }
+        throw error;
+      }
+    },
+  };
+}
