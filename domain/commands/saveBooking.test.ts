@@ -1,0 +1,238 @@
+import { executeCommand } from '@/domain/server/executeCommand';
+import {
+  buildBookedRental,
+  buildBookingInput,
+  buildEditInput,
+  createOwnerContext,
+  listNotifications,
+} from '@/test/bookingBuilders';
+import { COMPANY_ID, buildBooking, buildCart } from '@/test/builders';
+
+import { saveBooking } from './saveBooking';
+
+describe('a new booking', () => {
+  it('has one open drop-off and pickup per cart', async () => {
+    const context = createOwnerContext({ carts: buildBookedRental().carts });
+
+    await saveBooking(
+      context,
+      buildBookingInput({ cart_ids: ['cart-42', 'cart-51'] })
+    );
+
+    const dropoff = {
+      type: 'dropoff',
+      status: 'open',
+      date: '2027-07-10',
+      window_start: '10:00',
+    };
+    const pickup = {
+      type: 'pickup',
+      status: 'open',
+      date: '2027-07-17',
+      window_start: '09:00',
+    };
+    expect(context.database.listDocuments('stops')).toMatchObject([
+      { ...dropoff, cart_id: 'cart-42' },
+      { ...pickup, cart_id: 'cart-42' },
+      { ...dropoff, cart_id: 'cart-51' },
+      { ...pickup, cart_id: 'cart-51' },
+    ]);
+  });
+
+  it('is stored with its coordinates, held carts and search tokens', async () => {
+    const context = createOwnerContext();
+    context.geocoder.geocodeAddress = jest.fn(async () => ({ lat: 1, lng: 2 }));
+
+    const result = await saveBooking(context, buildBookingInput());
+
+    expect(result).toEqual({ ok: true, has_coordinates: true });
+    expect(context.geocoder.geocodeAddress).toHaveBeenCalledWith(
+      '214 Sandpiper Lane, Oak Island'
+    );
+    expect(context.database.listDocuments('bookings')).toMatchObject([
+      {
+        lat: 1,
+        lng: 2,
+        status: 'booked',
+        revision: 1,
+        created_by: 'owner-1',
+        held_cart_ids: ['cart-42'],
+        search_tokens: expect.arrayContaining(['whit']),
+      },
+    ]);
+  });
+
+  it('is written once when the save is repeated', async () => {
+    const context = createOwnerContext();
+    await saveBooking(context, buildBookingInput());
+    const onChange = jest.fn();
+    context.database.subscribeToChanges(onChange);
+
+    const result = await saveBooking(context, buildBookingInput());
+
+    expect(result.ok).toBe(true);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it('accepts a correction from a form that lost the first response', async () => {
+    const context = createOwnerContext();
+    await saveBooking(context, buildBookingInput());
+
+    await saveBooking(context, buildBookingInput({ notes: 'Side gate' }));
+
+    expect(context.database.listDocuments('bookings')).toMatchObject([
+      { notes: 'Side gate' },
+    ]);
+    expect(context.database.listDocuments('stops')).toHaveLength(2);
+  });
+
+  it.each([
+    ['2027-07-11', ['open_stop driver-1', 'open_stop driver-2']],
+    ['2027-07-12', []],
+  ])('starting on %s sends %j', async (startDate, expected) => {
+    const context = createOwnerContext();
+
+    await saveBooking(context, buildBookingInput({ start_date: startDate }));
+
+    expect(listNotifications(context)).toEqual(expected);
+  });
+
+  it.each([
+    ['cart_retired', { carts: [buildCart({ retired: true })] }],
+    ['not_found', { carts: [buildCart({ company_id: 'company-2' })] }],
+    [
+      'not_found',
+      {
+        bookings: [
+          buildBooking({ id: 'new-booking', company_id: 'company-2' }),
+        ],
+      },
+    ],
+  ])(
+    'returns %s for a document that it may not use (%#)',
+    async (code, documents) => {
+      const context = createOwnerContext(documents);
+
+      expect(await saveBooking(context, buildBookingInput())).toMatchObject({
+        code,
+      });
+      expect(context.database.listDocuments('stops')).toEqual([]);
+    }
+  );
+});
+
+describe('conflicts', () => {
+  const turnoverInput = buildBookingInput({
+    start_date: '2027-07-17',
+    end_date: '2027-07-24',
+    dropoff_window_start: '11:00',
+    dropoff_window_end: '13:00',
+  });
+  const acceptedInput = {
+    ...turnoverInput,
+    turnover_booking_ids: ['booking-1'],
+  };
+
+  it('names the cart and the other booking', async () => {
+    const context = createOwnerContext(buildBookedRental());
+
+    const result = await saveBooking(
+      context,
+      buildBookingInput({ cart_ids: ['cart-51', 'cart-42'] })
+    );
+
+    expect(result).toMatchObject({
+      code: 'cart_conflict',
+      conflicts: [
+        {
+          cart_number: '42',
+          guest_name: 'Dana Whitfield',
+          allows_turnover: false,
+        },
+      ],
+    });
+    expect(context.database.listDocuments('bookings')).toHaveLength(1);
+  });
+
+  it.each([
+    ['a canceled booking', { status: 'canceled' }],
+    ['a cart that is checked out', { status: 'active', held_cart_ids: [] }],
+    [
+      'a booking that starts the next day',
+      { start_date: '2027-07-18', end_date: '2027-07-20' },
+    ],
+  ])('ignores %s', async (_name, fields) => {
+    const context = createOwnerContext({ bookings: [buildBooking(fields)] });
+
+    expect(await saveBooking(context, buildBookingInput())).toMatchObject({
+      ok: true,
+    });
+  });
+
+  it('offers a turnover on a shared boundary day', async () => {
+    const result = await saveBooking(
+      createOwnerContext(buildBookedRental()),
+      turnoverInput
+    );
+
+    expect(result).toMatchObject({
+      code: 'cart_conflict',
+      conflicts: [{ allows_turnover: true }],
+    });
+  });
+
+  it('refuses an accepted turnover whose windows overlap', async () => {
+    const result = await saveBooking(createOwnerContext(buildBookedRental()), {
+      ...acceptedInput,
+      dropoff_window_start: '10:59',
+    });
+
+    expect(result).toMatchObject({
+      conflicts: [{ shares_boundary_day: true, allows_turnover: false }],
+    });
+  });
+
+  it.each([
+    ['earlier', buildEditInput({ notes: 'Edited' })],
+    ['later', { ...turnoverInput, revision: 1, notes: 'Edited' }],
+  ])(
+    'applies a stored turnover to an edit of the %s booking',
+    async (_name, input) => {
+      const context = createOwnerContext(buildBookedRental());
+      await saveBooking(context, acceptedInput);
+
+      expect(await saveBooking(context, input)).toMatchObject({ ok: true });
+    }
+  );
+
+  it('refuses an edit that puts a stored turnover out of order', async () => {
+    const context = createOwnerContext(buildBookedRental());
+    await saveBooking(context, acceptedInput);
+
+    const result = await saveBooking(
+      context,
+      buildEditInput({ pickup_window_end: '12:00' })
+    );
+
+    expect(result.code).toBe('cart_conflict');
+  });
+});
+
+it.each([
+  'saveBooking',
+  'cancelBooking',
+  'deleteBooking',
+  'rescheduleStop',
+  'replaceCart',
+])('forbids a driver to call %s', async (name) => {
+  const token = { uid: 'driver-1', role: 'driver', company_id: COMPANY_ID };
+
+  const result = await executeCommand(
+    createOwnerContext(),
+    token,
+    name,
+    buildBookingInput()
+  );
+
+  expect(result).toEqual({ ok: false, code: 'forbidden' });
+});
