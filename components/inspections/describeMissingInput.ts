@@ -10,7 +10,7 @@ function describeUncheckedItems(draft: InspectionDraft): string {
   const labels = getUncheckedItems(draft).map((item) =>
     translator.t(`inspections.items.${item}`)
   );
-  const values = { item: labels[0], itemCount: labels.length };
+  const values = { item: labels[0] ?? '', itemCount: labels.length };
   const key =
     `inspections.missing.${labels.length === 1 ? 'item' : 'items'}` as const;
   if (isTruckCheck(draft.kind)) return translator.t(`${key}OrNote`, values);

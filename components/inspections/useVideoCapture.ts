@@ -5,13 +5,10 @@ import { useStore } from 'zustand';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { VideoFile, VideoSource } from '@/domain/videos/types';
-import {
-  type CaptureRequest,
-  type CaptureResult,
-  captureVideoFile,
-  importVideo,
+import type {
+  CaptureRequest,
+  CaptureResult,
 } from '@/lib/inspections/captureVideoFile';
-import type { CapturedVideo } from '@/lib/services/videoCapture';
 import { logError } from '@/lib/utils/logError';
 
 import { describeVideoFailure } from './describeVideoFailure';
@@ -27,10 +24,7 @@ export interface VideoCaptureControls {
   captureVideo(request: CaptureRequest): Promise<VideoFile | null>;
 }
 
-/**
- * Records or picks a video within the limits. When a full disk prevents the
- * import, repeating the request imports the same video instead of a new one.
- */
+/** Records or picks a video within the duration and size limits. */
 export function useVideoCapture(): VideoCaptureControls {
   const session = useSession();
   const { deviceStatus, videoCapture } = session.services;
@@ -38,9 +32,6 @@ export function useVideoCapture(): VideoCaptureControls {
   const [deniedSources, setDeniedSources] = useState<VideoSource[]>([]);
   const [activeSource, setActiveSource] = useState<VideoSource | null>(null);
   const isCapturingRef = useRef(false);
-  const unsavedVideosRef = useRef<Record<string, CapturedVideo | undefined>>(
-    {}
-  );
 
   useEffect(() => {
     if (isForeground && !activeSource)
@@ -53,15 +44,7 @@ export function useVideoCapture(): VideoCaptureControls {
     if (isCapturingRef.current) return null;
     isCapturingRef.current = true;
     setActiveSource(request.source);
-
-    const requestKey = `${request.targetId}/${request.source}`;
-    const unsavedVideo = unsavedVideosRef.current[requestKey];
-    const result = unsavedVideo
-      ? await importVideo(session, unsavedVideo, request.source)
-      : await captureVideoFile(session, request);
-    unsavedVideosRef.current[requestKey] =
-      result.status === 'failed' ? result.unsavedVideo : undefined;
-
+    const result = await session.drafts.captureVideoFile(request);
     isCapturingRef.current = false;
     setActiveSource(null);
     return result;

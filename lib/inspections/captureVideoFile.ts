@@ -24,7 +24,7 @@ export type CaptureResult =
   | { status: 'failed'; failure: VideoFailure; unsavedVideo?: CapturedVideo };
 
 /** Validates `video` and moves it into the user's directory. Never rejects. */
-export async function importVideo(
+async function importVideo(
   { services, userId }: SessionCore,
   video: CapturedVideo,
   source: VideoSource
@@ -85,6 +85,30 @@ export async function captureVideoFile(
     logError(error);
     return { status: 'failed', failure: { code: 'source_error', source } };
   }
+}
+
+export type CaptureVideoFile = (
+  request: CaptureRequest
+) => Promise<CaptureResult>;
+
+/**
+ * Returns `captureVideoFile` for one session. After a full disk prevented an
+ * import, repeating the request imports that video instead of a new one.
+ */
+export function createRetryingCapture(core: SessionCore): CaptureVideoFile {
+  const unsavedVideos = new Map<string, CapturedVideo>();
+
+  return async (request) => {
+    const requestKey = `${request.targetId}/${request.source}`;
+    const unsavedVideo = unsavedVideos.get(requestKey);
+    unsavedVideos.delete(requestKey);
+    const result = unsavedVideo
+      ? await importVideo(core, unsavedVideo, request.source)
+      : await captureVideoFile(core, request);
+    if (result.status === 'failed' && result.unsavedVideo)
+      unsavedVideos.set(requestKey, result.unsavedVideo);
+    return result;
+  };
 }
 
 /**

@@ -7,7 +7,11 @@ import type { SessionCore } from '@/lib/session/types';
 import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
 
-import { recoverCapture } from './captureVideoFile';
+import {
+  type CaptureVideoFile,
+  createRetryingCapture,
+  recoverCapture,
+} from './captureVideoFile';
 import { getCaptureChanges } from './getCaptureChanges';
 
 const KEY_PREFIX = 'drafts/';
@@ -32,6 +36,8 @@ export interface InspectionDrafts {
     draftId: string,
     position: Coordinates | null
   ): Promise<SubmitOutcome>;
+  /** Records or picks a video, for a draft or to replace a submitted one. */
+  captureVideoFile: CaptureVideoFile;
   close(): void;
 }
 
@@ -154,6 +160,7 @@ export async function openInspectionDrafts(
     discardDraft,
     submitDraft: (draftId, position) =>
       runExclusive(() => submitDraft(draftId, position)),
+    captureVideoFile: createRetryingCapture(core),
     close: unsubscribe,
   };
 }

@@ -9,12 +9,15 @@ export function createFakeVideoFiles() {
   const thumbnailKeys = new Set<string>();
   const faults = { isDiskFull: false };
 
-  function addFile(uri, contents = new Uint8Array(DEFAULT_BYTE_COUNT)) {
+  function addFile(
+    uri: string,
+    contents: Uint8Array = new Uint8Array(DEFAULT_BYTE_COUNT)
+  ) {
     contentsByUri.set(uri, contents);
     thumbnailKeys.add(uri);
   }
 
-  function removeFile(uri) {
+  function removeFile(uri: string) {
     contentsByUri.delete(uri);
   }
 
@@ -22,9 +25,9 @@ export function createFakeVideoFiles() {
     faults,
     addFile,
     removeFile,
-    readFile: (uri) => contentsByUri.get(uri) ?? null,
+    readFile: (uri: string) => contentsByUri.get(uri) ?? null,
     listFiles: () => [...contentsByUri.keys()],
-    async importFile(temporaryUri, localUri) {
+    async importFile(temporaryUri: string, localUri: string) {
       if (!contentsByUri.has(temporaryUri)) return false;
       if (faults.isDiskFull)
         throw new Error(`ENOSPC: cannot write ${localUri}`);
@@ -32,15 +35,16 @@ export function createFakeVideoFiles() {
       removeFile(temporaryUri);
       return true;
     },
-    deleteTemporaryFile: async (temporaryUri) => removeFile(temporaryUri),
-    resolveUri: async (localUri) =>
+    deleteTemporaryFile: async (temporaryUri: string) =>
+      removeFile(temporaryUri),
+    resolveUri: async (localUri: string) =>
       contentsByUri.has(localUri)
         ? `${FAKE_DOCUMENT_DIRECTORY}${localUri}`
         : null,
-    getThumbnailUri: async (localUri) =>
+    getThumbnailUri: async (localUri: string) =>
       thumbnailKeys.has(localUri) ? `file:///thumbnails/${localUri}.jpg` : null,
-    deleteFile: async (localUri) => removeFile(localUri),
-    async deleteUserFiles(userId) {
+    deleteFile: async (localUri: string) => removeFile(localUri),
+    async deleteUserFiles(userId: string) {
       for (const uri of thumbnailKeys) {
         if (!uri.startsWith(`${getUserVideoDirectory(userId)}/`)) continue;
         removeFile(uri);

@@ -1,0 +1,35 @@
+import type { Page } from '@playwright/test';
+
+export const CART_ITEM_LABELS = [
+  'Right cart',
+  'Unloaded',
+  'Cleaned',
+  'Plugged in',
+];
+export const TRUCK_ITEM_LABELS = [
+  'Tires',
+  'Lights',
+  'Fuel or charge',
+  'Straps',
+  'Ramp',
+];
+
+/** Taps each button in turn. A name matches as a substring. */
+export async function tapButtons(
+  page: Page,
+  ...names: string[]
+): Promise<void> {
+  for (const name of names) await page.getByRole('button', { name }).tap();
+}
+
+export async function tapCheckboxes(
+  page: Page,
+  names: string[]
+): Promise<void> {
+  for (const name of names) await page.getByRole('checkbox', { name }).tap();
+}
+
+export async function recordVideo(page: Page): Promise<void> {
+  await tapButtons(page, 'Record video');
+  await page.getByRole('button', { name: 'Retake' }).waitFor();
+}
