@@ -14,6 +14,7 @@ import type { Unsubscribe } from '@/lib/services/types';
 
 import type { FirebaseClients } from './createFirebaseClients';
 import { listenToDocument, listenToQuery } from './firestoreListeners';
+import { retryOnContention } from './retryOnContention';
 import { toBackendError } from './toBackendError';
 
 /** Returns a `Backend` that is active only while `userId` is signed in. */
@@ -21,18 +22,20 @@ export function createFirebaseBackend(
   { auth, firestore, firestoreLite, functions }: FirebaseClients,
   userId: string
 ): Backend {
-  /** Fails with kind `network` for another user, so the outbox keeps its entry. */
+  async function waitForAccount(): Promise<Account> {
+    await auth.authStateReady();
+    // When a token refresh fails, the Functions client sends no token at all.
+    await auth.currentUser?.getIdToken();
+    if (auth.currentUser?.uid === userId) return auth.currentUser;
+    // This becomes kind `network`, so the outbox keeps its entry.
+    throw new Error(`user ${userId} is not signed in`);
+  }
+
   async function sendAsUser<T>(
     sendRequest: (account: Account) => Promise<T>
   ): Promise<T> {
     try {
-      await auth.authStateReady();
-      // When a token refresh fails, the Functions client sends no token at all.
-      await auth.currentUser?.getIdToken();
-      if (auth.currentUser?.uid !== userId) {
-        throw new Error(`user ${userId} is not signed in`);
-      }
-      return await sendRequest(auth.currentUser);
+      return await retryOnContention(() => waitForAccount().then(sendRequest));
     } catch (error) {
       throw toBackendError(error);
     }

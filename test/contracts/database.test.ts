@@ -1,0 +1,5 @@
+import { createMemoryDatabase } from '@/lib/demo/createMemoryDatabase';
+
+import { describeDatabaseContract } from './describeDatabaseContract';
+
+describeDatabaseContract(createMemoryDatabase);
