@@ -79,6 +79,8 @@ function createAcceptanceProject(preset, options) {
   return createNativeProject(preset, {
     setupFiles: ['<rootDir>/test/setup/emulators.ts'],
     moduleNameMapper: {
+      // firebase-admin would get the browser build, which is an ES module.
+      '^uuid$': require.resolve('uuid'),
       // The React Native build needs XMLHttpRequest, which Node lacks.
       '^@firebase/firestore$':
         '<rootDir>/node_modules/@firebase/firestore/dist/index.node.cjs.js',

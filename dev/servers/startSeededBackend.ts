@@ -11,9 +11,9 @@ export async function startSeededBackend(
   storageEndpoint?: string
 ): Promise<void> {
   await assertPortsFree({ Metro: PORTS.preview });
+  await watchFunctions();
   await startBackend(storageEndpoint);
   await seedSampleCompany();
-  await watchFunctions();
 }
 
 export function formatTestLogins(): string {
