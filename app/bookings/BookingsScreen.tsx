@@ -25,7 +25,9 @@ import {
   queryUpcomingBookings,
 } from '@/domain/queries/bookingQueries';
 import { queryActiveBookings } from '@/domain/queries/syncQueries';
+import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useBookingSearch } from '@/hooks/useBookingSearch';
+import { useData } from '@/hooks/useData';
 import { useDocuments } from '@/hooks/useDocuments';
 import { usePagedDocuments } from '@/hooks/usePagedDocuments';
 
@@ -33,6 +35,7 @@ export function BookingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { companyId } = useSession();
+  const today = useData((state) => state.today);
   const [segment, setSegment] = useState<BookingSegment>('upcoming');
   const [searchText, setSearchText] = useState('');
   const isSearch = searchText.trim() !== '';
@@ -60,7 +63,7 @@ export function BookingsScreen(): ReactElement {
               active: active.documents.length,
               upcoming: `${upcoming.documents.length}${upcoming.hasNextPage ? '+' : ''}`,
             })
-          : undefined
+          : formatCalendarDate(today, 'long')
       }
       layout="fill"
       toolbar={

@@ -1,18 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { StyleSheet, View } from 'react-native';
+
 import { GateBadge } from '@/components/stops/GateBadge';
 import { WaiverBadge } from '@/components/stops/WaiverBadge';
+import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
+import { spacing } from '@/constants/theme';
 import { formatBookingAddress } from '@/domain/bookings/bookingDetails';
 import type { Booking } from '@/domain/bookings/types';
-import { formatDateRange } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 
 import { BookingStatusBadge } from './BookingStatusBadge';
-import { formatBookingYear, formatCartList } from './formatBooking';
+import { formatBookingDates, formatCartList } from './formatBooking';
 
 const MAX_LISTED_CART_COUNT = 4;
 
@@ -35,12 +37,29 @@ export function BookingCard({
 
   return (
     <Card onPress={onPress}>
-      <ListRow
-        title={booking.guest_name}
-        subtitle={formatBookingAddress(booking)}
-        value={formatDateRange(booking.start_date, booking.end_date)}
-        valueCaption={formatBookingYear(booking, today) ?? undefined}
-      />
+      <View>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {booking.guest_name}
+          </AppText>
+          <AppText
+            variant="calloutStrong"
+            tabular
+          >
+            {formatBookingDates(booking, today)}
+          </AppText>
+        </View>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+        >
+          {formatBookingAddress(booking)}
+        </AppText>
+      </View>
       <BadgeRow>
         {badges}
         <Badge
@@ -55,3 +74,14 @@ export function BookingCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  name: { flexShrink: 1 },
+});

@@ -51,12 +51,14 @@ export function GuestStep({
         {...lineProps}
         name="guest_name"
         label={t('bookings.fields.guest_name')}
+        placeholder={t('bookings.placeholders.guest_name')}
         onSubmitEditing={() => setFocus('guest_phone')}
       />
       <FormTextField
         {...lineProps}
         name="guest_phone"
         label={t('bookings.fields.guest_phone')}
+        placeholder={t('bookings.placeholders.guest_phone')}
         inputMode="tel"
         onSubmitEditing={() => setFocus('address')}
       />
@@ -64,12 +66,14 @@ export function GuestStep({
         {...lineProps}
         name="address"
         label={t('bookings.fields.address')}
+        placeholder={t('bookings.placeholders.address')}
         onSubmitEditing={() => setFocus('town')}
       />
       <FormTextField
         {...lineProps}
         name="town"
         label={t('bookings.fields.town')}
+        placeholder={t('bookings.placeholders.town')}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
@@ -107,7 +111,7 @@ export function GuestStep({
         {...lineProps}
         name="gate_code"
         label={t('bookings.fields.gate_code')}
-        placeholder={t('bookings.form.optional')}
+        placeholder={t('bookings.placeholders.gate_code')}
         autoCapitalize="none"
         onSubmitEditing={() => setFocus('notes')}
       />
@@ -115,7 +119,7 @@ export function GuestStep({
         {...fieldProps}
         name="notes"
         label={t('bookings.fields.notes')}
-        placeholder={t('bookings.form.notesPlaceholder')}
+        placeholder={t('bookings.placeholders.notes')}
         multiline
       />
     </ScrollBody>

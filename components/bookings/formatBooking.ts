@@ -7,6 +7,7 @@ import {
   formatDateFromToday,
   getCalendarYear,
 } from '@/domain/time/formatDateFromToday';
+import { formatDateRange } from '@/domain/time/formatDates';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
 import { translator } from '@/translation';
@@ -32,13 +33,14 @@ export function formatCartList(
     : carts;
 }
 
-/** Returns the year in which `booking` starts, or null for the year of `today`. */
-export function formatBookingYear(
+/** Returns "Jul 10–17", with the year when it is not that of `today`. */
+export function formatBookingDates(
   booking: Booking,
   today: CalendarDate
-): string | null {
-  const year = getCalendarYear(booking.start_date);
-  return year === getCalendarYear(today) ? null : year;
+): string {
+  const dates = formatDateRange(booking.start_date, booking.end_date);
+  const year = getCalendarYear(booking.end_date);
+  return year === getCalendarYear(today) ? dates : `${dates}, ${year}`;
 }
 
 /** Returns the text for an error `message` of the booking schema. */

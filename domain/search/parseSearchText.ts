@@ -18,10 +18,12 @@ export function parseSearchText(
   searchText: string,
   carts: readonly Cart[]
 ): SearchTerm[] {
+  const cartKeys = carts.map((cart) => normalizeCartNumber(cart.number));
+
   function findCartIds(text: string): string[] {
     const key = normalizeCartNumber(text);
     return carts
-      .filter((cart) => normalizeCartNumber(cart.number) === key)
+      .filter((_, index) => cartKeys[index] === key)
       .map((cart) => cart.id);
   }
 

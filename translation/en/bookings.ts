@@ -64,8 +64,6 @@ export const bookings = {
     create: 'Save booking',
     update: 'Save changes',
     arrival: 'For the driver',
-    notesPlaceholder: 'Where to park, where the outlet is',
-    optional: 'Optional',
     window: 'Window',
     guest: 'Guest',
     gateAndWaiver: 'Gate and waiver',
@@ -92,6 +90,14 @@ export const bookings = {
     pickup_window_start: 'Pickup window',
     pickup_window_end: 'Pickup window',
     cart_ids: 'Carts',
+  },
+  placeholders: {
+    guest_name: 'First and last name',
+    guest_phone: 'Mobile number',
+    address: 'House number and street',
+    town: 'Town or beach',
+    gate_code: 'Optional',
+    notes: 'Where to park, where the outlet is',
   },
   errors: {
     name_required: 'Enter the guest’s name.',

@@ -62,8 +62,12 @@ const listScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'error',
-    fault: 'denied',
-    prepareScreen: (page) => waitForText(page, 'Retry'),
+    fault: 'stalled',
+    async prepareScreen(page) {
+      await page.getByRole('progressbar').waitFor();
+      await page.clock.fastForward('00:20');
+      await waitForText(page, 'Retry');
+    },
   },
   {
     name: 'offline',
