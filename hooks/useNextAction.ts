@@ -7,11 +7,11 @@ import {
   type TruckCheckState,
   getNextAction,
 } from '@/domain/stops/getNextAction';
-import { toInstant } from '@/domain/time/companyTime';
 import type { CalendarDate } from '@/domain/time/types';
 
 import { useData } from './useData';
 import { useOpenShift } from './useOpenShift';
+import { useTodayTruckCheck } from './useTodayTruckCheck';
 
 interface NextActionHandle {
   nextAction: NextAction | null;
@@ -19,39 +19,33 @@ interface NextActionHandle {
   skipTruckCheck: (kind: TruckInspectionKind) => void;
 }
 
-export function useNextAction(route: DriverRoute): NextActionHandle {
-  const { inspections, trucks, today, timeZone } = useData((data) => ({
-    inspections: data.inspections,
-    trucks: data.trucks,
-    today: data.today,
-    timeZone: data.company.timezone,
-  }));
-  const isClockedIn = useOpenShift() !== null;
-  const [skipDates, setSkipDates] = useState<
-    Partial<Record<TruckInspectionKind, CalendarDate>>
-  >({});
-  const todayStart = toInstant(today, '00:00', timeZone);
-  const hasTruck = Object.values(trucks).some((truck) => !truck.retired);
+type SkipDates = Partial<Record<TruckInspectionKind, CalendarDate>>;
 
-  function getTruckCheckState(kind: TruckInspectionKind): TruckCheckState {
-    const isDone = Object.values(inspections).some(
-      (inspection) =>
-        inspection.kind === kind && inspection.completed_at >= todayStart
-    );
-    if (isDone) return 'done';
-    return hasTruck && skipDates[kind] !== today ? 'due' : 'skipped';
-  }
+function useTruckCheckState(
+  kind: TruckInspectionKind,
+  skipDates: SkipDates
+): TruckCheckState {
+  const isDone = useTodayTruckCheck(kind) !== null;
+  const isSkipped = useData(
+    ({ today, trucks }) =>
+      skipDates[kind] === today ||
+      Object.values(trucks).every((truck) => truck.retired)
+  );
+  if (isDone) return 'done';
+  return isSkipped ? 'skipped' : 'due';
+}
+
+export function useNextAction(route: DriverRoute): NextActionHandle {
+  const today = useData((data) => data.today);
+  const isClockedIn = useOpenShift() !== null;
+  const [skipDates, setSkipDates] = useState<SkipDates>({});
+  const truckChecks = {
+    truck_morning: useTruckCheckState('truck_morning', skipDates),
+    truck_eod: useTruckCheckState('truck_eod', skipDates),
+  };
 
   return {
-    nextAction: getNextAction({
-      today,
-      route,
-      isClockedIn,
-      truckChecks: {
-        truck_morning: getTruckCheckState('truck_morning'),
-        truck_eod: getTruckCheckState('truck_eod'),
-      },
-    }),
+    nextAction: getNextAction({ today, route, truckChecks, isClockedIn }),
     skipTruckCheck: (kind) => setSkipDates({ ...skipDates, [kind]: today }),
   };
 }

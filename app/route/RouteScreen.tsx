@@ -35,6 +35,18 @@ const SECTION_TITLE_KEYS = {
   tomorrow: 'common.tomorrow',
 } as const;
 
+function ListHint({ text }: { text: string }): ReactElement {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      align="center"
+    >
+      {text}
+    </AppText>
+  );
+}
+
 export function RouteScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useData((data) => data.today);
@@ -70,6 +82,8 @@ export function RouteScreen(): ReactElement {
         );
       case 'header':
         return <SectionHeader title={t(SECTION_TITLE_KEYS[row.key])} />;
+      case 'last_stop':
+        return <ListHint text={t('route.lastStop')} />;
       case 'done_toggle':
         return (
           <DoneStopsToggle
@@ -123,13 +137,7 @@ export function RouteScreen(): ReactElement {
         />
       )}
       {segment === 'open' && !isEmpty && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-        >
-          {t('route.swipeToTake')}
-        </AppText>
+        <ListHint text={t('route.swipeToTake')} />
       )}
     </>
   );

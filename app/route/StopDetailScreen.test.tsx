@@ -85,6 +85,7 @@ describe('own stop', () => {
     app.services.server.setFault(null);
 
     await pressByRole('button', 'Give back');
+    await pressByRole('button', 'Give it back');
 
     expect(app.database.listDocuments('stops')).toEqual([buildStop()]);
   });

@@ -60,7 +60,7 @@ export function OutboxStatusBanner(): ReactElement {
           message={
             hasPendingRecords
               ? t('unsent.status.saved', { count: pendingCount })
-              : t('unsent.status.keepWorking')
+              : t('unsent.status.savesLocally')
           }
           onPress={hasPendingRecords ? openUnsentRecords : undefined}
         />

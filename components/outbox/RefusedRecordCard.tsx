@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
@@ -15,7 +16,6 @@ import { discardRefusedGroup } from '@/lib/sync/discardRefusedGroup';
 import type { UnsentGroup } from '@/lib/sync/groupUnsentEntries';
 
 import { UnsentRecordRow, useUnsentTitle } from './UnsentRecordRow';
-import { showStorageError } from './showStorageError';
 
 interface RefusedRecordCardProps {
   group: UnsentGroup;
@@ -36,7 +36,7 @@ export function RefusedRecordCard({
       .retryRefused()
       .then(
         () => showToast({ title: message, tone: 'info' }),
-        showStorageError
+        reportStorageError
       );
   }
 
@@ -44,7 +44,7 @@ export function RefusedRecordCard({
     setIsConfirming(false);
     discardRefusedGroup(session, group).then(
       () => showToast({ title: t('unsent.discarded') }),
-      showStorageError
+      reportStorageError
     );
   }
 

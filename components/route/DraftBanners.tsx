@@ -33,7 +33,6 @@ export function DraftBanners({
         tone="selected"
         icon={IconPencil}
         title={getDraftTitle(draft)}
-        message={t('route.draft.message')}
         action={{
           label: t('route.draft.resume'),
           'aria-label': t('route.draft.resumeNamed', {

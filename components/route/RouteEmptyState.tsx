@@ -33,17 +33,17 @@ export function RouteEmptyState({
 
   if (status === 'loading') return <SkeletonList />;
   if (status !== 'ready') {
-    const staleText = syncedDate && {
-      title: t('route.stale.title'),
-      message: t('route.stale.message', {
-        date: formatCalendarDate(syncedDate, 'long'),
-      }),
-    };
+    const message = syncedDate
+      ? t('route.stale.message', {
+          date: formatCalendarDate(syncedDate, 'long'),
+        })
+      : t('route.stale.neverSyncedMessage');
     return (
       <ErrorState
         variant={status}
         onRetry={retryLoad}
-        {...staleText}
+        title={t('route.stale.title')}
+        message={message}
       />
     );
   }

@@ -9,9 +9,11 @@ export type RouteRow =
   | { type: 'stop'; key: string; stop: Stop }
   | { type: 'header'; key: RouteSection }
   | { type: 'empty'; key: 'empty' }
+  | { type: 'last_stop'; key: 'last_stop' }
   | { type: 'done_toggle'; key: 'done_toggle' };
 
 const EMPTY_ROW: RouteRow = { type: 'empty', key: 'empty' };
+const LAST_STOP_ROW: RouteRow = { type: 'last_stop', key: 'last_stop' };
 const DONE_TOGGLE_ROW: RouteRow = { type: 'done_toggle', key: 'done_toggle' };
 
 function buildStopRows(stops: readonly Stop[]): RouteRow[] {
@@ -63,8 +65,10 @@ export function buildOwnRows(
     return stop.id !== nextStopId;
   }
 
+  const isLastStop = dueStops.length === 1 && nextStopId !== null;
   return [
     ...(dueStops.length === 0 ? [EMPTY_ROW] : []),
+    ...(isLastStop ? [LAST_STOP_ROW] : []),
     ...buildDueRows(dueStops.filter(isListed), today),
     ...buildSectionRows('tomorrow', upcomingStops.filter(isListed)),
     ...(doneStops.length > 0 ? [DONE_TOGGLE_ROW] : []),

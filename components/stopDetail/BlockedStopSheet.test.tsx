@@ -67,6 +67,7 @@ it('asks before closing with a typed note', async () => {
 });
 
 it('keeps the note when the storage write fails', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
   const app = await openSheet();
   app.services.keyValueStorage.faults.failsWrites = true;
 

@@ -11,13 +11,13 @@ import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { showStorageError } from '@/components/outbox/showStorageError';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconSource } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { spacing } from '@/constants/theme';
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
@@ -78,7 +78,7 @@ export function BlockedStopSheet({
   function submitReport(report: BlockedReport): Promise<void> {
     return recordStopEvent({ kind: 'blocked', ...report }).then(
       confirmReport,
-      showStorageError
+      reportStorageError
     );
   }
 

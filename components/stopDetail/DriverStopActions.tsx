@@ -2,17 +2,18 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { showStorageError } from '@/components/outbox/showStorageError';
 import { StartInspectionButton } from '@/components/route/StartInspectionButton';
 import { useStopOwnership } from '@/components/route/useStopOwnership';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
 
 import { BlockedStopSheet } from './BlockedStopSheet';
+import { GiveBackButton } from './GiveBackButton';
 
 interface DriverStopActionsProps {
   /** An open stop, or an unfinished stop of the signed-in driver. */
@@ -33,7 +34,7 @@ export function DriverStopActions({
   function undoArrival(): void {
     recordStopEvent({ kind: 'arrival_undone', reason: null, note: '' }).then(
       () => showToast({ title: t('stopDetail.arrivalUndone') }),
-      showStorageError
+      reportStorageError
     );
   }
 
@@ -58,12 +59,9 @@ export function DriverStopActions({
             onPress={undoArrival}
           />
         ) : (
-          <Button
-            label={t('route.giveBack')}
-            variant="secondary"
-            size="compact"
+          <GiveBackButton
             loading={isPending}
-            onPress={() => giveBackStop(stop.id)}
+            onConfirm={() => giveBackStop(stop.id)}
           />
         )}
         {isDue && (

@@ -1,28 +1,30 @@
 import { buildStop, buildUser } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
-import { signInBackend } from '@/test/emulators/createEmulatorConnection';
+
+import { claimStop } from './claimStop';
 
 it('gives a stop to exactly one of twenty drivers who claim it at once', async () => {
-  const users = Array.from({ length: 20 }, (_, index) =>
-    buildUser({ id: `driver-${index}` })
-  );
-  const company = await createEmulatorCompany({ users, stops: [buildStop()] });
-  const backends = await Promise.all(
-    users.map((user) => signInBackend(company, user.id))
-  );
+  const { database, documents } = await createEmulatorCompany({
+    users: Array.from({ length: 20 }, (_, index) =>
+      buildUser({ id: `driver-${index}` })
+    ),
+    stops: [buildStop()],
+  });
+  const [company] = documents.companies;
+  const [stop] = documents.stops;
 
   const results = await Promise.all(
-    backends.map((backend) =>
-      backend.executeCommand('claimStop', { stop_id: company.getId('stop-1') })
+    documents.users.map((caller) =>
+      claimStop({ database, company, caller }, { stop_id: stop.id })
     )
   );
 
   expect(results.filter((result) => !result.ok)).toEqual(
     Array(19).fill({ ok: false, code: 'stop_already_claimed' })
   );
-  const claimant = users[results.findIndex((result) => result.ok)];
-  expect(await company.getDocument('stops', 'stop-1')).toMatchObject({
+  const claimant = documents.users[results.findIndex((result) => result.ok)];
+  expect(await database.get('stops', stop.id)).toMatchObject({
     status: 'assigned',
-    driver_id: company.getId(claimant.id),
+    driver_id: claimant.id,
   });
 });

@@ -7,6 +7,7 @@ export const route = {
   overdue: 'Overdue',
   late: 'Late',
   doneStops: 'Done · {{count}}',
+  lastStop: 'That’s your last stop today',
   swipeToTake: 'Swipe left to take a stop',
   arrived: 'Arrived {{time}}',
   doneAt: 'Done {{time}}',
@@ -14,7 +15,6 @@ export const route = {
   blocked: 'Can’t complete',
   awaitingPickup: 'Cart not picked up yet',
   draft: {
-    message: 'isn’t finished',
     resume: 'Resume',
     resumeNamed: 'Resume {{title}}',
   },
@@ -83,16 +83,17 @@ export const route = {
   },
   allDone: {
     title: 'All stops done',
-    message: 'We’ll let you know if the office adds another.',
+    message: 'We’ll let you know if more come in.',
   },
   noOpenStops: {
     title: 'No open stops',
-    message: 'Every stop today and tomorrow has a driver.',
+    message: 'Today and tomorrow are covered.',
   },
   stale: {
     title: 'Today’s stops haven’t loaded',
     message:
       'This phone was last updated on {{date}}. You may have stops that it can’t show until it has signal.',
+    neverSyncedMessage: 'This phone needs signal once to get your route.',
     bannerTitle: 'Last updated {{date}}.',
     bannerMessage: 'Your stops may have changed',
   },

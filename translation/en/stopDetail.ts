@@ -15,6 +15,12 @@ export const stopDetail = {
   notHereYet: 'Not here yet',
   arrivalUndone: 'Arrival cleared',
   viewInspection: { dropoff: 'View Check In', pickup: 'View Check Out' },
+  giveBack: {
+    title: 'Give this stop back?',
+    message: 'It leaves your route, and the other drivers are told it’s open.',
+    confirm: 'Give it back',
+    cancel: 'Keep it',
+  },
   missing: {
     title: 'This stop isn’t here',
     message: 'The office may have removed it.',

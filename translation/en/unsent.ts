@@ -27,7 +27,7 @@ export const unsent = {
   },
   status: {
     noSignal: 'No signal.',
-    keepWorking: 'You can keep working',
+    savesLocally: 'Work saves on this phone',
     sending: 'Still sending.',
     saved: '{{count}} saved on this phone',
     refused_one: '{{count}} record needs attention',

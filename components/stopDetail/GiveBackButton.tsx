@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+
+interface GiveBackButtonProps {
+  loading: boolean;
+  onConfirm: () => void;
+}
+
+/** Asks first, because it replaces "Not here yet" and receives the second tap of a double tap. */
+export function GiveBackButton({
+  loading,
+  onConfirm,
+}: GiveBackButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmGiveBack(): void {
+    setIsConfirming(false);
+    onConfirm();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('route.giveBack')}
+        variant="secondary"
+        size="compact"
+        loading={loading}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        icon={IconArrowBackUp}
+        title={t('stopDetail.giveBack.title')}
+        message={t('stopDetail.giveBack.message')}
+        confirmLabel={t('stopDetail.giveBack.confirm')}
+        cancelLabel={t('stopDetail.giveBack.cancel')}
+        onConfirm={confirmGiveBack}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
