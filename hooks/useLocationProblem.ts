@@ -3,7 +3,18 @@ import { useStore } from 'zustand';
 import { useSession } from '@/contexts/sessionContext';
 import type { LocationProblem } from '@/lib/tracking/createLocationController';
 
-/** Returns why the open shift is not being recorded, or null. */
+import { useOpenShift } from './useOpenShift';
+
+/** Returns why this phone is not recording the open shift, or null. */
 export function useLocationProblem(): LocationProblem | null {
-  return useStore(useSession().tracker.locationState, (state) => state.problem);
+  const { tracker, services } = useSession();
+  const shift = useOpenShift();
+  const hasRecording = useStore(
+    tracker.recordings,
+    (recordings) => shift !== null && shift.id in recordings
+  );
+  const problem = useStore(tracker.locationState, (state) => state.problem);
+
+  if (hasRecording) return problem;
+  return shift && !services.isDemo ? 'other_phone' : null;
 }

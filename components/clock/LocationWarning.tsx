@@ -29,7 +29,12 @@ export function LocationWarning(): ReactElement | null {
       case 'failed':
         return {
           label: t('common.retry'),
-          onPress: () => void tracker.retryRecording(),
+          onPress: tracker.recordOnThisPhone,
+        };
+      case 'other_phone':
+        return {
+          label: t('clock.locationProblem.useThisPhone'),
+          onPress: tracker.recordOnThisPhone,
         };
       default:
         return { label: t('common.openSettings'), onPress: openPhoneSettings };
@@ -42,7 +47,11 @@ export function LocationWarning(): ReactElement | null {
       <Banner
         tone="warning"
         icon={IconCurrentLocationOff}
-        title={t('clock.locationProblem.title')}
+        title={t(
+          problem === 'other_phone'
+            ? 'clock.locationProblem.otherPhoneTitle'
+            : 'clock.locationProblem.title'
+        )}
         message={t(`clock.locationProblem.${problem}`)}
         action={getAction()}
         actionPosition="below"

@@ -7,7 +7,8 @@ import { logError } from '@/lib/utils/logError';
 import { translator } from '@/translation';
 
 /** Why an open shift is not being recorded. */
-export type LocationProblem = Exclude<LocationPermission, 'granted'> | 'failed';
+export type LocationProblem =
+  Exclude<LocationPermission, 'granted'> | 'failed' | 'other_phone';
 
 export interface LocationState {
   problem: LocationProblem | null;
@@ -17,8 +18,8 @@ export interface LocationController {
   store: StoreApi<LocationState>;
   /** Starts or stops updates when the required state changed. Never rejects. */
   syncUpdates(): Promise<void>;
-  /** Like `syncUpdates`, but assumes nothing about the operating system's state. */
-  forceSyncUpdates(): Promise<void>;
+  /** Makes the next `syncUpdates` assume nothing about the operating system's state. */
+  resetUpdateState(): void;
 }
 
 /** While `shouldRecord` returns false, the only location call is `stopUpdates`. */
@@ -69,10 +70,8 @@ export function createLocationController(
   return {
     store,
     syncUpdates: () => runExclusive(syncUpdates),
-    forceSyncUpdates: () =>
-      runExclusive(() => {
-        updateState = 'unknown';
-        return syncUpdates();
-      }),
+    resetUpdateState() {
+      updateState = 'unknown';
+    },
   };
 }

@@ -23,9 +23,10 @@ const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 /** By shift id. A closed shift keeps its recording, to show its miles offline. */
 export type Recordings = Record<string, Recording>;
 
-/** Turns fixes into arrivals and point batches. Calls must not overlap. */
+/** Turns fixes into arrivals and point batches. Calls that change a recording must not overlap. */
 export interface ShiftRecorder {
   store: StoreApi<Recordings>;
+  /** Does nothing when `shift` has a recording. */
   startRecording(shift: Shift): Promise<void>;
   recordFixes(shift: Shift, fixes: LocationPoint[]): Promise<void>;
   /** Enqueues the remaining points of `shift`, including its last fix. */
@@ -49,7 +50,6 @@ export async function openShiftRecorder(
     return store.getState()[shift.id] ?? createRecording(shift);
   }
 
-  /** Memory changes first, so the next write includes points whose write failed. */
   function saveRecording(recording: Recording): Promise<void> {
     store.setState({ [recording.shiftId]: recording });
     return storage.writeValue(`${KEY_PREFIX}${recording.shiftId}`, recording);
@@ -108,6 +108,8 @@ export async function openShiftRecorder(
       recording = { ...addFix(recording, fix), departures };
     }
 
+    // Memory changes first, so a failed write loses no point.
+    store.setState({ [shift.id]: recording });
     if (isBatchDue(recording, services.clock.getNow())) {
       await enqueuePoints(recording);
     } else if (
@@ -115,8 +117,6 @@ export async function openShiftRecorder(
       recording.departures !== previousRecording.departures
     ) {
       await saveRecording(recording);
-    } else {
-      store.setState({ [shift.id]: recording });
     }
   }
 
@@ -135,7 +135,10 @@ export async function openShiftRecorder(
   return {
     store,
     recordFixes,
-    startRecording: (shift) => saveRecording(createRecording(shift)),
+    async startRecording(shift) {
+      if (!(shift.id in store.getState()))
+        await saveRecording(createRecording(shift));
+    },
     finishRecording: (shift) =>
       enqueuePoints(sampleLastFix(getRecording(shift))),
     async flushRecordings() {

@@ -30,8 +30,8 @@ export interface ShiftTracker {
   clockOut(): Promise<void>;
   /** Shows the system prompts, and starts recording when they allow it. */
   requestPermission(): Promise<void>;
-  /** Tries again after the `failed` problem. */
-  retryRecording(): Promise<void>;
+  /** Tries again after a failed start, or takes over from another phone. */
+  recordOnThisPhone(): void;
   handleFixes(fixes: LocationPoint[]): Promise<void>;
   /** Returns the open shift's last fix when it is recent. Calls no location API. */
   getRecentPosition(): Coordinates | null;
@@ -55,14 +55,33 @@ export async function openShiftTracker(
     return findOpenShift(data.getState().shifts, userId);
   }
 
-  /** The demo opens with a sample shift, for which the visitor gave no consent. */
+  /** Returns the open shift when this phone is the one that records it. */
   function getTrackedShift(): Shift | null {
     const shift = getOpenShift();
     if (!shift || isClosed || data.getState().user.role !== 'driver')
       return null;
-    return services.isDemo && !recorder.store.getState()[shift.id]
-      ? null
-      : shift;
+    return shift.id in recorder.store.getState() ? shift : null;
+  }
+
+  function takeOverShift(): void {
+    const shift = getOpenShift();
+    if (shift) recorder.startRecording(shift).catch(logError);
+  }
+
+  /** Lets a replacement phone continue a shift that it did not start. */
+  function canTakeOverWithoutAsking(): boolean {
+    const { shifts } = data.getState();
+    const clockIn = getOpenShift()?.clock_in;
+    // The phone that clocked in second is recording, and two tracks would corrupt the miles.
+    const wasSuperseded = Object.keys(recorder.store.getState()).some(
+      (shiftId) => shifts[shiftId]?.closure?.closed_at === clockIn
+    );
+    // The demo opens with a sample shift, for which the visitor gave no consent.
+    return (
+      !wasSuperseded &&
+      !services.isDemo &&
+      services.deviceStatus.getState().isForeground
+    );
   }
 
   function shouldRecord(): boolean {
@@ -74,6 +93,7 @@ export async function openShiftTracker(
   }
 
   function syncWithShift(): void {
+    if (canTakeOverWithoutAsking()) takeOverShift();
     void locationController.syncUpdates();
     void syncReminder(getTrackedShift());
     runExclusive(async () => {
@@ -108,7 +128,11 @@ export async function openShiftTracker(
   }
 
   async function handleFixes(fixes: LocationPoint[]): Promise<void> {
-    if (!shouldRecord()) return locationController.forceSyncUpdates();
+    if (!shouldRecord()) {
+      // The callback proves that the task is still registered.
+      locationController.resetUpdateState();
+      return locationController.syncUpdates();
+    }
     if (fixes.length === 0) return locationController.syncUpdates();
     return runExclusive(async () => {
       const shift = getTrackedShift();
@@ -133,8 +157,10 @@ export async function openShiftTracker(
       if (!isSameMinute(now, previousState.now)) syncWithShift();
     }),
     services.deviceStatus.subscribe(({ isForeground }, previousStatus) => {
-      if (isForeground && !previousStatus.isForeground)
-        void locationController.forceSyncUpdates();
+      if (isForeground && !previousStatus.isForeground) {
+        locationController.resetUpdateState();
+        syncWithShift();
+      }
     }),
   ];
   syncWithShift();
@@ -143,7 +169,10 @@ export async function openShiftTracker(
     recordings: recorder.store,
     locationState: locationController.store,
     handleFixes,
-    retryRecording: locationController.forceSyncUpdates,
+    recordOnThisPhone() {
+      takeOverShift();
+      syncWithShift();
+    },
     async clockIn() {
       await runExclusive(writeClockIn);
       await locationController.syncUpdates();
@@ -159,10 +188,7 @@ export async function openShiftTracker(
       return recording ? getRecentPosition(recording, clock.getNow()) : null;
     },
     async stopRecording() {
-      await Promise.all([
-        locationController.forceSyncUpdates(),
-        syncReminder(null),
-      ]);
+      await Promise.all([locationController.syncUpdates(), syncReminder(null)]);
     },
     close() {
       isClosed = true;

@@ -18,6 +18,9 @@ export async function recordArrivals(
     previousDepartures,
     fix
   );
+  // A fix's clock can be ahead of the phone's, which dates the driver's next event.
+  const now = services.clock.getNow().toISOString();
+  const occurredAt = fix.recorded_at < now ? fix.recorded_at : now;
   for (const stop of arrivedStops) {
     await outbox.enqueueRecord({
       kind: 'stop_event',
@@ -29,7 +32,7 @@ export async function recordArrivals(
         kind: 'arrived',
         reason: null,
         note: '',
-        occurred_at: fix.recorded_at,
+        occurred_at: occurredAt,
       },
     });
   }

@@ -22,7 +22,7 @@ export const clock = {
   locationOff: 'Location is off until you clock in.',
   locationNotRecorded: 'Location isn’t being recorded.',
   explanation: {
-    title: 'Count your miles and mark your arrivals',
+    title: 'Allow location for miles',
     message:
       'Cartside collects your location while you’re clocked in, even when the app is closed or not in use, to count your miles and mark your arrival at each stop. Your office can see the route. It stops when you clock out.',
     hint: 'When your phone asks, allow precise location, then choose “Always” or “Allow all the time”.',
@@ -38,7 +38,11 @@ export const clock = {
     services_off:
       'Your hours still count. Turn on this phone’s location services.',
     failed: 'Your hours still count. Location didn’t start on this phone.',
+    other_phone:
+      'That phone is counting your miles. Switch only if it’s off or with you.',
+    otherPhoneTitle: 'You clocked in on another phone.',
     allow: 'Allow location',
+    useThisPhone: 'Use this phone',
   },
   recordingNotice: {
     title: 'You’re clocked in',

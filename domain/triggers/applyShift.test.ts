@@ -1,0 +1,166 @@
+import { NOW, buildPointBatch, buildShift } from '@/test/builders';
+import { createTestServer } from '@/test/createTestServer';
+import { buildDrive } from '@/test/tracks';
+
+import { applyShift } from './applyShift';
+
+const FIRST_SHIFT = buildShift({ clock_in: '2027-07-10T11:00:00.000Z' });
+const SECOND_SHIFT = buildShift({
+  id: 'shift-2',
+  clock_in: '2027-07-10T12:00:00.000Z',
+});
+
+async function deliverShift(server, fields) {
+  await server.database.runTransaction(async (transaction) =>
+    transaction.set('shifts', {
+      ...(await transaction.get('shifts', fields.id)),
+      ...fields,
+    })
+  );
+  await applyShift(server, fields.id);
+}
+
+async function deliverShifts(...writes) {
+  const server = createTestServer();
+  for (const fields of writes) await deliverShift(server, fields);
+  return server;
+}
+
+it('marks a new shift open', async () => {
+  const { database } = await deliverShifts(FIRST_SHIFT);
+
+  expect(await database.get('shifts', 'shift-1')).toMatchObject({
+    open: true,
+    miles: 0,
+    applied_at: NOW,
+  });
+});
+
+it('closes the shift and sets minutes at clock-out', async () => {
+  const { database } = await deliverShifts(FIRST_SHIFT, {
+    id: 'shift-1',
+    clock_out: NOW,
+  });
+
+  expect(await database.get('shifts', 'shift-1')).toMatchObject({
+    open: false,
+    minutes: 161,
+    flag: null,
+  });
+});
+
+it('does not count points after clock-out', async () => {
+  const server = createTestServer({
+    points: [buildPointBatch({ points: buildDrive({ miles: 2 }) })],
+  });
+
+  await deliverShift(
+    server,
+    buildShift({ clock_in: NOW, clock_out: '2027-07-10T13:43:00.000Z' })
+  );
+
+  expect(await server.database.get('shifts', 'shift-1')).toMatchObject({
+    miles: 1,
+  });
+});
+
+it.each([NOW, '2027-13-45T99:00:00.000Z'])(
+  'writes nothing when it runs again after clock_out %s',
+  async (clock_out) => {
+    const server = await deliverShifts({ ...FIRST_SHIFT, clock_out });
+    const changes = [];
+    server.database.subscribeToChanges((newChanges) =>
+      changes.push(...newChanges)
+    );
+
+    await applyShift(server, 'shift-1');
+
+    expect(changes).toEqual([]);
+  }
+);
+
+it('flags a closed shift of 17 hours and keeps its minutes', async () => {
+  const { database } = await deliverShifts(
+    buildShift({ clock_in: '2027-07-09T20:41:00.000Z', clock_out: NOW })
+  );
+
+  expect(await database.get('shifts', 'shift-1')).toMatchObject({
+    flag: 'too_long',
+    minutes: 1020,
+  });
+});
+
+describe('a second clock-in', () => {
+  it.each([
+    ['first', [FIRST_SHIFT, SECOND_SHIFT]],
+    ['last', [SECOND_SHIFT, FIRST_SHIFT]],
+  ])(
+    'closes and flags the earlier shift when that arrives %s',
+    async (_position, shifts) => {
+      const { database } = await deliverShifts(...shifts);
+
+      expect(await database.get('shifts', 'shift-1')).toMatchObject({
+        open: false,
+        minutes: 60,
+        flag: 'second_clock_in',
+      });
+      expect(await database.get('shifts', 'shift-2')).toMatchObject({
+        open: true,
+        flag: null,
+      });
+      expect(database.listDocuments('alerts')).toMatchObject([
+        { details: { shift_id: 'shift-1' }, resolved_at: null },
+      ]);
+    }
+  );
+
+  it('leaves one shift open when both start at the same instant', async () => {
+    const { database } = await deliverShifts(FIRST_SHIFT, {
+      ...FIRST_SHIFT,
+      id: 'shift-2',
+    });
+
+    expect(
+      database.listDocuments('shifts').filter((shift) => shift.open)
+    ).toHaveLength(1);
+  });
+
+  it('does not pay the overlap when the first phone clocks out later', async () => {
+    const { database } = await deliverShifts(FIRST_SHIFT, SECOND_SHIFT, {
+      id: 'shift-1',
+      clock_out: NOW,
+    });
+
+    expect(await database.get('shifts', 'shift-1')).toMatchObject({
+      minutes: 60,
+      flag: 'second_clock_in',
+    });
+  });
+
+  it('removes the flag when an earlier clock-out arrives late', async () => {
+    const { database } = await deliverShifts(FIRST_SHIFT, SECOND_SHIFT, {
+      id: 'shift-1',
+      clock_out: '2027-07-10T11:45:00.000Z',
+    });
+
+    expect(await database.get('shifts', 'shift-1')).toMatchObject({
+      minutes: 45,
+      flag: null,
+    });
+    expect(database.listDocuments('alerts')).toMatchObject([
+      { resolved_at: NOW },
+    ]);
+  });
+
+  it('does not close the shift of another driver', async () => {
+    const { database } = await deliverShifts(FIRST_SHIFT, {
+      ...SECOND_SHIFT,
+      user_id: 'driver-2',
+    });
+
+    expect(database.listDocuments('shifts')).toMatchObject([
+      { open: true },
+      { open: true },
+    ]);
+  });
+});
