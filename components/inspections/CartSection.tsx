@@ -4,6 +4,7 @@ import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import { useTranslation } from 'react-i18next';
 
 import { CartTile } from '@/components/stops/CartTile';
+import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Banner } from '@/components/ui/Banner';
@@ -41,11 +42,6 @@ export function CartSection({
       <ListRow
         leading={<CartTile number={cart.number} />}
         title={t('inspections.cart.seats', { count: cart.seats })}
-        subtitle={
-          isPlannedCart && guestName
-            ? t('inspections.cart.bookedFor', { guest: guestName })
-            : undefined
-        }
         trailing={
           <Button
             label={t('common.change')}
@@ -56,7 +52,16 @@ export function CartSection({
           />
         }
       >
-        {!isPlannedCart && (
+        {isPlannedCart && guestName ? (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+          >
+            {t('inspections.cart.bookedFor', { guest: guestName })}
+          </AppText>
+        ) : null}
+        {!isPlannedCart && editor.progress.subject && (
           <BadgeRow>
             <Badge
               tone="warning"

@@ -7,7 +7,7 @@ import IconHash from '@tabler/icons-react-native/IconHash';
 import IconLink from '@tabler/icons-react-native/IconLink';
 import IconPlug from '@tabler/icons-react-native/IconPlug';
 import IconSparkles from '@tabler/icons-react-native/IconSparkles';
-import IconTrolley from '@tabler/icons-react-native/IconTrolley';
+import IconTruckLoading from '@tabler/icons-react-native/IconTruckLoading';
 import IconWheel from '@tabler/icons-react-native/IconWheel';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +24,7 @@ import type { DraftEditor } from './useDraftEditor';
 
 const ITEM_ICONS: Record<ChecklistItem, IconSource> = {
   right_cart: IconHash,
-  unloaded: IconTrolley,
+  unloaded: IconTruckLoading,
   cleaned: IconSparkles,
   plugged_in: IconPlug,
   tires: IconWheel,

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useTranslation } from 'react-i18next';
 
-import { showStorageError } from '@/components/outbox/showStorageError';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useSession } from '@/contexts/sessionContext';
 import type { InspectionDraft } from '@/domain/inspections/drafts';
 
@@ -24,7 +24,7 @@ export function DiscardDraftButton({
 
   function discardDraft(): void {
     setIsConfirming(false);
-    drafts.discardDraft(draft.id).then(onDiscarded, showStorageError);
+    drafts.discardDraft(draft.id).then(onDiscarded, reportStorageError);
   }
 
   return (

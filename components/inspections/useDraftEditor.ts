@@ -5,7 +5,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { showStorageError } from '@/components/outbox/showStorageError';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import {
@@ -66,7 +66,7 @@ export function useDraftEditor(subject: InspectionSubject): DraftEditor {
     setSubmittedDraft(draft);
     const outcome = await drafts
       .submitDraft(draft.id, tracker.getRecentPosition())
-      .catch(showStorageError);
+      .catch(reportStorageError);
     // The second tap of a double tap finds no draft.
     if (outcome === 'no_draft') return false;
     if (outcome !== 'submitted') {

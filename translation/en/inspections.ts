@@ -83,7 +83,7 @@ export const inspections = {
         'This stop is for cart {{plannedNumber}}. The Check Out will show that you picked up cart {{number}}.',
     },
     confirm: 'Use cart {{number}}',
-    planChanged: 'This stop is now for cart {{number}}.',
+    planChanged: 'This stop was changed to cart {{number}}.',
     keep: 'Keep cart {{number}}',
   },
   truck: {
@@ -166,7 +166,7 @@ export const inspections = {
     reportHint: 'Damage, low charge, missing key or charger',
     reportSubtitle: 'The office sees this when you submit.',
     noteTitle: 'Note for the office',
-    removeReport: 'Remove report',
+    removeReport: 'Remove',
     note: 'Note',
     notePlaceholder: 'What did you find?',
     noteTooLong: 'Keep the note to 2,000 characters or fewer.',
@@ -174,7 +174,8 @@ export const inspections = {
   notices: {
     canceled: {
       title: 'This stop was canceled.',
-      message: 'Submit if you already did it. Otherwise, discard this.',
+      message:
+        'Submit if you already did it. If not, discard your answers below.',
     },
     reassigned: {
       title: 'This stop isn’t on your route.',
