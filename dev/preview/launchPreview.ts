@@ -1,3 +1,4 @@
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { createStandInServices } from '@/dev/standIns/createStandInServices';
 import {
   standInDeviceStatus,
@@ -25,6 +26,7 @@ export async function launchPreview(): Promise<PreviewControls> {
   const controls = {
     services,
     scenario,
+    navigationRef,
     deviceStatus: standInDeviceStatus,
     permissions: standInPermissions,
   };

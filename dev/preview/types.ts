@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { navigationRef } from '@/app/navigation/navigationRef';
 import type { NetworkFault } from '@/dev/standIns/addNetworkFaults';
 import type { MemoryConnection } from '@/dev/standIns/createMemoryConnection';
 import type { StandInPermissions } from '@/dev/standIns/deviceControls';
@@ -35,6 +36,7 @@ export interface PreviewControls {
   permissions: StoreApi<StandInPermissions>;
   /** Null when the preview uses the emulators. */
   scenario: ScenarioBackend | null;
+  navigationRef: typeof navigationRef;
   sessionManager: SessionManager;
 }
 
