@@ -21,6 +21,8 @@ beforeEach(() => {
   auth = createEmulatorConnection().auth;
 });
 
+afterEach(() => jest.useRealTimers());
+
 describe('signIn', () => {
   it('returns the user id', async () => {
     expect(await auth.signIn(email, TEST_PASSWORD)).toEqual({
@@ -71,6 +73,8 @@ describe('sendPasswordReset', () => {
 it.each(['signIn', 'sendPasswordReset'])(
   '%s returns unreachable when the connection drops',
   async (method) => {
+    // After a failed request, the SDK leaves its 30 s timeout running.
+    jest.useFakeTimers();
     const server = await startFailingServer();
     const connection = createEmulatorConnection({ authPort: server.port });
 
