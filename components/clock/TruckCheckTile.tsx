@@ -13,9 +13,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { spacing, tones } from '@/constants/theme';
 import type { TruckInspectionKind } from '@/domain/inspections/types';
-import { getCompanyDate } from '@/domain/time/companyTime';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
+import { useTodayTruckCheck } from '@/hooks/useTodayTruckCheck';
 
 const PENDING_ICONS = { truck_morning: IconSunrise, truck_eod: IconSunset2 };
 
@@ -27,23 +27,9 @@ interface TruckCheckTileProps {
 export function TruckCheckTile({ kind }: TruckCheckTileProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { inspections, trucks, today, timeZone } = useData((state) => ({
-    inspections: state.inspections,
-    trucks: state.trucks,
-    today: state.today,
-    timeZone: state.company.timezone,
-  }));
-  const latestCheck = Object.values(inspections)
-    .filter((inspection) => inspection.kind === kind)
-    .sort(
-      (left, right) =>
-        Date.parse(left.completed_at) - Date.parse(right.completed_at)
-    )
-    .at(-1);
-  const check =
-    latestCheck && getCompanyDate(latestCheck.completed_at, timeZone) === today
-      ? latestCheck
-      : null;
+  const trucks = useData((state) => state.trucks);
+  const timeZone = useData((state) => state.company.timezone);
+  const check = useTodayTruckCheck(kind);
 
   const tone = check ? 'success' : 'neutral';
   const name = t(`clock.truckChecks.${kind}`);

@@ -69,7 +69,7 @@ export const scenarios: ScreenshotScenario[] = [
     fault: 'stalled',
     async prepareScreen(page) {
       await openClock(page, 'Time Clock');
-      await page.clock.fastForward('00:20');
+
       await page.getByText('Couldn’t load earlier shifts.').waitFor();
     },
   },
@@ -125,7 +125,7 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'arrived',
     async prepareScreen(page) {
       await page.getByText('Clocked in').waitFor();
-      await page.clock.fastForward('10:00');
+
       await page.evaluate(() => window.cartside.driveToNextStop());
       await page
         .getByText(/Arrived/)

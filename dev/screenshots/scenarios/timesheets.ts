@@ -1,0 +1,83 @@
+import type { Page } from '@playwright/test';
+
+import { pickTime } from '@/dev/browser/pickDateTime';
+import { setSignal } from '@/dev/browser/setSignal';
+
+import { addShiftExceptions } from '../addShiftExceptions';
+import type { ScreenshotScenario } from '../types';
+
+const SHIFT_STEPS = [/Marcus Reed/, /^Friday, July 9/];
+const CORRECTION_STEPS = [...SHIFT_STEPS, /Correct times/];
+
+/** Opens Timesheets, then taps the button with each of `buttonNames`. */
+async function openTimesheets(
+  page: Page,
+  buttonNames: RegExp[] = []
+): Promise<void> {
+  await page.getByRole('tab', { name: 'Team' }).tap();
+  await page.getByRole('button', { name: /Timesheets/ }).tap();
+  await page.getByRole('button', { name: 'Previous week' }).waitFor();
+  for (const name of buttonNames)
+    await page.getByRole('button', { name }).tap();
+}
+
+const ownerScenarios: ScreenshotScenario[] = [
+  { name: 'week', prepareScreen: (page) => openTimesheets(page) },
+  {
+    name: 'exceptions',
+    hasSmallVariant: true,
+    replaceDocuments: addShiftExceptions,
+    prepareScreen: (page) => openTimesheets(page),
+  },
+  {
+    name: 'empty',
+    replaceDocuments: () => ({ shifts: [] }),
+    prepareScreen: (page) => openTimesheets(page),
+  },
+  {
+    name: 'offline',
+    async prepareScreen(page) {
+      await openTimesheets(page);
+      await setSignal(page, false);
+      await page.getByRole('button', { name: 'Previous week' }).tap();
+    },
+  },
+  {
+    name: 'loading',
+    async prepareScreen(page) {
+      await openTimesheets(page);
+      await page.evaluate(() =>
+        window.cartside.scenario?.connection.setFault('stalled')
+      );
+      await page.getByRole('button', { name: 'Previous week' }).tap();
+    },
+  },
+  {
+    name: 'driver',
+    hasSmallVariant: true,
+    replaceDocuments: addShiftExceptions,
+    prepareScreen: (page) => openTimesheets(page, [/Marcus Reed/]),
+  },
+  {
+    name: 'shift',
+    replaceDocuments: addShiftExceptions,
+    prepareScreen: (page) => openTimesheets(page, SHIFT_STEPS),
+  },
+  {
+    name: 'correction',
+    hasSmallVariant: true,
+    prepareScreen: (page) => openTimesheets(page, CORRECTION_STEPS),
+  },
+  {
+    name: 'correction-errors',
+    async prepareScreen(page) {
+      await openTimesheets(page, [...CORRECTION_STEPS, /Save correction/]);
+      await pickTime(page, /^Clock out,/, '06:00');
+    },
+  },
+];
+
+export const scenarios = ownerScenarios.map((scenario): ScreenshotScenario => ({
+  ...scenario,
+  user: 'owner',
+}));
