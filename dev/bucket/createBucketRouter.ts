@@ -138,9 +138,18 @@ export function createBucketRouter(directory: string): Router {
     }
   }
 
-  return Router().use((request, response) =>
-    'uploadId' in request.query
-      ? handleUploadRequest(request, response)
-      : handleObjectRequest(request, response)
-  );
+  function listUploads(_request: Request, response: Response): void {
+    const elements = [...uploads.keys()].map(
+      (uploadId) => `<Upload><UploadId>${uploadId}</UploadId></Upload>`
+    );
+    sendXml(response, 'ListMultipartUploadsResult', elements.join(''));
+  }
+
+  return Router()
+    .get('/', listUploads)
+    .use((request, response) =>
+      'uploadId' in request.query
+        ? handleUploadRequest(request, response)
+        : handleObjectRequest(request, response)
+    );
 }

@@ -20,8 +20,14 @@ interface MultipartOptions {
   fileTransfer: FileTransfer;
 }
 
-function toUploadFailure({ code }: { code: string }): UploadResult {
+function convertCommandFailure({ code }: { code: string }): UploadResult {
   return { ok: false, error: ERRORS_BY_CODE[code] ?? 'network' };
+}
+
+function convertBackendError(error: unknown): UploadResult {
+  if (!(error instanceof BackendError)) throw error;
+  const isDenied = error.kind === 'permission_denied';
+  return { ok: false, error: isDenied ? 'auth' : 'network' };
 }
 
 /** Uploads through presigned S3 multipart URLs that the server issues. */
@@ -34,7 +40,7 @@ export function createMultipartVideoStore({
     ...[localUri, key, onProgress, controls]: Parameters<VideoStore['upload']>
   ): Promise<UploadResult> {
     const plan = await backend.executeCommand('createVideoUpload', key);
-    if (!plan.ok) return toUploadFailure(plan);
+    if (!plan.ok) return convertCommandFailure(plan);
 
     await fileTransfer.deleteTemporaryFiles(localUri);
     const error = await sendParts(plan.missing_parts, {
@@ -48,25 +54,23 @@ export function createMultipartVideoStore({
     if (error) return { ok: false, error };
 
     const result = await backend.executeCommand('completeVideoUpload', key);
-    return result.ok ? result : toUploadFailure(result);
+    return result.ok ? result : convertCommandFailure(result);
   }
 
   return {
     storesFilesInPlace: false,
     deleteTemporaryFiles: fileTransfer.deleteTemporaryFiles,
     async upload(...parameters) {
-      try {
-        const result = await uploadMissingParts(...parameters);
-        if (result.ok || result.error !== 'auth') return result;
+      const result = await uploadMissingParts(...parameters).catch(
+        convertBackendError
+      );
+      if (result.ok || result.error !== 'auth') return result;
 
-        // An expired ID token or part URL looks like a refusal.
-        await backend.renewToken();
-        return await uploadMissingParts(...parameters);
-      } catch (error) {
-        if (!(error instanceof BackendError)) throw error;
-        const isDenied = error.kind === 'permission_denied';
-        return { ok: false, error: isDenied ? 'auth' : 'network' };
-      }
+      // An expired ID token or part URL looks like a refusal.
+      return backend
+        .renewToken()
+        .then(() => uploadMissingParts(...parameters))
+        .catch(convertBackendError);
     },
   };
 }

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { INITIAL_UPLOAD_STATE } from '@/domain/videos/transitionUpload';
 import type { Video, VideoFile } from '@/domain/videos/types';
+import { recoverCapture } from '@/lib/inspections/captureVideoFile';
 import type { SessionCore } from '@/lib/session/types';
 import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
@@ -85,6 +86,29 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     runExclusive(reconcileUploads).catch(logError);
   }
 
+  async function replaceFile(video: Video, file: VideoFile): Promise<void> {
+    await outbox.enqueueRecord({
+      kind: 'video_replaced',
+      video_id: video.id,
+      file,
+    });
+    // The earlier file can arrive meanwhile, which leaves `file` to be deleted.
+    await runExclusive(() => registerVideo({ ...video, ...file }));
+  }
+
+  /** Android can end the app while the camera records a replacement. */
+  async function recoverReplacement(): Promise<void> {
+    const videos = getUnsentVideos(core);
+    if (videos.length === 0) return;
+    const recovery = await recoverCapture(
+      core,
+      videos.map(({ id }) => id)
+    );
+    const video = videos.find(({ id }) => id === recovery?.targetId);
+    if (video && recovery?.result.status === 'captured')
+      await replaceFile(video, recovery.result.file);
+  }
+
   async function discardVideo(video: Video): Promise<void> {
     // A file that is not here may still be uploading from another phone.
     if (!(await services.videoFiles.resolveUri(video.local_uri))) return;
@@ -97,9 +121,14 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
   }
 
   updateQueue();
+  recoverReplacement().catch(logError);
   const unsubscribes = [
     data.subscribe(updateQueue),
-    services.deviceStatus.subscribe(updateQueue),
+    services.deviceStatus.subscribe((status, previousStatus) => {
+      updateQueue();
+      if (status.isForeground && !previousStatus.isForeground)
+        recoverReplacement().catch(logError);
+    }),
     uploadStorage.store.subscribe(updateQueue),
     startStatusPublisher(core, store, sender.progress),
     sender.close,
@@ -114,15 +143,7 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     },
     retryUpload: (uploadId) =>
       uploadStorage.applyEvent(uploadId, { type: 'retry_requested' }),
-    async replaceFile(video, file) {
-      await outbox.enqueueRecord({
-        kind: 'video_replaced',
-        video_id: video.id,
-        file,
-      });
-      // The earlier file can arrive meanwhile, which leaves `file` to be deleted.
-      await runExclusive(() => registerVideo({ ...video, ...file }));
-    },
+    replaceFile,
     discardPendingVideos: () =>
       runExclusive(async () => {
         for (const video of getUnsentVideos(core)) await discardVideo(video);

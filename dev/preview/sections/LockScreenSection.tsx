@@ -10,11 +10,9 @@ declare module '@/dev/preview/types' {
   }
 }
 
-export const title = 'Lock Screen';
-
 export const controls = { lockScreen: standInLockScreen };
 
-export function Section(): ReactNode {
+export function LockScreenSection(): ReactNode {
   const { content, tapCount } = useStore(standInLockScreen);
   if (!content) return <p>No uploads to show.</p>;
   return (

@@ -5,6 +5,7 @@ import type { ObjectStorage } from '@/domain/services/objectStorage';
 import {
   buildCompletionXml,
   parseErrorCode,
+  parseOpenUploadIds,
   parseStoredParts,
   parseUploadId,
 } from './s3Xml';
@@ -91,16 +92,29 @@ export function createS3ObjectStorage({
     return { headers: response.headers, body };
   }
 
-  async function sendPost(request: Omit<S3Request, 'method'>): Promise<string> {
-    const response = await sendRequest({ ...request, method: 'POST' });
+  async function fetchBody(request: S3Request): Promise<string> {
+    const response = await sendRequest(request);
     if (!response)
-      throw new Error(`S3 POST ${request.key} failed with status 404`);
+      throw new Error(
+        `S3 ${request.method} ${request.key} failed with status 404`
+      );
     return response.body;
+  }
+
+  async function listOpenUploadIds(key: string): Promise<string[]> {
+    return parseOpenUploadIds(
+      await fetchBody({
+        method: 'GET',
+        key: '',
+        query: { uploads: '', prefix: key },
+      })
+    );
   }
 
   return {
     async createUpload(key, contentType) {
-      const body = await sendPost({
+      const body = await fetchBody({
+        method: 'POST',
         key,
         query: { uploads: '' },
         headers: { 'Content-Type': contentType },
@@ -114,7 +128,12 @@ export function createS3ObjectStorage({
         key,
         query: { uploadId },
       });
-      return response && parseStoredParts(response.body);
+      if (!response) return null;
+      // SeaweedFS answers with an empty list, not 404, for an upload that has ended.
+      const parts = parseStoredParts(response.body);
+      const isOpen =
+        parts.length > 0 || (await listOpenUploadIds(key)).includes(uploadId);
+      return isOpen ? parts : null;
     },
     signPartUrl: ({ key, uploadId }, partNumber, lifetimeS) =>
       signUrl('PUT', key, lifetimeS, {
@@ -122,7 +141,8 @@ export function createS3ObjectStorage({
         uploadId,
       }),
     async completeUpload({ key, uploadId }, parts) {
-      await sendPost({
+      await fetchBody({
+        method: 'POST',
         key,
         query: { uploadId },
         headers: { 'Content-Type': 'application/xml' },

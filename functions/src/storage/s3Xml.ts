@@ -8,7 +8,7 @@ const parser = new XMLParser({
   parseTagValue: false,
   // Go servers write an ETag's quotes as the numeric entity `&#34;`.
   htmlEntities: true,
-  isArray: (tagName) => tagName === 'Part',
+  isArray: (tagName) => tagName === 'Part' || tagName === 'Upload',
 });
 
 const partListSchema = array(
@@ -17,6 +17,10 @@ const partListSchema = array(
     Size: number().required(),
     ETag: string().required(),
   })
+).default([]);
+
+const uploadListSchema = array(
+  object({ UploadId: string().required() })
 ).default([]);
 
 export function parseErrorCode(xml: string): string | null {
@@ -30,14 +34,22 @@ export function parseUploadId(xml: string): string {
     .validateSync(parser.parse(xml).InitiateMultipartUploadResult?.UploadId);
 }
 
+export function parseOpenUploadIds(xml: string): string[] {
+  return uploadListSchema
+    .validateSync(parser.parse(xml).ListMultipartUploadsResult.Upload)
+    .map((upload) => upload.UploadId);
+}
+
+/** SeaweedFS lists a part once for each time that it was sent. */
 export function parseStoredParts(xml: string): StoredPart[] {
-  return partListSchema
+  const parts = partListSchema
     .validateSync(parser.parse(xml).ListPartsResult.Part)
     .map((part) => ({
       partNumber: part.PartNumber,
       bytes: part.Size,
       etag: part.ETag,
     }));
+  return [...new Map(parts.map((part) => [part.partNumber, part])).values()];
 }
 
 export function buildCompletionXml(parts: StoredPart[]): string {
