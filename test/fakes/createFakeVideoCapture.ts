@@ -1,9 +1,19 @@
+import type { VideoSource } from '@/domain/videos/types';
+import type { CapturedVideo } from '@/lib/services/videoCapture';
+
+import type { createFakeVideoFiles } from './createFakeVideoFiles';
+
+type QueuedResult =
+  Partial<CapturedVideo> | Error | 'canceled' | 'denied' | 'stalled';
+
 /** A `VideoCapture` that returns a valid 34 s video unless a result is queued. */
-export function createFakeVideoCapture(videoFiles) {
-  const queuedResults = [];
-  const openedSources = [];
-  let deniedSources = [];
-  let pendingVideo = null;
+export function createFakeVideoCapture(
+  videoFiles: ReturnType<typeof createFakeVideoFiles>
+) {
+  const queuedResults: QueuedResult[] = [];
+  const openedSources: VideoSource[] = [];
+  let deniedSources: VideoSource[] = [];
+  let pendingVideo: CapturedVideo | null = null;
   let videoCount = 0;
 
   function createVideo(fields = {}) {
@@ -13,7 +23,7 @@ export function createFakeVideoCapture(videoFiles) {
     return {
       uri,
       contentType: 'video/mp4',
-      bytes: videoFiles.readFile(uri).length,
+      bytes: videoFiles.readFile(uri)?.length ?? 0,
       durationMs: 34_000,
       ...fields,
     };
@@ -25,18 +35,18 @@ export function createFakeVideoCapture(videoFiles) {
      * Sets the outcome of the next `openSource`: `CapturedVideo` fields,
      * 'canceled', 'denied', an `Error`, or 'stalled', which never settles.
      */
-    queueResult(result) {
+    queueResult(result: QueuedResult) {
       queuedResults.push(result);
     },
-    setDeniedSources(sources) {
+    setDeniedSources(sources: VideoSource[]) {
       deniedSources = sources;
     },
     /** Simulates a result that arrived after the app was ended. */
-    setPendingVideo(fields) {
+    setPendingVideo(fields?: Partial<CapturedVideo>) {
       pendingVideo = createVideo(fields);
     },
     getDeniedSources: async () => deniedSources,
-    async openSource(source) {
+    async openSource(source: VideoSource) {
       if (deniedSources.includes(source)) return 'denied';
       openedSources.push(source);
       const result = queuedResults.shift();

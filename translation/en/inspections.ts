@@ -41,7 +41,7 @@ export const inspections = {
     right_cart: 'The number on the cart matches',
     unloaded: 'The guest’s belongings are out',
     cleaned: 'Trash is cleared',
-    plugged_in: 'The charger is checked and collected',
+    plugged_in: 'Charger checked and collected',
   },
   problems: {
     damage: 'Damage',

@@ -41,7 +41,7 @@ async function openTruckCheck(page: Page): Promise<void> {
 
 async function writeNote(page: Page, note: string): Promise<void> {
   await tapButtons(page, 'Report a problem');
-  await page.getByRole('textbox', { name: 'Note' }).fill(note);
+  await page.getByRole('textbox', { name: 'Note' }).pressSequentially(note);
 }
 
 async function reportDamage(page: Page): Promise<void> {
