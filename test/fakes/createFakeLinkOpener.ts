@@ -1,9 +1,12 @@
+// Benchmarks use this fake outside Jest, where the `jest` object is missing.
+import { fn } from 'jest-mock';
+
 /** Each method is a Jest mock that resolves to true. */
 export function createFakeLinkOpener() {
   return {
-    openDirections: jest.fn(async () => true),
-    openCall: jest.fn(async () => true),
-    openText: jest.fn(async () => true),
-    openPhoneSettings: jest.fn(async () => true),
+    openDirections: fn(async () => true),
+    openCall: fn(async () => true),
+    openText: fn(async () => true),
+    openPhoneSettings: fn(async () => true),
   };
 }
