@@ -1,25 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
 import { palettes } from '@/constants/theme';
-import {
-  buildAssignedStop,
-  buildInspection,
-  buildShift,
-  buildStopEvent,
-  buildVideo,
-} from '@/test/builders';
+import { buildAssignedStop, buildShift } from '@/test/builders';
+import { ARRIVAL_RECORD, INSPECTION_RECORD } from '@/test/outboxRecords';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
 
 async function openSettings(options) {
   const app = await renderApp(options);
-  await pressByRole('button', 'Settings');
+  await app.openScreen('Settings');
   return app;
 }
 
 async function openSignOutWithUnsentRecord(record) {
   const app = await openSettings({
     documents: { stops: [buildAssignedStop()] },
+    beforeLaunch: ({ videoFiles }) =>
+      videoFiles.addFile(INSPECTION_RECORD.video.local_uri),
   });
   await app.setConnected(false);
   await runInAct(() => app.phone.session.outbox.enqueueRecord(record));
@@ -28,8 +25,10 @@ async function openSignOutWithUnsentRecord(record) {
 }
 
 describe('Settings', () => {
-  it('shows the profile and the app version', async () => {
-    await openSettings({ services: { appVersion: '3.1.4' } });
+  it('opens from the avatar with the profile and the app version', async () => {
+    await renderApp({ services: { appVersion: '3.1.4' } });
+
+    await pressByRole('button', 'Settings');
 
     expect(screen.getByText('Driver · Coastal Carts')).toBeOnTheScreen();
     expect(screen.getByText('Cartside 3.1.4')).toBeOnTheScreen();
@@ -61,12 +60,6 @@ describe('Settings', () => {
 });
 
 describe('sign-out', () => {
-  const checkInRecord = {
-    kind: 'inspection',
-    inspection: buildInspection(),
-    video: buildVideo(),
-  };
-
   it('returns to the sign-in screen after confirmation', async () => {
     await openSettings();
 
@@ -91,16 +84,13 @@ describe('sign-out', () => {
   });
 
   it('says that unsent records stay on the phone', async () => {
-    await openSignOutWithUnsentRecord({
-      kind: 'stop_event',
-      event: buildStopEvent(),
-    });
+    await openSignOutWithUnsentRecord(ARRIVAL_RECORD);
 
     expect(screen.getByText(/stay on this phone/)).toBeOnTheScreen();
   });
 
   it('keeps a pending video when the user cancels', async () => {
-    const app = await openSignOutWithUnsentRecord(checkInRecord);
+    const app = await openSignOutWithUnsentRecord(INSPECTION_RECORD);
     expect(screen.getByText('Discard 1 unsent video?')).toBeOnTheScreen();
 
     await pressByRole('button', 'Cancel');
@@ -109,7 +99,7 @@ describe('sign-out', () => {
   });
 
   it('discards a pending video when the user confirms', async () => {
-    const app = await openSignOutWithUnsentRecord(checkInRecord);
+    const app = await openSignOutWithUnsentRecord(INSPECTION_RECORD);
     const { data } = app.phone.session;
 
     await pressByRole('button', 'Discard and sign out');

@@ -32,13 +32,14 @@ export function ProfileCard(): ReactElement {
         />
         <View style={styles.names}>
           <AppText
-            variant="cardTitle"
+            variant="section"
             color="textHeading"
           >
             {user.full_name}
           </AppText>
           <AppText
             variant="caption"
+            numberOfLines={2}
             color="textSecondary"
           >{`${t(`common.roles.${user.role}`)} · ${companyName}`}</AppText>
         </View>

@@ -11,9 +11,8 @@ import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useAppRuntime } from '@/contexts/appContext';
-import { useData } from '@/hooks/useData';
 import { useOpenShift } from '@/hooks/useOpenShift';
-import { useOutboxEntries } from '@/hooks/useOutboxEntries';
+import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
 
 interface SignOutDialogProps {
@@ -27,13 +26,10 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
   const { sessionManager } = useAppRuntime();
   const openShift = useOpenShift();
   const { pendingCount } = useUploadCounts();
-  const hasUnsentRecords = useOutboxEntries().some(
-    (entry) => entry.status !== 'delivered'
-  );
-  const isDriver = useData((state) => state.user.role === 'driver');
+  const unsent = useUnsentCounts();
   const currentWork = {
     videoCount: pendingCount,
-    hasRecords: isDriver && hasUnsentRecords,
+    hasRecords: unsent.pendingCount + unsent.refusedCount > 0,
   };
   // Signing out changes both values, and the dialog keeps showing what was confirmed.
   const [confirmedWork, setConfirmedWork] = useState<typeof currentWork | null>(

@@ -12,6 +12,8 @@ import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
 
+const NAME_SUFFIX_PATTERN = /,?\s+(Jr|Sr|II|III|IV)\.?$/;
+
 interface AvatarProps {
   name: string;
   size?: 'regular' | 'large';
@@ -22,6 +24,7 @@ interface AvatarProps {
 function getInitials(name: string): string {
   const [first = '', ...rest] = name
     .trim()
+    .replace(NAME_SUFFIX_PATTERN, '')
     .split(/\s+/)
     .map((word) => Array.from(word)[0]);
   return `${first}${rest.pop() ?? ''}`.toUpperCase();

@@ -1,6 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -14,6 +19,9 @@ import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { OVERLAY_TRANSITION_MS, Overlay } from './Overlay';
 import { useAnnouncement } from './useAnnouncement';
+
+/** Below this window height, the icon would push the actions out of view. */
+const MIN_HEIGHT_FOR_ICON = 660;
 
 interface ConfirmDialogProps {
   visible: boolean;
@@ -48,6 +56,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   useAnnouncement(visible ? title : undefined);
   if (!visible) return null;
 
@@ -75,7 +84,7 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {icon && (
+            {icon && height >= MIN_HEIGHT_FOR_ICON && (
               <IconTile
                 icon={icon}
                 tone={destructive ? 'danger' : 'selected'}

@@ -34,7 +34,14 @@ export function SearchField({
   const { colors } = useTheme();
 
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface }, style]}>
+    <View
+      style={[
+        styles.field,
+        value === '' && styles.empty,
+        { backgroundColor: colors.surface },
+        style,
+      ]}
+    >
       <Icon
         source={IconSearch}
         size={20}
@@ -66,6 +73,7 @@ export function SearchField({
 }
 
 const styles = StyleSheet.create({
+  empty: { paddingRight: spacing.md },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -64,6 +64,7 @@ export function SwipeRow({
     <Swipeable
       ref={swipeableRef}
       overshootFriction={8}
+      containerStyle={styles.container}
       onSwipeableWillOpen={() => setOpenItemId(itemId)}
       onSwipeableWillClose={() => setOpenItemId(null)}
       renderRightActions={() => (
@@ -96,6 +97,7 @@ export function SwipeRow({
 }
 
 const styles = StyleSheet.create({
+  container: { overflow: 'visible' },
   action: {
     width: 104,
     alignItems: 'center',

@@ -100,6 +100,7 @@ describe('Avatar', () => {
     ['Marcus Reed', 'MR'],
     ['  ana maría  de la Cruz ', 'AC'],
     ['Élodie', 'É'],
+    ['Eli Brooks, Jr.', 'EB'],
   ])('abbreviates "%s" to %s', (name, expected) => {
     renderComponent(<Avatar name={name} />);
 

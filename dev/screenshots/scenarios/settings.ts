@@ -23,8 +23,20 @@ export const scenarios: ScreenshotScenario[] = [
     hasSmallVariant: true,
     replaceDocuments: (sample) => ({
       shifts: [],
-      videos: sample.videos?.map((video) => ({ ...video, state: 'queued' })),
+      videos: sample.videos.map((video) => ({
+        ...video,
+        state: 'queued',
+        local_uri: 'pending.mp4',
+      })),
     }),
+    beforeLaunch: async ({ services }) => {
+      const { createVideoStore, getSampleVideoUri, videoFiles } = services;
+      await videoFiles.importFile(await getSampleVideoUri(), 'pending.mp4');
+      services.createVideoStore = (backend) => ({
+        ...createVideoStore(backend),
+        upload: () => new Promise(() => {}),
+      });
+    },
     prepareScreen: openSignOutDialog,
   },
 ];
