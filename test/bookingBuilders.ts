@@ -1,4 +1,5 @@
 import { pickBookingDetails } from '@/domain/bookings/bookingDetails';
+import type { MemoryDatabase } from '@/lib/demo/createMemoryDatabase';
 
 import {
   buildAssignedStop,
@@ -59,9 +60,7 @@ export function createOwnerContext(documents = {}) {
 }
 
 /** Returns each notification as "kind user_id". */
-export function listNotifications({
-  database,
-}: ReturnType<typeof createOwnerContext>) {
+export function listNotifications({ database }: { database: MemoryDatabase }) {
   return database
     .listDocuments('notifications')
     .map(({ kind, user_id }) => `${kind} ${user_id}`)

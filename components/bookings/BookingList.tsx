@@ -50,7 +50,7 @@ export function BookingList({
     if (status === 'loading')
       return <SkeletonList rowCount={hasBookings ? 1 : undefined} />;
     // A page of search results can hold too few matches to scroll.
-    return isSearch && hasNextPage ? (
+    return isSearch && hasNextPage && loadNextPage ? (
       <Button
         label={t('bookings.searchOlder')}
         variant="secondary"

@@ -41,15 +41,15 @@ export function BookingSummaryCard({
     (total, id) => total + (carts[id]?.seats ?? 0),
     0
   );
-  const accessLabels = [
+  const gateLabels = [
     t(details.gate_pass ? 'common.gatePass' : 'bookings.form.noGatePass'),
     details.gate_code && t('common.gateCode', { code: details.gate_code }),
-    t(
-      details.waiver_signed
-        ? 'bookings.fields.waiver_signed'
-        : 'common.waiverNotSigned'
-    ),
   ];
+  const waiverLabel = t(
+    details.waiver_signed
+      ? 'bookings.fields.waiver_signed'
+      : 'common.waiverNotSigned'
+  );
 
   return (
     <Card>
@@ -90,7 +90,7 @@ export function BookingSummaryCard({
       <DetailRow
         icon={IconBarrierBlock}
         label={t('bookings.form.gateAndWaiver')}
-        value={accessLabels.filter(Boolean).join(' · ')}
+        value={`${gateLabels.filter(Boolean).join(' · ')}\n${waiverLabel}`}
         onPress={onEditGuest}
       />
       <DetailRow

@@ -123,6 +123,18 @@ it('moves the pickup of a cart delivered after a cancellation', async () => {
   ]);
 });
 
+it("moves a reopened pickup back to the booking's end date", async () => {
+  const context = createOwnerContext({
+    stops: [buildPickupStop({ date: '2027-07-10' })],
+  });
+
+  await rescheduleStop(context, buildInput('pickup-1', '2027-07-17'));
+
+  expect(context.database.listDocuments('stops')).toMatchObject([
+    { date: '2027-07-17' },
+  ]);
+});
+
 it.each([
   ['schedule_invalid', buildBookedRental(), buildInput('stop-1', '2027-07-18')],
   ['stop_finished', buildActiveRental(), buildInput('stop-1', '2027-07-11')],

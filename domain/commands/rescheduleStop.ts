@@ -3,6 +3,7 @@ import { type InferType, object } from 'yup';
 import { definesBookingDate } from '@/domain/bookings/bookingProgress';
 import {
   applyStopSchedule,
+  getStopSchedule,
   isSameStopSchedule,
 } from '@/domain/bookings/bookingSchedule';
 import {
@@ -74,7 +75,11 @@ export function rescheduleStop(
     const movedBooking = applyStopSchedule(rental.booking, stop.type, schedule);
     if (!bookingSchema.isValidSync(movedBooking))
       return { ok: false, code: 'schedule_invalid' };
-    if (definesBookingDate(rental.booking, stop)) {
+    // A reopened pickup can differ from the booking's schedule, and move back to it.
+    const changesBooking =
+      definesBookingDate(rental.booking, stop) &&
+      !isSameStopSchedule(getStopSchedule(rental.booking, stop.type), schedule);
+    if (changesBooking) {
       return commitBookingEdit(context, transaction, {
         previous: rental,
         booking: movedBooking,

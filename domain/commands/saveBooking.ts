@@ -21,7 +21,6 @@ import type { CartRefusal } from '@/domain/bookings/checkCartAvailability';
 import { commitBookingEdit } from '@/domain/bookings/commitBookingEdit';
 import { type Rental, loadRental } from '@/domain/bookings/loadRental';
 import type { Booking } from '@/domain/bookings/types';
-import { idSchema } from '@/domain/database/idSchema';
 import {
   type CommandContext,
   NOT_FOUND,
