@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import {
   type Auth,
+  AuthErrorCodes,
   onAuthStateChanged,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
@@ -15,15 +16,15 @@ import type {
 import { logError } from '@/lib/utils/logError';
 
 const FAILURE_CODES: Record<string, AuthFailureCode> = {
-  'auth/invalid-credential': 'wrong_credentials',
-  'auth/invalid-email': 'wrong_credentials',
+  [AuthErrorCodes.INVALID_LOGIN_CREDENTIALS]: 'wrong_credentials',
+  [AuthErrorCodes.INVALID_EMAIL]: 'wrong_credentials',
   'auth/missing-email': 'wrong_credentials',
-  'auth/missing-password': 'wrong_credentials',
-  'auth/user-not-found': 'wrong_credentials',
-  'auth/wrong-password': 'wrong_credentials',
-  'auth/too-many-requests': 'too_many_attempts',
-  'auth/user-disabled': 'deactivated',
-  'auth/network-request-failed': 'unreachable',
+  [AuthErrorCodes.MISSING_PASSWORD]: 'wrong_credentials',
+  [AuthErrorCodes.USER_DELETED]: 'wrong_credentials',
+  [AuthErrorCodes.INVALID_PASSWORD]: 'wrong_credentials',
+  [AuthErrorCodes.TOO_MANY_ATTEMPTS_TRY_LATER]: 'too_many_attempts',
+  [AuthErrorCodes.USER_DISABLED]: 'deactivated',
+  [AuthErrorCodes.NETWORK_REQUEST_FAILED]: 'unreachable',
 };
 
 function toAuthFailure(error: unknown): AuthFailure {

@@ -56,17 +56,17 @@ export function createFirebaseBackend(
       }
     });
 
-    function unsubscribe(): void {
+    function endSubscription(): void {
       unsubscribeAuth();
       stopListener?.();
     }
 
     function endWithError(error: unknown): void {
-      unsubscribe();
+      endSubscription();
       onError(toBackendError(error));
     }
 
-    return unsubscribe;
+    return endSubscription;
   }
 
   return {
