@@ -3,7 +3,7 @@ const prettierConfig = require('eslint-config-prettier');
 const { defineConfig } = require('eslint/config');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['test/**', '**/*.{test,bench}.{ts,tsx}'];
 const UNSHIPPED_FILES = ['dev/**', 'playwright.config.ts', ...TEST_FILES];
 const UI_DIRECTORIES = ['app', 'components', 'hooks', 'contexts'];
 

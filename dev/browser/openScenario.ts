@@ -28,6 +28,8 @@ export interface ScenarioOptions extends Partial<
   /** Returns the collections that replace the company's. */
   replaceDocuments?(sample: Required<DocumentLists>): DocumentLists;
   hasLongNames?: boolean;
+  /** Installs Playwright's clock, for `page.clock.fastForward`. */
+  hasFakeTimers?: boolean;
   /** An arrow function that runs in the page, so it can use no outer variable. */
   beforeLaunch?: LaunchHook;
 }
@@ -69,5 +71,6 @@ export async function openScenario(
     window.cartsideScenario = ${JSON.stringify(scenario)};
     window.cartsideBeforeLaunch = ${options.beforeLaunch};
   `);
+  if (options.hasFakeTimers) await page.clock.install({ time: scenario.now });
   await loadPreview(page, previewUrl);
 }
