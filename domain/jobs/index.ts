@@ -1,3 +1,9 @@
 import type { ScheduledJob } from '@/domain/server/trigger';
 
-export const jobs: Record<string, ScheduledJob> = {};
+import { flagForgottenShiftsJob } from './flagForgottenShifts';
+import { settleOpenUploadsJob } from './settleOpenUploads';
+
+export const jobs: Record<string, ScheduledJob> = {
+  flagForgottenShifts: flagForgottenShiftsJob,
+  settleOpenUploads: settleOpenUploadsJob,
+};
