@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useVideoCapture } from '@/components/inspections/useVideoCapture';
 import { useLinks } from '@/components/links/useLinks';
-import { showStorageError } from '@/components/outbox/showStorageError';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Video, VideoSource } from '@/domain/videos/types';
@@ -62,7 +62,7 @@ export function ReplaceVideoActions({
           variant={source === sources.at(-1) ? 'primary' : 'secondary'}
           size="compact"
           loading={activeSource === source}
-          onPress={() => replaceVideo(source).catch(showStorageError)}
+          onPress={() => replaceVideo(source).catch(reportStorageError)}
         />
       ))}
     </ButtonRow>

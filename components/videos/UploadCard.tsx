@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
+import { useNavigation } from '@react-navigation/native';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -28,13 +29,19 @@ import { ReplaceVideoActions } from './ReplaceVideoActions';
 import { UploadAccessory } from './UploadAccessory';
 import { UploadStatusLine } from './UploadStatusLine';
 
+/** Below this width at normal text size, the accessory moves under the text. */
+const MIN_SINGLE_ROW_WIDTH = 350;
+
 interface UploadCardProps {
   item: UploadItem;
 }
 
 export function UploadCard({ item }: UploadCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { uploads } = useSession();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const { uploadId, video, title, status } = item;
   const sentBytes = useStore(uploads.progress, (state) => state[uploadId] ?? 0);
   const percent = getSentPercent(item, sentBytes);
@@ -46,8 +53,25 @@ export function UploadCard({ item }: UploadCardProps): ReactElement {
     uploads.retryUpload(uploadId);
   }
 
+  function openInspection(): void {
+    navigation.navigate('InspectionDetail', {
+      inspectionId: video.inspection_id,
+    });
+  }
+
+  const accessory = (
+    <UploadAccessory
+      status={status}
+      percent={percent}
+      onRetry={retryUpload}
+    />
+  );
+
   return (
-    <Card testID={`upload-${video.id}`}>
+    <Card
+      testID={`upload-${video.id}`}
+      onPress={status === 'sent' ? openInspection : undefined}
+    >
       <View style={styles.row}>
         {isFileMissing ? (
           <IconTile
@@ -59,29 +83,30 @@ export function UploadCard({ item }: UploadCardProps): ReactElement {
         ) : (
           <VideoThumbnail localUri={video.local_uri} />
         )}
-        <View
-          accessible
-          style={styles.text}
-        >
+        <View style={styles.fill}>
           <AppText variant="bodyStrong">{title}</AppText>
           <UploadStatusLine
             item={item}
             sentBytes={sentBytes}
           />
+          {isNarrow && !hasProgressBar && (
+            <View style={styles.badge}>{accessory}</View>
+          )}
         </View>
-        <UploadAccessory
-          status={status}
-          percent={percent}
-          onRetry={retryUpload}
-        />
+        {!isNarrow && accessory}
       </View>
       {hasProgressBar && (
-        <ProgressBar
-          // A recycled row must not animate from another video's progress.
-          key={uploadId}
-          progress={percent / 100}
-          label={t('videos.progressLabel', { title })}
-        />
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            <ProgressBar
+              // A recycled row must not animate from another video's progress.
+              key={uploadId}
+              progress={percent / 100}
+              label={t('videos.progressLabel', { title })}
+            />
+          </View>
+          {isNarrow && accessory}
+        </View>
       )}
       {isFileMissing && <ReplaceVideoActions video={video} />}
       {needsAttention(item) && !isFileMissing && (
@@ -97,5 +122,6 @@ export function UploadCard({ item }: UploadCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  fill: { flex: 1 },
+  badge: { alignItems: 'flex-start', paddingTop: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { formatMegabytes } from '@/domain/inspections/formatVideo';
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import { useData } from '@/hooks/useData';
 import type { UploadItem } from '@/lib/uploads/types';
 import { needsAttention } from '@/lib/uploads/uploadPhases';
@@ -40,7 +41,7 @@ export function UploadStatusLine({
         );
       case 'sending':
         return t('videos.status.sending', {
-          sent: formatMegabytes(sentBytes),
+          sent: Math.floor(sentBytes / BYTES_PER_MEGABYTE),
           total: formatMegabytes(video.bytes),
         });
       default:

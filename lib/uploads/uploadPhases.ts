@@ -42,6 +42,8 @@ export function summarizeUploads(items: readonly UploadItem[]): string {
     ).length;
     return count > 0 ? translator.t(`videos.summary.${phase}`, { count }) : [];
   });
+  // Three phrases wrap on a small phone, and the second matters least.
+  if (phrases.length === UNSENT_PHASES.length) phrases.splice(1, 1);
   return phrases.join(' · ') || translator.t('videos.summary.allSent');
 }
 

@@ -15,7 +15,7 @@ export function createFakeVideoStore({
   const attempts = [];
   const fileTransfer = {
     sendPart: async ({ part }) => ({
-      status: objectStorage.putPart(part.url, part.bytes),
+      status: await objectStorage.putPart(part.url, part.bytes),
     }),
     deleteTemporaryFiles: async () => {},
   };

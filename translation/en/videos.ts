@@ -32,7 +32,7 @@ export const videos = {
     disk_full: 'This phone is too full to send it. Free up space, then retry.',
     refused: 'The server didn’t accept it. Retry, or call the office.',
     attempt_limit: 'Couldn’t send it after 5 tries. It’s safe on this phone.',
-    record_refused: 'Waiting for its record, which needs you above.',
+    record_refused: 'Sends once the record above is accepted.',
   },
   percent: '{{percent}}%',
   progressLabel: 'Progress of {{title}}',
