@@ -9,6 +9,7 @@ const OFFICE = ['office', 'owner'];
 const EVERY_ROLE = ['driver', 'office', 'owner'];
 
 const COMMAND_ROLES = {
+  addCarts: OFFICE,
   cancelBooking: OFFICE,
   claimStop: DRIVER,
   closeStop: OFFICE,
@@ -21,6 +22,10 @@ const COMMAND_ROLES = {
   replaceCart: OFFICE,
   rescheduleStop: OFFICE,
   saveBooking: OFFICE,
+  saveTruck: OFFICE,
+  setCartRetired: OFFICE,
+  setCartStatus: OFFICE,
+  updateCart: OFFICE,
 };
 
 /** Runs the command with no input, which fails validation after authorization. */

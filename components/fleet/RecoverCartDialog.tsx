@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import IconHomeCheck from '@tabler/icons-react-native/IconHomeCheck';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/showToast';
+import { useCommand } from '@/hooks/useCommand';
+import { useData } from '@/hooks/useData';
+
+interface RecoverCartDialogProps {
+  cartId: string;
+  onClose: () => void;
+  onSaved?: () => void;
+}
+
+/** Confirms that a cart with no pickup left is back. Open while it is mounted. */
+export function RecoverCartDialog({
+  cartId,
+  onClose,
+  onSaved,
+}: RecoverCartDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const cart = useData((state) => state.carts[cartId]);
+  const { execute, isPending } = useCommand('setCartStatus');
+  const number = cart?.number ?? '';
+
+  async function recoverCart(): Promise<void> {
+    const response = await execute({
+      cart_id: cartId,
+      status: cart?.status === 'maintenance' ? 'maintenance' : 'available',
+    });
+    if (!response.ok)
+      return showToast({
+        title: t(`failures.${response.code}`),
+        tone: 'danger',
+      });
+
+    showToast({ title: t('fleet.recover.done', { number }) });
+    onSaved?.();
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      icon={IconHomeCheck}
+      title={t('fleet.recover.title', { number })}
+      message={t('fleet.recover.message')}
+      confirmLabel={t('fleet.recover.action')}
+      loading={isPending}
+      onConfirm={recoverCart}
+      onCancel={onClose}
+    />
+  );
+}

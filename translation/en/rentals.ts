@@ -1,0 +1,78 @@
+export const rentals = {
+  title: 'Rentals',
+  views: { today: 'Today', week: 'Week' },
+  counts: {
+    today: '{{dropoff}} in · {{pickup}} out today',
+    thisWeek: '{{dropoff}} in · {{pickup}} out this week',
+    otherWeek: '{{dropoff}} in · {{pickup}} out that week',
+  },
+  tag: { dropoff: 'In', pickup: 'Out' },
+  searchPlaceholder: 'Guest, address, cart or town',
+  sections: {
+    overdue: 'Overdue',
+    dropoff: 'Drop-off · Check In',
+    pickup: 'Pickup · Check Out',
+    withGuest: 'With guests',
+  },
+  rentalCount_one: '{{count}} rental',
+  rentalCount_other: '{{count}} rentals',
+  empty: {
+    title: 'No rentals today',
+    message: 'Nothing to drop off or pick up, and no carts are with guests.',
+    action: 'See the week',
+  },
+  week: {
+    previous: 'Previous week',
+    next: 'Next week',
+    current: 'Back to this week',
+    emptyDay: 'Nothing scheduled',
+    unknownDay: 'Nothing saved on this phone',
+    partial: 'Showing the rentals saved on this phone.',
+    visit: '{{tag}}, {{town}}, {{guest}}, {{date}}',
+    town: '{{town}}, {{dropoff}} in, {{pickup}} out, {{date}}',
+  },
+  detail: {
+    title: 'Rental',
+    edit: 'Edit booking',
+    partial: 'Showing what’s saved on this phone.',
+    missingTitle: 'This rental is gone',
+    missingMessage: 'The office may have deleted its booking.',
+    replaced: 'No longer on this booking',
+    manageCart: 'Manage cart {{number}}',
+  },
+  actions: {
+    reschedule: { dropoff: 'Reschedule drop-off', pickup: 'Reschedule pickup' },
+    close: { dropoff: 'Close drop-off', pickup: 'Close pickup' },
+    closeHint: 'Finish it without a video',
+    replaceHint: 'Give the guest another cart',
+  },
+  close: {
+    reason: 'Reason',
+    placeholder: {
+      dropoff: 'The guest collected it at the yard',
+      pickup: 'The guest brought it back',
+    },
+    effect: {
+      dropoff:
+        'The cart counts as dropped off, and the stop shows “No video”. This can’t be undone.',
+      pickup:
+        'The cart counts as picked up, and the stop shows “No video”. This can’t be undone.',
+    },
+    reasonRequired: 'Say why this stop has no video.',
+    reasonTooLong: 'Use {{limit}} characters or fewer.',
+    action: 'Close stop',
+    done: 'Stop closed',
+    stop_done: 'A driver has already finished this stop.',
+    stop_canceled: 'This stop was canceled.',
+  },
+  timeline: {
+    title: 'Timeline',
+    booked: 'Booked',
+    dropoff_arrived: 'Arrived for drop-off',
+    pickup_arrived: 'Arrived for pickup',
+    dropoff_inspected: 'Checked in',
+    pickup_inspected: 'Checked out',
+    dropoff_closed: 'Drop-off closed',
+    pickup_closed: 'Pickup closed',
+  },
+} as const;
