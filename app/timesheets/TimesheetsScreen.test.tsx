@@ -77,6 +77,14 @@ it('marks open, flagged and incomplete-mileage shifts', async () => {
   );
 });
 
+it('lists a driver with a flagged shift first', async () => {
+  await openTimesheets({ shifts: [{ ...FRIDAY_SHIFT, clock_out: null }] });
+
+  expect(screen.getAllByText(/^(Kim Tran|Marcus Reed)$/)[0]).toHaveTextContent(
+    'Marcus Reed'
+  );
+});
+
 it('opens a shift through its driver, in the selected week', async () => {
   await openTimesheets();
   await pressByRole('button', 'Previous week');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildShift } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { renderApp, runInAct } from '@/test/renderApp';
 
 async function clockInWith(locationFields) {
   const app = await renderApp({
@@ -72,3 +72,18 @@ it.each([
     expect(services.links.openPhoneSettings).toHaveBeenCalled();
   }
 );
+
+it('offers to take over after another phone clocked in', async () => {
+  const app = await clockInWith({ permission: 'granted' });
+  const otherShift = buildShift({ clock_in: '2027-07-10T13:41:30.000Z' });
+  await runInAct(() =>
+    app.database.runTransaction(async (transaction) =>
+      transaction.set('shifts', otherShift)
+    )
+  );
+
+  await pressByRole('button', 'Use this phone');
+
+  expect(screen.queryByText(/another phone/)).toBeNull();
+  expect(app.services.location.isRunning).toBe(true);
+});

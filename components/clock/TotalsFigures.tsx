@@ -65,6 +65,6 @@ export function TotalsFigures({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  figure: { minWidth: '47%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  figure: { minWidth: '46%' },
 });

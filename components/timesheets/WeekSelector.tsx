@@ -30,21 +30,20 @@ export function WeekSelector({
 
   return (
     <View style={styles.row}>
+      <AppText
+        role="heading"
+        aria-live="polite"
+        variant="cardTitle"
+        color="textHeading"
+        style={styles.title}
+      >
+        {formatWeekDates(weekStart, today)}
+      </AppText>
       <IconButton
         icon={IconChevronLeft}
         label={t('timesheets.previousWeek')}
         onPress={() => onChange(addCalendarDays(weekStart, -DAYS_PER_WEEK))}
       />
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="section"
-        color="textHeading"
-        align="center"
-        style={styles.title}
-      >
-        {formatWeekDates(weekStart, today)}
-      </AppText>
       <IconButton
         icon={IconChevronRight}
         label={t('timesheets.nextWeek')}
@@ -56,6 +55,6 @@ export function WeekSelector({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import { type Query, createCompanyQuery } from '@/domain/database/query';
 import type { Instant } from '@/domain/time/types';
 
+import { queryUserShiftsSince } from './syncQueries';
+
 /** Newest first, for paging. */
 export function queryUserShifts(
   companyId: string,
@@ -34,15 +36,11 @@ export function queryShiftAndNext(
   userId: string,
   clockIn: Instant
 ): Query<'shifts'> {
-  return createCompanyQuery(
-    'shifts',
-    companyId,
-    [
-      ['user_id', '==', userId],
-      ['clock_in', '>=', clockIn],
-    ],
-    { orderBy: ['clock_in', 'asc'], limit: 2 }
-  );
+  return {
+    ...queryUserShiftsSince(companyId, userId, clockIn),
+    orderBy: ['clock_in', 'asc'],
+    limit: 2,
+  };
 }
 
 /** `until` is exclusive. */

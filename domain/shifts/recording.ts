@@ -6,7 +6,7 @@ import { type Departures, MAX_POSITION_ACCURACY_M } from './arrival';
 import { EMPTY_ODOMETER, advanceOdometer, isSampleDue } from './mileage';
 import type { LocationPoint, Odometer, Shift } from './types';
 
-export const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
+const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 
 /** The phone's state for one shift. Its size does not grow with the shift's length. */

@@ -60,7 +60,14 @@ export function buildTimesheet(
   };
 }
 
-/** Returns a timesheet for each active driver, and for any former driver who worked that week. */
+function needsReview({ days }: Timesheet): boolean {
+  return days.some((day) => day.hasFlaggedShift);
+}
+
+/**
+ * Returns a timesheet for each active driver, and for any former driver who
+ * worked that week. Those with a flagged shift come first.
+ */
 export function buildTimesheets(
   users: readonly User[],
   weekSummaries: readonly ShiftSummary[],
@@ -72,7 +79,9 @@ export function buildTimesheets(
       ({ user, summaries }) =>
         summaries.length > 0 || (user.active && user.role === 'driver')
     )
-    .sort((left, right) =>
-      left.user.full_name.localeCompare(right.user.full_name)
+    .sort(
+      (left, right) =>
+        Number(needsReview(right)) - Number(needsReview(left)) ||
+        left.user.full_name.localeCompare(right.user.full_name)
     );
 }

@@ -81,6 +81,14 @@ it('marks two stops at one address', async () => {
   ]);
 });
 
+it('dates the arrival now when the fix is timed ahead of the phone', async () => {
+  const phone = await driveToStop([]);
+
+  await phone.services.location.deliverFixes([buildFix({ elapsedS: 90 })]);
+
+  expect(getStop(phone).arrived_at).toBe(NOW);
+});
+
 it('marks an overdue stop', async () => {
   const phone = await driveToStop([buildFix()], {
     stops: [buildAssignedStop({ date: '2027-07-09' })],

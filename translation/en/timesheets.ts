@@ -36,7 +36,7 @@ export const timesheets = {
     endDate: 'Clock-out date',
     newTotal: 'Paid time',
     reason: 'Reason',
-    reasonPlaceholder: 'Forgot to clock out',
+
     reasonHint:
       'The driver sees this with your name. The original times are kept.',
     endsOpenShift: 'This driver is still clocked in. Saving ends the shift.',

@@ -4,6 +4,10 @@ import { SCENARIO_NOW } from '@/dev/browser/openScenario';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { DocumentLists } from '@/domain/database/collections';
 import { HOUR_MS } from '@/domain/time/durations';
+import {
+  SAMPLE_COMPANY_ID,
+  SAMPLE_USER_IDS,
+} from '@/lib/demo/sample/sampleIds';
 
 import { addShiftExceptions } from '../addShiftExceptions';
 import type { ScreenshotScenario } from '../types';
@@ -100,6 +104,28 @@ export const scenarios: ScreenshotScenario[] = [
         openClock(page, 'Location isn’t being recorded.'),
     })
   ),
+  {
+    name: 'other-phone',
+    user: 'idleDriver',
+    async prepareScreen(page) {
+      await page.getByRole('button', { name: 'Clock In' }).tap();
+      await page.getByText('Clocked in').waitFor();
+      await page.evaluate(
+        (owner) =>
+          window.cartside.scenario?.server.database.runTransaction(
+            async (transaction) =>
+              transaction.set('shifts', {
+                ...owner,
+                id: 'other-shift',
+                clock_in: new Date().toISOString(),
+                clock_out: null,
+              })
+          ),
+        { company_id: SAMPLE_COMPANY_ID, user_id: SAMPLE_USER_IDS.idleDriver }
+      );
+      await page.getByText('Use this phone').waitFor();
+    },
+  },
   {
     name: 'twelve-hours',
     replaceDocuments: setOpenShiftHours(12.2),
