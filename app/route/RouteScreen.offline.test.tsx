@@ -57,7 +57,7 @@ describe('data from an earlier day', () => {
   it('does not say that there are no stops', async () => {
     await renderNextDayOffline([]);
 
-    expect(screen.getByText('Today’s stops haven’t loaded')).toBeOnTheScreen();
+    expect(screen.getByText('Stops haven’t loaded')).toBeOnTheScreen();
     expect(screen.queryByText('No stops today')).toBeNull();
   });
 

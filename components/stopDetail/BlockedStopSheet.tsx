@@ -122,6 +122,7 @@ export function BlockedStopSheet({
           `stopDetail.blocked.${reasonField.value === 'other' ? 'note' : 'optionalNote'}`
         )}
         formatError={() => noteError}
+        placeholder={t('stopDetail.blocked.notePlaceholder')}
         multiline
       />
     </BottomSheet>

@@ -90,11 +90,11 @@ export const route = {
     message: 'Today and tomorrow are covered.',
   },
   stale: {
-    title: 'Today’s stops haven’t loaded',
+    title: 'Stops haven’t loaded',
     message:
       'This phone was last updated on {{date}}. You may have stops that it can’t show until it has signal.',
     neverSyncedMessage: 'This phone needs signal once to get your route.',
     bannerTitle: 'Last updated {{date}}.',
-    bannerMessage: 'Your stops may have changed',
+    bannerMessage: 'Your stops may have changed.',
   },
 } as const;

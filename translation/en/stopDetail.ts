@@ -48,6 +48,7 @@ export const stopDetail = {
     subtitle: 'The stop stays on your route.',
     note: 'Note for the office',
     optionalNote: 'Note for the office (optional)',
+    notePlaceholder: 'What happened?',
     submit: 'Tell the office',
     reasonRequired: 'Choose a reason.',
     noteRequired: 'Say what happened.',
