@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { type ComponentType, Fragment, type ReactElement } from 'react';
 
 import {
   DarkTheme,
@@ -15,9 +15,29 @@ import { useData } from '@/hooks/useData';
 
 import { RoleTabs } from './RoleTabs';
 import { navigationRef } from './navigationRef';
+import type { StackParamList, StackScreenProps } from './routes';
 import { STACK_SCREENS } from './screens';
 
-const Stack = createNativeStackNavigator();
+type ScreenName = keyof StackParamList;
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const SCREENS: { [Name in ScreenName]: ComponentType<StackScreenProps<Name>> } =
+  { Tabs: RoleTabs, ...STACK_SCREENS };
+
+function isScreenName(name: string): name is ScreenName {
+  return name in SCREENS;
+}
+
+function renderScreen<Name extends ScreenName>(name: Name): ReactElement {
+  return (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={SCREENS[name]}
+    />
+  );
+}
 
 /** The screens of a signed-in user. A role change resets them. */
 export function SessionNavigator(): ReactElement {
@@ -38,17 +58,7 @@ export function SessionNavigator(): ReactElement {
       <OverlayHost>
         <Frame>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen
-              name="Tabs"
-              component={RoleTabs}
-            />
-            {Object.entries(STACK_SCREENS).map(([name, component]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-              />
-            ))}
+            {Object.keys(SCREENS).filter(isScreenName).map(renderScreen)}
           </Stack.Navigator>
         </Frame>
       </OverlayHost>

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { palettes } from '@/constants/theme';
 import { buildAssignedStop, buildShift } from '@/test/builders';
-import { ARRIVAL_RECORD, INSPECTION_RECORD } from '@/test/outboxRecords';
+import {
+  CLOCK_IN_RECORD,
+  CLOCK_OUT_RECORD,
+  INSPECTION_RECORD,
+} from '@/test/outboxRecords';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
 
@@ -12,14 +16,16 @@ async function openSettings(options) {
   return app;
 }
 
-async function openSignOutWithUnsentRecord(record) {
+async function openSignOutWithUnsentRecords(...records) {
   const app = await openSettings({
     documents: { stops: [buildAssignedStop()] },
     beforeLaunch: ({ videoFiles }) =>
       videoFiles.addFile(INSPECTION_RECORD.video.local_uri),
   });
   await app.setConnected(false);
-  await runInAct(() => app.phone.session.outbox.enqueueRecord(record));
+  for (const record of records) {
+    await runInAct(() => app.phone.session.outbox.enqueueRecord(record));
+  }
   await pressByRole('button', 'Sign out');
   return app;
 }
@@ -83,14 +89,14 @@ describe('sign-out', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that unsent records stay on the phone', async () => {
-    await openSignOutWithUnsentRecord(ARRIVAL_RECORD);
+  it('says that unsent hours stay on the phone', async () => {
+    await openSignOutWithUnsentRecords(CLOCK_IN_RECORD, CLOCK_OUT_RECORD);
 
     expect(screen.getByText(/stay on this phone/)).toBeOnTheScreen();
   });
 
   it('keeps a pending video when the user cancels', async () => {
-    const app = await openSignOutWithUnsentRecord(INSPECTION_RECORD);
+    const app = await openSignOutWithUnsentRecords(INSPECTION_RECORD);
     expect(screen.getByText('Discard 1 unsent video?')).toBeOnTheScreen();
 
     await pressByRole('button', 'Cancel');
@@ -99,7 +105,7 @@ describe('sign-out', () => {
   });
 
   it('discards a pending video when the user confirms', async () => {
-    const app = await openSignOutWithUnsentRecord(INSPECTION_RECORD);
+    const app = await openSignOutWithUnsentRecords(INSPECTION_RECORD);
     const { data } = app.phone.session;
 
     await pressByRole('button', 'Discard and sign out');

@@ -10,7 +10,7 @@ import {
 } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
-interface AppTextProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorToken;
   align?: 'left' | 'center' | 'right';

@@ -50,7 +50,7 @@ export function Banner({
           />
         )}
         <AppText
-          role={tone === 'danger' ? 'alert' : undefined}
+          role={tone === 'danger' && !onPress ? 'alert' : undefined}
           variant="callout"
           color={text}
           style={styles.text}

@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Icon, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -58,14 +59,7 @@ export function ListRow({
         >
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
+        <Caption>{subtitle}</Caption>
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
       {value ? (
@@ -77,16 +71,12 @@ export function ListRow({
           >
             {value}
           </AppText>
-          {valueCaption ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              align="right"
-              tabular
-            >
-              {valueCaption}
-            </AppText>
-          ) : null}
+          <Caption
+            align="right"
+            tabular
+          >
+            {valueCaption}
+          </Caption>
         </View>
       ) : null}
       {trailing}

@@ -8,6 +8,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Icon, type IconSource } from './Icon';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
@@ -74,14 +75,7 @@ export function OptionRow({
         <AppText variant={markPosition === 'leading' ? 'bodyStrong' : 'option'}>
           {label}
         </AppText>
-        {hint ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >
-            {hint}
-          </AppText>
-        ) : null}
+        <Caption>{hint}</Caption>
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {markPosition === 'trailing' && <SelectionMark checked={checked} />}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 
 interface SectionHeaderProps {
   title: string;
@@ -32,16 +33,12 @@ export function SectionHeader({
       >
         {title}
       </AppText>
-      {caption ? (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="right"
-          style={styles.caption}
-        >
-          {caption}
-        </AppText>
-      ) : null}
+      <Caption
+        align="right"
+        style={styles.caption}
+      >
+        {caption}
+      </Caption>
       {trailing}
     </View>
   );

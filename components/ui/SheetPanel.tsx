@@ -17,6 +17,7 @@ import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { FooterLayout, type FooterLayoutProps } from './FooterLayout';
 import { IconButton } from './IconButton';
 import { OVERLAY_TRANSITION_MS } from './Overlay';
@@ -111,15 +112,7 @@ export function SheetPanel({
                 >
                   {title}
                 </AppText>
-                {subtitle ? (
-                  <AppText
-                    variant="caption"
-                    color="textSecondary"
-                    numberOfLines={3}
-                  >
-                    {subtitle}
-                  </AppText>
-                ) : null}
+                <Caption numberOfLines={3}>{subtitle}</Caption>
               </View>
               <IconButton
                 icon={IconX}

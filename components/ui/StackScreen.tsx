@@ -10,6 +10,7 @@ import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { FooterLayout, type FooterLayoutProps } from './FooterLayout';
 import { IconButton } from './IconButton';
 import { ProgressBar } from './ProgressBar';
@@ -64,15 +65,7 @@ export function StackScreen({
           >
             {title}
           </AppText>
-          {caption ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              tabular
-            >
-              {caption}
-            </AppText>
-          ) : null}
+          <Caption tabular>{caption}</Caption>
           {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
         {progress !== undefined && (

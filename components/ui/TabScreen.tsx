@@ -11,6 +11,7 @@ import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { LayoutBody, type LayoutBodyProps } from './LayoutBody';
 import { BottomInsetContext, useTabBarOffset, useTopPadding } from './insets';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -58,14 +59,7 @@ export function TabScreen({
           >
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-            >
-              {subtitle}
-            </AppText>
-          ) : null}
+          <Caption>{subtitle}</Caption>
         </View>
         {actions}
         {sharedActions}

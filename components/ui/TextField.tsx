@@ -65,7 +65,7 @@ export function TextField({
           <IconButton
             icon={isRevealed ? IconEyeOff : IconEye}
             label={t(
-              isRevealed ? 'common.hidePassword' : 'common.showPassword'
+              isRevealed ? 'common.secureText.hide' : 'common.secureText.show'
             )}
             variant="plain"
             onPress={() => setIsRevealed(!isRevealed)}

@@ -14,6 +14,7 @@ import Toast, {
 import { spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { Card } from './Card';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
@@ -56,14 +57,7 @@ function ToastCard({
         />
         <View style={styles.text}>
           <AppText variant="bodyStrong">{text1}</AppText>
-          {text2 ? (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-            >
-              {text2}
-            </AppText>
-          ) : null}
+          <Caption>{text2}</Caption>
         </View>
       </Card>
     </View>

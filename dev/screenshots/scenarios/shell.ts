@@ -26,14 +26,13 @@ export const scenarios: ScreenshotScenario[] = [
   },
   {
     name: 'crash',
+    user: null,
     async prepareScreen(page) {
-      await page.getByRole('tab', { name: 'Route' }).waitFor();
-      await page.evaluate(() => {
-        const state = window.cartside.sessionManager.store.getState();
-        // Formatting this date throws while Route renders.
-        if (state.status === 'active')
-          state.session.data.setState({ today: 'invalid' });
-      });
+      await page.getByLabel('Email').waitFor();
+      // An active state without a session throws during render.
+      await page.evaluate(() =>
+        window.cartside.sessionManager.store.setState({ status: 'active' })
+      );
       await page.getByText('Something went wrong').waitFor();
     },
   },
