@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
+import { AlertCard } from '@/components/problems/AlertCard';
+import { AlertFixSheet } from '@/components/problems/AlertFixSheet';
+import { useAlertFixes } from '@/components/problems/useAlertFixes';
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ItemList } from '@/components/ui/ItemList';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
+
+export function ProblemsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const alerts = useUnresolvedAlerts();
+  const loadState = useDataLoadState();
+  const isConnected = useIsConnected();
+  const { pendingFixKinds, sheetProps, startFix } = useAlertFixes();
+
+  return (
+    <StackScreen
+      title={t('problems.title')}
+      caption={
+        alerts.length > 0
+          ? t('problems.count', { count: alerts.length })
+          : undefined
+      }
+      layout="fill"
+      toolbar={
+        loadState.status === 'ready' && !isConnected && <StaleDataBanner />
+      }
+    >
+      <ItemList
+        data={alerts}
+        keyExtractor={(alert) => alert.id}
+        renderItem={({ item }) => (
+          <AlertCard
+            alert={item}
+            pendingFixKind={pendingFixKinds[item.id]}
+            onFix={(fix) => startFix(item, fix)}
+          />
+        )}
+        ListEmptyComponent={
+          <LoadGuard {...loadState}>
+            <EmptyState
+              title={t('problems.empty.title')}
+              message={t('problems.empty.message')}
+            />
+          </LoadGuard>
+        }
+      />
+      {sheetProps && <AlertFixSheet {...sheetProps} />}
+    </StackScreen>
+  );
+}

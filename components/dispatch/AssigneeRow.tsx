@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
+import type {
+  DispatchDay,
+  DriverWorkload,
+} from '@/domain/dispatch/buildDispatchDay';
+
+import { formatClockStatus } from './formatDispatchText';
+
+interface AssigneeRowProps {
+  workload: DriverWorkload;
+  /** Null until the day has loaded, when the workload is unknown. */
+  day: DispatchDay | null;
+  isAssigned: boolean;
+  isPending: boolean;
+  onPress: () => void;
+}
+
+export function AssigneeRow({
+  workload,
+  day,
+  isAssigned,
+  isPending,
+  onPress,
+}: AssigneeRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { driver, unfinishedStops } = workload;
+
+  function getSubtitle(): string | undefined {
+    if (isAssigned) return t('dispatch.assign.alreadyAssigned');
+    if (!day) return undefined;
+    const summary = [
+      t('dispatch.driver.stopsLeft', { count: unfinishedStops.length }),
+      formatClockStatus(workload, day),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+    const towns = new Set(
+      unfinishedStops.flatMap(
+        (stop) => day.bookings[stop.booking_id]?.town ?? []
+      )
+    );
+    return towns.size > 0 ? `${summary}\n${[...towns].join(', ')}` : summary;
+  }
+
+  return (
+    <ListRow
+      hasDivider
+      leading={
+        <Avatar
+          name={driver.full_name}
+          tone={isAssigned ? 'muted' : 'selected'}
+        />
+      }
+      title={driver.full_name}
+      subtitle={getSubtitle()}
+      trailing={isPending ? <Spinner /> : undefined}
+      onPress={isAssigned ? undefined : onPress}
+    />
+  );
+}

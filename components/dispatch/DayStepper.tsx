@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { spacing } from '@/constants/theme';
+import { addCalendarDays } from '@/domain/time/calendarDates';
+import type { CalendarDate } from '@/domain/time/types';
+import { useData } from '@/hooks/useData';
+import { formatRelativeDate } from '@/translation/formatRelativeDate';
+
+interface DayStepperProps {
+  date: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+}
+
+export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useData((data) => data.today);
+
+  return (
+    <SectionHeader
+      title={formatRelativeDate(date, today)}
+      trailing={
+        <View style={styles.controls}>
+          <IconButton
+            icon={IconChevronLeft}
+            label={t('dispatch.day.previous')}
+            onPress={() => onChange(addCalendarDays(date, -1))}
+          />
+          <Button
+            label={t('common.today')}
+            aria-label={t('dispatch.day.backToToday')}
+            variant="link"
+            onPress={() => onChange(today)}
+          />
+          <IconButton
+            icon={IconChevronRight}
+            label={t('dispatch.day.next')}
+            onPress={() => onChange(addCalendarDays(date, 1))}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    marginRight: -spacing.xxs,
+  },
+});

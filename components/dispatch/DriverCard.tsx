@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import type {
+  DispatchDay,
+  DriverWorkload,
+} from '@/domain/dispatch/buildDispatchDay';
+
+import { WorkloadProgress } from './WorkloadProgress';
+import { formatClockStatus, formatDriverActivity } from './formatDispatchText';
+
+interface DriverCardProps {
+  workload: DriverWorkload;
+  day: DispatchDay;
+}
+
+export function DriverCard({ workload, day }: DriverCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { driver, doneStops, stopCount } = workload;
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('DriverRoute', {
+          userId: driver.id,
+          date: day.date,
+        })
+      }
+    >
+      <ListRow
+        leading={<Avatar name={driver.full_name} />}
+        title={driver.full_name}
+        subtitle={formatDriverActivity(workload, day)}
+        value={`${doneStops.length}/${stopCount}`}
+        valueCaption={formatClockStatus(workload, day)}
+      />
+      <WorkloadProgress workload={workload} />
+    </Card>
+  );
+}

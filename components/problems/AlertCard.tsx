@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
+import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
+import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
+import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
+import IconMapPinExclamation from '@tabler/icons-react-native/IconMapPinExclamation';
+import IconTool from '@tabler/icons-react-native/IconTool';
+import IconTruck from '@tabler/icons-react-native/IconTruck';
+import IconUser from '@tabler/icons-react-native/IconUser';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import type { IconSource } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { spacing } from '@/constants/theme';
+import { type AlertFix, listAlertFixes } from '@/domain/alerts/listAlertFixes';
+import type { Alert, AlertDetails } from '@/domain/alerts/types';
+import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
+import { useData } from '@/hooks/useData';
+import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+
+import { AlertProgressBadge } from './AlertProgressBadge';
+import { describeAlert } from './describeAlert';
+import { useAlertSubjects } from './useAlertSubjects';
+
+const ALERT_ICONS: Record<AlertDetails['kind'], IconSource> = {
+  stop_blocked: IconBarrierBlock,
+  cart_problem: IconTool,
+  cart_delivered_elsewhere: IconArrowsExchange,
+  cart_collected_elsewhere: IconArrowsExchange,
+  cart_left_behind: IconMapPinExclamation,
+  delivered_after_cancel: IconCalendarX,
+  truck_problem: IconTruck,
+  shift_flagged: IconClockExclamation,
+};
+
+interface AlertCardProps {
+  alert: Alert;
+  pendingFixKind?: AlertFix['kind'];
+  onFix: (fix: AlertFix) => void;
+}
+
+export function AlertCard({
+  alert,
+  pendingFixKind,
+  onFix,
+}: AlertCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { today, timeZone, ...documents } = useData((data) => ({
+    today: data.today,
+    timeZone: data.company.timezone,
+    bookings: data.bookings,
+    carts: data.carts,
+    trucks: data.trucks,
+    users: data.users,
+  }));
+  const subjects = useAlertSubjects(alert);
+  const { details } = alert;
+  const { booking } = subjects;
+  const { title, message } = describeAlert(alert, documents);
+  const note = 'note' in details ? details.note.trim() : '';
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile
+          icon={ALERT_ICONS[details.kind]}
+          tone="warning"
+        />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            variant="bodyStrong"
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >
+            {formatRelativeInstant(alert.created_at, today, timeZone)}
+          </AppText>
+        </View>
+      </View>
+      <AppText variant="callout">{message}</AppText>
+      {note !== '' && (
+        <Card
+          variant="filled"
+          style={styles.note}
+        >
+          <AppText variant="callout">{t('problems.note', { note })}</AppText>
+        </Card>
+      )}
+      {booking && (
+        <DetailRow
+          icon={IconUser}
+          label={booking.guest_name}
+          value={formatFullAddress(booking)}
+          onPress={
+            booking.deleted
+              ? undefined
+              : () =>
+                  navigation.navigate('RentalDetail', { bookingId: booking.id })
+          }
+        />
+      )}
+      <AlertProgressBadge
+        details={details}
+        subjects={subjects}
+      />
+      <ButtonRow>
+        {listAlertFixes(details, subjects).map((fix, index) => (
+          <Button
+            key={fix.kind}
+            label={t(`problems.fixes.${fix.kind}`)}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            size="compact"
+            loading={fix.kind === pendingFixKind}
+            onPress={() => onFix(fix)}
+          />
+        ))}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  note: { paddingHorizontal: spacing.md, paddingVertical: spacing.md },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
+import type { AlertSubjects } from '@/domain/alerts/listAlertFixes';
+import type { AlertDetails } from '@/domain/alerts/types';
+
+interface AlertProgressBadgeProps {
+  details: AlertDetails;
+  subjects: AlertSubjects;
+}
+
+function getProgress({
+  details,
+  subjects: { booking, bookingStops, cart },
+}: AlertProgressBadgeProps):
+  'stopDone' | 'stopCanceled' | 'cartBack' | 'maintenance' | null {
+  if (details.kind === 'cart_left_behind')
+    return booking &&
+      !booking.uncollected_cart_ids.includes(details.planned_cart_id)
+      ? 'cartBack'
+      : null;
+  if (details.kind === 'stop_blocked') {
+    const status = bookingStops.find(
+      ({ id }) => id === details.stop_id
+    )?.status;
+    if (status === 'done') return 'stopDone';
+    if (status === 'canceled') return 'stopCanceled';
+  }
+  return cart?.status === 'maintenance' ? 'maintenance' : null;
+}
+
+/** Shows what has changed since the alert was raised, and otherwise nothing. */
+export function AlertProgressBadge(
+  props: AlertProgressBadgeProps
+): ReactElement | null {
+  const { t } = useTranslation();
+  const progress = getProgress(props);
+  if (!progress) return null;
+
+  return (
+    <BadgeRow>
+      <Badge
+        label={t(`problems.since.${progress}`)}
+        icon={IconCheck}
+        tone="success"
+      />
+    </BadgeRow>
+  );
+}

@@ -1,0 +1,34 @@
+import { getNextAction } from '@/domain/stops/getNextAction';
+import type { Stop } from '@/domain/stops/types';
+import type { CalendarDate } from '@/domain/time/types';
+
+import type { DriverWorkload } from './buildDispatchDay';
+
+/** Returns the stop that the driver is at, or else the next one on their Route. */
+export function findCurrentStop(
+  { unfinishedStops, doneStops }: DriverWorkload,
+  date: CalendarDate
+): Stop | null {
+  // Driving past a stop marks it as arrived, so only the latest event counts.
+  const lastEventAt = [...unfinishedStops, ...doneStops]
+    .flatMap((stop) => stop.completed_at ?? stop.arrived_at ?? [])
+    .sort()
+    .at(-1);
+  const arrivedStop = unfinishedStops.find(
+    (stop) => stop.arrived_at === lastEventAt
+  );
+  if (arrivedStop) return arrivedStop;
+
+  const nextAction = getNextAction({
+    today: date,
+    route: {
+      dueStops: unfinishedStops,
+      doneStops,
+      upcomingStops: [],
+      openStops: [],
+    },
+    truckChecks: { truck_morning: 'skipped', truck_eod: 'skipped' },
+    isClockedIn: false,
+  });
+  return nextAction?.kind === 'stop' ? nextAction.stop : null;
+}
