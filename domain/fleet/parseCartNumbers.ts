@@ -85,3 +85,12 @@ export function parseCartNumbers(text: string): CartNumbersResult {
     ? { ok: true, numbers: [...numbersByKey.values()] }
     : { ok: false, code: 'number_required' };
 }
+
+/** Like `parseCartNumbers` for one number, in which a hyphen is not a range. */
+export function parseSingleCartNumber(text: string): CartNumbersResult {
+  const number = stripCartLabels(text);
+  if (number === '') return { ok: false, code: 'number_required' };
+  return isValidCartNumber(number)
+    ? { ok: true, numbers: [number] }
+    : { ok: false, code: 'number_invalid' };
+}

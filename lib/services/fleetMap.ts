@@ -1,1 +1,30 @@
-export interface FleetMapProps {}
+import type { Ref } from 'react';
+
+import type { ColorScheme } from '@/constants/theme';
+import type { Coordinates } from '@/domain/geo/types';
+
+export interface FleetMarker extends Coordinates {
+  id: string;
+  color: string;
+  /** The accessible name. */
+  label: string;
+}
+
+export interface FleetMapHandle {
+  /** Moves the camera to show `positions`. An empty list leaves it unchanged. */
+  fitToPositions(positions: readonly Coordinates[]): void;
+}
+
+/** A map that fills its parent. */
+export interface FleetMapProps {
+  markers: readonly FleetMarker[];
+  /** The non-empty positions that the map shows when it mounts. */
+  initialPositions: readonly Coordinates[];
+  selectedMarkerId: string | null;
+  /** The heights that controls cover at the top and bottom. */
+  insets: { top: number; bottom: number };
+  scheme: ColorScheme;
+  onMarkerPress: (markerId: string) => void;
+  onMapPress: () => void;
+  ref?: Ref<FleetMapHandle>;
+}

@@ -15,16 +15,13 @@ export const evidence = {
   extra: 'Extra evidence',
   dropoffLink: {
     title: 'Watch the drop-off video',
-    noVideo: 'No drop-off video',
+    noVideo: 'No drop-off video.',
     offline: 'The drop-off video needs signal.',
   },
   detail: {
     title: 'Video',
-    checklist: 'Checklist',
-    passed: 'OK',
-    failed: 'Failed',
-    problem: 'Problem reported',
-    submittedBy: 'Submitted by {{name}}',
+    failed: '{{item}} failed',
+    submittedBy: 'Submitted · {{name}}',
     source: {
       camera: 'Recorded in the app',
       library: 'Chosen from the photo library',
@@ -37,10 +34,9 @@ export const evidence = {
     label: 'Walk-around video',
     loading: 'Loading the video',
     queued: 'It plays here as soon as the driver’s phone has sent it.',
-    queuedHere:
-      'Playing from this phone. The office can watch it once it’s sent.',
+    queuedHere: 'Video pending. The office can watch it once it’s sent.',
     discarded:
-      'The driver signed out before it was sent. The checklist was kept.',
+      'It was removed from the driver’s phone before it was sent. The checklist was kept.',
     offline: {
       title: 'No signal',
       message: 'The video loads when you’re back in range.',

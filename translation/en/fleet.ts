@@ -30,8 +30,8 @@ export const fleet = {
     driver: 'Carts show up here once the office adds them.',
   },
   noneWithStatus: {
-    title: 'No carts with this status',
-    action: 'Show all carts',
+    title: 'No carts match this filter',
+    action: 'Clear the filter',
   },
   map: {
     fit: 'Fit map to the fleet',
@@ -41,21 +41,24 @@ export const fleet = {
     notConfigured: 'The map isn’t set up.',
     notConfiguredMessage:
       'This app was installed without map keys, so the fleet shows as a list.',
+    emptyTitle: 'No carts on the map yet',
+    emptyMessage: 'A cart shows up here after its first drop-off.',
+    emptyAction: 'See the list',
     attribution: {
+      title: 'About this map',
       mapbox: '© Mapbox',
       openStreetMap: '© OpenStreetMap',
       feedback: 'Improve this map',
     },
   },
   detail: {
-    position: 'Position',
     current: 'Current rental',
     upcoming: 'Upcoming',
     noUpcoming: 'No upcoming bookings.',
     history: 'History',
-    noHistory: 'No past rentals yet.',
+    noHistory: 'No drop-offs or pickups yet.',
     partial: 'Showing the rentals saved on this phone.',
-    edit: 'Edit cart',
+    repaired: 'Repaired',
     missingTitle: 'This cart is gone',
     missingMessage: 'It’s not part of your fleet.',
   },
@@ -97,7 +100,8 @@ export const fleet = {
       'It leaves the fleet and can’t be booked. Its rentals and videos are kept, and you can restore it later.',
     done: 'Cart {{number}} retired',
     inUse: 'This cart still has bookings. Replace it on each one first.',
-    restore: 'Restore cart',
+    short: 'Retire',
+    restore: 'Restore',
     restored: 'Cart {{number}} restored',
   },
   form: {

@@ -37,7 +37,8 @@ export const rentals = {
     partial: 'Showing what’s saved on this phone.',
     missingTitle: 'This rental is gone',
     missingMessage: 'The office may have deleted its booking.',
-    replaced: 'No longer on this booking',
+    replaced: 'Replaced',
+    inMaintenance: 'In maintenance',
     manageCart: 'Manage cart {{number}}',
   },
   actions: {

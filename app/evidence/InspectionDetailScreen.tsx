@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { InspectionReport } from '@/components/evidence/InspectionReport';
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useMergedDocument } from '@/hooks/useMergedDocument';
+
+export function InspectionDetailScreen({
+  route,
+}: StackScreenProps<'InspectionDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { document: inspection, ...loadState } = useMergedDocument(
+    'inspections',
+    route.params.inspectionId
+  );
+
+  return (
+    <StackScreen
+      title={
+        inspection
+          ? t(`inspections.title.${inspection.kind}`)
+          : t('evidence.detail.title')
+      }
+    >
+      {inspection ? (
+        <InspectionReport inspection={inspection} />
+      ) : (
+        <LoadGuard {...loadState}>
+          <EmptyState
+            icon={IconVideoOff}
+            title={t('evidence.detail.missingTitle')}
+            message={t('evidence.detail.missingMessage')}
+          />
+        </LoadGuard>
+      )}
+    </StackScreen>
+  );
+}

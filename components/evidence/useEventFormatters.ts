@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { getCompanyDateTime } from '@/domain/time/companyTime';
+import { getCalendarYear } from '@/domain/time/formatDateFromToday';
+import { formatCalendarDate } from '@/domain/time/formatDates';
+import { formatTimeOfDay } from '@/domain/time/formatTimes';
+import type { Instant } from '@/domain/time/types';
+import { useData } from '@/hooks/useData';
+
+interface EventFormatters {
+  /** Returns "Jul 3, 2:14 PM", with the year when it is not the current one. */
+  formatInstant: (instant: Instant) => string;
+  /** A driver cannot read other users, and gets a description of `role` instead. */
+  formatUser: (userId: string | null, role: 'driver' | 'office') => string;
+}
+
+export function useEventFormatters(): EventFormatters {
+  const { t } = useTranslation();
+  const { user, users, today, timeZone } = useData((state) => ({
+    user: state.user,
+    users: state.users,
+    today: state.today,
+    timeZone: state.company.timezone,
+  }));
+
+  return {
+    formatInstant(instant) {
+      const { date, time } = getCompanyDateTime(instant, timeZone);
+      const dateStyle =
+        getCalendarYear(date) === getCalendarYear(today) ? 'short' : 'withYear';
+      return `${formatCalendarDate(date, dateStyle)}, ${formatTimeOfDay(time)}`;
+    },
+    formatUser(userId, role) {
+      if (userId === user.id) return user.full_name;
+      return (
+        (userId && users[userId]?.full_name) ||
+        t(`evidence.unknownUser.${role}`)
+      );
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Inspection } from '@/domain/inspections/types';
+import { useData } from '@/hooks/useData';
+
+/** Returns "Cart 42" or the truck's name. */
+export function useInspectionSubject({
+  cart_id: cartId,
+  truck_id: truckId,
+}: Inspection): string {
+  const { t } = useTranslation();
+  const cart = useData((state) => (cartId ? state.carts[cartId] : undefined));
+  const truck = useData((state) =>
+    truckId ? state.trucks[truckId] : undefined
+  );
+  return cart
+    ? t('common.cartNumber', { number: cart.number })
+    : (truck?.name ?? '');
+}

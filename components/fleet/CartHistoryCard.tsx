@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
+import { useTranslation } from 'react-i18next';
+
+import { ProblemBadge } from '@/components/evidence/ProblemBadge';
+import { useEventFormatters } from '@/components/evidence/useEventFormatters';
+import { StopTypeBadge } from '@/components/stops/StopTypeBadge';
+import { Badge } from '@/components/ui/Badge';
+import { BadgeRow } from '@/components/ui/BadgeRow';
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Stop } from '@/domain/stops/types';
+import { useMergedDocument } from '@/hooks/useMergedDocument';
+
+interface CartHistoryCardProps {
+  /** A done stop. */
+  stop: Stop;
+}
+
+export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInstant, formatUser } = useEventFormatters();
+  const { document: booking } = useMergedDocument('bookings', stop.booking_id);
+  const { document: inspection } = useMergedDocument(
+    'inspections',
+    stop.inspection_id ?? undefined
+  );
+  const isClosed = stop.close_reason !== null;
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('RentalDetail', { bookingId: stop.booking_id })
+      }
+    >
+      <ListRow
+        title={
+          booking
+            ? `${booking.guest_name} · ${booking.town}`
+            : t('rentals.detail.title')
+        }
+        subtitle={
+          stop.completed_at
+            ? `${formatInstant(stop.completed_at)} · ${formatUser(stop.completed_by, isClosed ? 'office' : 'driver')}`
+            : undefined
+        }
+      >
+        <BadgeRow>
+          <StopTypeBadge type={stop.type} />
+          {inspection && <ProblemBadge inspection={inspection} />}
+          {isClosed && (
+            <Badge
+              icon={IconVideoOff}
+              label={t('evidence.state.none')}
+            />
+          )}
+        </BadgeRow>
+      </ListRow>
+    </Card>
+  );
+}

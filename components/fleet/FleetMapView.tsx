@@ -1,0 +1,192 @@
+import { type ComponentType, type ReactElement, useRef, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconFocusCentered from '@tabler/icons-react-native/IconFocusCentered';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { FilterChip } from '@/components/ui/FilterChip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useBottomInset } from '@/components/ui/insets';
+import { sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+import {
+  type CartGroup,
+  getCartPosition,
+  getMostCommonStatus,
+  groupCartsByPosition,
+} from '@/domain/fleet/cartPositions';
+import { type FleetStatus, filterCarts } from '@/domain/fleet/fleetStatus';
+import type { Cart } from '@/domain/fleet/types';
+import type { Coordinates } from '@/domain/geo/types';
+import type {
+  FleetMapHandle,
+  FleetMapProps,
+  FleetMarker,
+} from '@/lib/services/fleetMap';
+
+import { CartList } from './CartList';
+import { MapAttribution } from './MapAttribution';
+import { MapCartCard } from './MapCartCard';
+import { type StatusFilterProps, StatusFilters } from './StatusFilters';
+import { CART_STATUS_STYLES } from './cartStatusStyles';
+
+interface FleetMapViewProps extends StatusFilterProps {
+  FleetMap: ComponentType<FleetMapProps>;
+}
+
+/** At least one of `carts` that is not retired must have a position. */
+export function FleetMapView({
+  FleetMap,
+  carts,
+  status,
+  onStatusChange,
+}: FleetMapViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const navigation = useNavigation();
+  const bottomInset = useBottomInset();
+  const mapRef = useRef<FleetMapHandle>(null);
+  const [selectedCartId, setSelectedCartId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<{ title: string; carts: Cart[] } | null>(
+    null
+  );
+
+  const visibleCarts = filterCarts(carts, status);
+  const unplottedCarts = visibleCarts.filter((cart) => !getCartPosition(cart));
+  const unplottedText = t('fleet.map.unplotted', {
+    count: unplottedCarts.length,
+  });
+  const groups = groupCartsByPosition(visibleCarts);
+  const selectedCart = visibleCarts.find(({ id }) => id === selectedCartId);
+  const selectedGroup =
+    selectedCart && groups.find((group) => group.carts.includes(selectedCart));
+
+  function listPositions(filter: FleetStatus | null): Coordinates[] {
+    return filterCarts(carts, filter).flatMap(
+      (cart) => getCartPosition(cart) ?? []
+    );
+  }
+
+  function buildMarker({
+    carts: groupCarts,
+    ...group
+  }: CartGroup): FleetMarker {
+    const markerStatus = status ?? getMostCommonStatus(groupCarts);
+    return {
+      ...group,
+      color: colors[CART_STATUS_STYLES[markerStatus].markerColor],
+      label:
+        groupCarts.length > 1
+          ? t('fleet.map.group', { count: groupCarts.length })
+          : t('fleet.map.marker', {
+              number: groupCarts[0].number,
+              status: t(`fleet.status.${markerStatus}`),
+            }),
+    };
+  }
+
+  function selectMarker(markerId: string): void {
+    const groupCarts = groups.find(({ id }) => id === markerId)?.carts ?? [];
+    if (groupCarts.length > 1)
+      setSheet({
+        title: t('fleet.map.group', { count: groupCarts.length }),
+        carts: groupCarts,
+      });
+    else setSelectedCartId(markerId);
+  }
+
+  function selectListedCart(cartId: string): void {
+    setSheet(null);
+    if (unplottedCarts.some(({ id }) => id === cartId))
+      navigation.navigate('CartDetail', { cartId });
+    else setSelectedCartId(cartId);
+  }
+
+  function changeStatus(nextStatus: FleetStatus | null): void {
+    onStatusChange(nextStatus);
+    mapRef.current?.fitToPositions(listPositions(nextStatus));
+  }
+
+  return (
+    <>
+      <FleetMap
+        ref={mapRef}
+        markers={groups.map(buildMarker)}
+        initialPositions={listPositions(null)}
+        selectedMarkerId={selectedGroup?.id ?? null}
+        insets={{ top: sizes.touchTarget + spacing.sm, bottom: bottomInset }}
+        scheme={scheme}
+        onMarkerPress={selectMarker}
+        onMapPress={() => setSelectedCartId(null)}
+      />
+      <View style={[styles.overlay, styles.filters]}>
+        <StatusFilters
+          carts={carts}
+          status={status}
+          onStatusChange={changeStatus}
+          variant="floating"
+        />
+        {unplottedCarts.length > 0 && (
+          <View style={styles.unplotted}>
+            <FilterChip
+              label={unplottedText}
+              variant="floating"
+              onPress={() =>
+                setSheet({ title: unplottedText, carts: unplottedCarts })
+              }
+            />
+          </View>
+        )}
+      </View>
+      <View style={[styles.overlay, styles.footer, { bottom: bottomInset }]}>
+        <View style={styles.controls}>
+          <MapAttribution />
+          <IconButton
+            icon={IconFocusCentered}
+            label={t('fleet.map.fit')}
+            variant="floating"
+            onPress={() =>
+              mapRef.current?.fitToPositions(listPositions(status))
+            }
+          />
+        </View>
+        {selectedCart && selectedGroup && (
+          <MapCartCard
+            cart={selectedCart}
+            position={selectedGroup}
+          />
+        )}
+      </View>
+      {sheet && (
+        <BottomSheet
+          visible
+          layout="fill"
+          title={sheet.title}
+          onClose={() => setSheet(null)}
+        >
+          <CartList
+            carts={sheet.carts}
+            onSelect={selectListedCart}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: 'absolute',
+    left: spacing.md + spacing.xxs,
+    right: spacing.md + spacing.xxs,
+    pointerEvents: 'box-none',
+  },
+  filters: { top: spacing.sm },
+  unplotted: { alignSelf: 'flex-start' },
+  footer: { gap: spacing.sm },
+  // The platform's own legal label is at the left.
+  controls: { alignSelf: 'flex-end', flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet } from 'react-native';
+
+import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
+import { useTranslation } from 'react-i18next';
+
+import { useLinks } from '@/components/links/useLinks';
+import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+
+/** Mapbox's terms require these three links on a map that shows its tiles. */
+const ATTRIBUTION_LINKS = [
+  { name: 'mapbox', url: 'https://www.mapbox.com/about/maps' },
+  { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { name: 'feedback', url: 'https://apps.mapbox.com/feedback/' },
+] as const;
+
+export function MapAttribution(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { openWebPage } = useLinks();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        onPress={() => setIsOpen(true)}
+        style={styles.target}
+      >
+        <AppText
+          variant="tileLabel"
+          color="textSecondary"
+          style={[styles.text, { backgroundColor: colors.background }]}
+        >
+          {`${t('fleet.map.attribution.mapbox')} ${t('fleet.map.attribution.openStreetMap')}`}
+        </AppText>
+      </Touchable>
+      <BottomSheet
+        visible={isOpen}
+        title={t('fleet.map.attribution.title')}
+        onClose={() => setIsOpen(false)}
+      >
+        {ATTRIBUTION_LINKS.map(({ name, url }) => (
+          <ListRow
+            key={name}
+            icon={IconExternalLink}
+            title={t(`fleet.map.attribution.${name}`)}
+            onPress={() => openWebPage(url)}
+          />
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'flex-end',
+  },
+  text: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.badge,
+  },
+});

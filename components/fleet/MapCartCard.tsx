@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import IconNavigation from '@tabler/icons-react-native/IconNavigation';
+import IconUser from '@tabler/icons-react-native/IconUser';
+import { useTranslation } from 'react-i18next';
+
+import { useLinks } from '@/components/links/useLinks';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { findCurrentRental } from '@/domain/fleet/cartRentals';
+import type { Cart } from '@/domain/fleet/types';
+import type { Coordinates } from '@/domain/geo/types';
+import { useData } from '@/hooks/useData';
+
+import { CartSummaryRow } from './CartSummaryRow';
+import { formatRentalEnd } from './formatRentalEnd';
+
+interface MapCartCardProps {
+  cart: Cart;
+  position: Coordinates;
+}
+
+export function MapCartCard({
+  cart,
+  position: { lat, lng },
+}: MapCartCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openDirections } = useLinks();
+  const today = useData((state) => state.today);
+  const rental = findCurrentRental(
+    cart,
+    Object.values(useData((state) => state.bookings))
+  );
+
+  function openCart(): void {
+    navigation.navigate('CartDetail', { cartId: cart.id });
+  }
+
+  return (
+    <Card
+      variant="floating"
+      aria-live="polite"
+    >
+      <CartSummaryRow
+        cart={cart}
+        onPress={openCart}
+      />
+      {rental && (
+        <DetailRow
+          icon={IconUser}
+          label={`${rental.guest_name} · ${formatRentalEnd(rental, today)}`}
+          value={rental.address}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label={t('route.directions')}
+          icon={IconNavigation}
+          variant="secondary"
+          size="compact"
+          onPress={() => openDirections({ lat, lng })}
+        />
+        {rental ? (
+          <Button
+            label={t('fleet.viewRental')}
+            size="compact"
+            onPress={() =>
+              navigation.navigate('RentalDetail', { bookingId: rental.id })
+            }
+          />
+        ) : (
+          <Button
+            label={t('fleet.viewCart')}
+            size="compact"
+            onPress={openCart}
+          />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from 'react-i18next';
+
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { useDataLoadState } from '@/hooks/useDataLoadState';
+
+/** The screen for a cart that is still loading or is not in the fleet. */
+export function MissingCart(): ReactElement {
+  const { t } = useTranslation();
+  const loadState = useDataLoadState();
+
+  return (
+    <StackScreen title={t('common.cart')}>
+      <LoadGuard {...loadState}>
+        <EmptyState
+          title={t('fleet.detail.missingTitle')}
+          message={t('fleet.detail.missingMessage')}
+        />
+      </LoadGuard>
+    </StackScreen>
+  );
+}

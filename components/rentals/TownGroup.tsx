@@ -1,0 +1,121 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
+import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
+import { useTranslation } from 'react-i18next';
+
+import { formatCartList } from '@/components/bookings/formatBooking';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+import { type TownVisits, countVisits } from '@/domain/rentals/rentalVisits';
+import { formatCalendarDate } from '@/domain/time/formatDates';
+import { formatWindow } from '@/domain/time/formatTimes';
+import type { CalendarDate } from '@/domain/time/types';
+import { useData } from '@/hooks/useData';
+
+import { VisitTag } from './VisitTag';
+
+interface TownGroupProps {
+  group: TownVisits;
+  date: CalendarDate;
+}
+
+/** A town's In and Out counts on a busy day. It expands to the rentals. */
+export function TownGroup({
+  group: { town, visits },
+  date,
+}: TownGroupProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const carts = useData((state) => state.carts);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const counts = countVisits(visits);
+
+  return (
+    <View style={[styles.group, { backgroundColor: colors.surface }]}>
+      <Touchable
+        aria-label={t('rentals.week.town', {
+          ...counts,
+          town,
+          date: formatCalendarDate(date, 'long'),
+        })}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.header}
+      >
+        <AppText
+          variant="captionMedium"
+          numberOfLines={2}
+          style={styles.town}
+        >
+          {town}
+        </AppText>
+        {counts.dropoff > 0 && (
+          <VisitTag
+            type="dropoff"
+            count={counts.dropoff}
+          />
+        )}
+        {counts.pickup > 0 && (
+          <VisitTag
+            type="pickup"
+            count={counts.pickup}
+          />
+        )}
+        <Icon
+          source={isExpanded ? IconChevronUp : IconChevronDown}
+          size={18}
+          color="textSecondary"
+        />
+      </Touchable>
+      {isExpanded &&
+        visits.map(
+          ({ key, type, booking, stops, window_start, window_end }) => (
+            <View
+              key={key}
+              style={[styles.visit, { borderColor: colors.border }]}
+            >
+              <ListRow
+                title={booking.guest_name}
+                subtitle={`${formatCartList(stops.length > 0 ? stops.map((stop) => stop.cart_id) : booking.cart_ids, carts)} · ${formatWindow(window_start, window_end, 'compact')}`}
+                trailing={<VisitTag type={type} />}
+                onPress={() =>
+                  navigation.navigate('RentalDetail', { bookingId: booking.id })
+                }
+              />
+            </View>
+          )
+        )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    width: '100%',
+    marginVertical: spacing.xxs,
+    borderRadius: radii.row,
+  },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  town: { flex: 1 },
+  visit: {
+    marginHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+  },
+});

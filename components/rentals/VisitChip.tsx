@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/themeContext';
+import type { RentalVisit } from '@/domain/rentals/rentalVisits';
+import { formatCalendarDate } from '@/domain/time/formatDates';
+
+import { VisitTag } from './VisitTag';
+
+interface VisitChipProps {
+  visit: RentalVisit;
+}
+
+export function VisitChip({
+  visit: { booking, date, type },
+}: VisitChipProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+
+  return (
+    <Touchable
+      aria-label={t('rentals.week.visit', {
+        tag: t(`rentals.tag.${type}`),
+        town: booking.town,
+        guest: booking.guest_name,
+        date: formatCalendarDate(date, 'long'),
+      })}
+      onPress={() =>
+        navigation.navigate('RentalDetail', { bookingId: booking.id })
+      }
+      style={styles.target}
+    >
+      <View style={[styles.chip, { backgroundColor: colors.surface }]}>
+        <VisitTag type={type} />
+        <AppText
+          variant="captionMedium"
+          numberOfLines={1}
+          style={styles.town}
+        >
+          {booking.town}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', paddingVertical: spacing.xxs },
+  chip: {
+    minHeight: sizes.touchTarget - spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs + spacing.xxs,
+    paddingLeft: spacing.xs + spacing.xxs,
+    paddingRight: spacing.sm + spacing.xxs,
+    borderRadius: radii.row,
+  },
+  town: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import { createTabStep } from '../fleetSteps';
+import type { ScreenshotScenario } from '../types';
+
+const WEEK_TABS = ['Rentals', 'Week'];
+const openToday = createTabStep(['Rentals'], 'out today');
+
+function buildSearchScenario(
+  name: string,
+  searchText: string
+): ScreenshotScenario {
+  return {
+    name,
+    async prepareScreen(page) {
+      await openToday(page);
+      await page.getByRole('searchbox').fill(searchText);
+    },
+  };
+}
+
+export const scenarios: ScreenshotScenario[] = [
+  { name: 'today', hasSmallVariant: true, prepareScreen: openToday },
+  buildSearchScenario('search', '#17'),
+  buildSearchScenario('no-results', 'zanzibar'),
+  {
+    name: 'empty',
+    user: 'owner',
+    company: 'empty',
+    prepareScreen: createTabStep(['Rentals'], 'No rentals today'),
+  },
+  {
+    name: 'loading',
+    fault: 'stalled',
+    prepareScreen: createTabStep(['Rentals'], 'Week'),
+  },
+  {
+    name: 'offline',
+    isConnected: false,
+    prepareScreen: createTabStep(['Rentals'], 'No signal'),
+  },
+  {
+    name: 'week',
+    hasSmallVariant: true,
+    prepareScreen: createTabStep(WEEK_TABS, 'this week'),
+  },
+  {
+    name: 'week-busy-day',
+    hasSmallVariant: true,
+    replaceDocuments: ({ bookings }) => ({
+      bookings: [...bookings, ...bookings]
+        .slice(0, 80)
+        .map((booking, index) => ({
+          ...booking,
+          id: `busy-${index}`,
+          start_date: index % 2 === 0 ? '2027-07-04' : '2027-06-27',
+          end_date: index % 2 === 0 ? '2027-07-11' : '2027-07-04',
+        })),
+      stops: [],
+    }),
+    prepareScreen: createTabStep(WEEK_TABS, 'this week', /^Southport/),
+  },
+  {
+    name: 'week-next',
+    prepareScreen: createTabStep(WEEK_TABS, 'that week', 'Next week'),
+  },
+  {
+    name: 'week-loading',
+    fault: 'stalled',
+    prepareScreen: createTabStep(WEEK_TABS, 'July 4'),
+  },
+  {
+    name: 'week-offline',
+    isConnected: false,
+    prepareScreen: createTabStep(WEEK_TABS, 'Nothing saved'),
+  },
+];

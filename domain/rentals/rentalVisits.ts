@@ -1,0 +1,94 @@
+import {
+  type StopSchedule,
+  getStopSchedule,
+} from '@/domain/bookings/bookingSchedule';
+import type { Booking } from '@/domain/bookings/types';
+import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import type { Stop, StopType } from '@/domain/stops/types';
+
+/** A booking's drop-offs, or its pickups, on one date. */
+export interface RentalVisit extends StopSchedule {
+  key: string;
+  type: StopType;
+  booking: Booking;
+  /** Empty for a date whose stops the phone does not hold. */
+  stops: Stop[];
+}
+
+export interface TownVisits {
+  town: string;
+  visits: RentalVisit[];
+}
+
+function compareVisits(left: RentalVisit, right: RentalVisit): number {
+  return left.date + left.window_start + left.key <
+    right.date + right.window_start + right.key
+    ? -1
+    : 1;
+}
+
+/**
+ * Returns the visits on each booking's start and end date, in time order, and
+ * those that only `stops` reveal, such as the exchange of a broken cart.
+ */
+export function listRentalVisits(
+  bookingsById: Record<string, Booking>,
+  stops: readonly Stop[]
+): RentalVisit[] {
+  const visitsByKey = new Map<string, RentalVisit>();
+
+  function addVisit(
+    booking: Booking,
+    type: StopType,
+    { date, window_start, window_end }: StopSchedule
+  ): RentalVisit {
+    const key = `${booking.id}/${type}/${date}`;
+    const visit = visitsByKey.get(key) ?? {
+      key,
+      type,
+      booking,
+      date,
+      window_start,
+      window_end,
+      stops: [],
+    };
+    visitsByKey.set(key, visit);
+    return visit;
+  }
+
+  for (const stop of stops) {
+    const booking = bookingsById[stop.booking_id];
+    if (booking && stop.status !== 'canceled')
+      addVisit(booking, stop.type, stop).stops.push(stop);
+  }
+  for (const booking of Object.values(bookingsById)) {
+    if (booking.status === 'canceled') continue;
+    addVisit(booking, 'dropoff', getStopSchedule(booking, 'dropoff'));
+    addVisit(booking, 'pickup', getStopSchedule(booking, 'pickup'));
+  }
+  return [...visitsByKey.values()].sort(compareVisits);
+}
+
+export function countVisits(
+  visits: readonly RentalVisit[]
+): Record<StopType, number> {
+  const dropoff = visits.filter(({ type }) => type === 'dropoff').length;
+  return { dropoff, pickup: visits.length - dropoff };
+}
+
+/** Groups alphabetically by town, ignoring case, accents and punctuation. */
+export function groupVisitsByTown(
+  visits: readonly RentalVisit[]
+): TownVisits[] {
+  const groupsByKey = new Map<string, TownVisits>();
+  for (const visit of visits) {
+    const { town } = visit.booking;
+    const key = normalizeSearchText(town);
+    const group = groupsByKey.get(key) ?? { town, visits: [] };
+    group.visits.push(visit);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()].sort((left, right) =>
+    left.town.localeCompare(right.town)
+  );
+}

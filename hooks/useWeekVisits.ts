@@ -1,0 +1,45 @@
+import { useSession } from '@/contexts/sessionContext';
+import { indexById } from '@/domain/database/mergeDocuments';
+import {
+  queryBookingsByEndDate,
+  queryBookingsByStartDate,
+} from '@/domain/queries/syncQueries';
+import {
+  type RentalVisit,
+  listRentalVisits,
+} from '@/domain/rentals/rentalVisits';
+import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
+import type { CalendarDate } from '@/domain/time/types';
+
+import { combineLoadStates } from './combineLoadStates';
+import { useData } from './useData';
+import { useDocuments } from './useDocuments';
+import type { LoadState } from './useLoadState';
+
+export interface WeekVisitsResult extends LoadState {
+  visits: RentalVisit[];
+}
+
+export function useWeekVisits(weekStart: CalendarDate): WeekVisitsResult {
+  const { companyId } = useSession();
+  const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
+  const starting = useDocuments(
+    queryBookingsByStartDate(companyId, weekStart, weekEnd)
+  );
+  const ending = useDocuments(
+    queryBookingsByEndDate(companyId, weekStart, weekEnd)
+  );
+  const syncedBookings = useData((state) => state.bookings);
+  const stops = useData((state) => state.stops);
+  const bookings = {
+    ...indexById([...starting.documents, ...ending.documents]),
+    ...syncedBookings,
+  };
+
+  return {
+    ...combineLoadStates(starting, ending),
+    visits: listRentalVisits(bookings, Object.values(stops)).filter(
+      ({ date }) => date >= weekStart && date <= weekEnd
+    ),
+  };
+}
