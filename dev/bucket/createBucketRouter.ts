@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { appendFile, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 import { type Request, type Response, Router } from 'express';
 
-interface StoredFile {
-  /** Also the file's name and its ETag. */
-  id: string;
-  bytes: number;
-}
+import { type StoredFile, type StoredObject, sendObject } from './sendObject';
 
 interface Upload {
   contentType: string;
@@ -36,19 +31,15 @@ function getContentType(request: Request): string {
 
 /** Serves the object and multipart operations of S3 from files in `directory`. */
 export function createBucketRouter(directory: string): Router {
-  const objects = new Map<string, { id: string; contentType: string }>();
+  const objects = new Map<string, StoredObject>();
   const uploads = new Map<unknown, Upload>();
 
   async function storeBody(request: Request): Promise<StoredFile> {
     const id = randomUUID();
-    const fileStream = createWriteStream(join(directory, id));
+    const path = join(directory, id);
+    const fileStream = createWriteStream(path);
     await pipeline(request, fileStream);
-    return { id, bytes: fileStream.bytesWritten };
-  }
-
-  async function removeUpload(request: Request, upload: Upload): Promise<void> {
-    uploads.delete(request.query.uploadId);
-    for (const { id } of upload.parts.values()) await rm(join(directory, id));
+    return { id, path, bytes: fileStream.bytesWritten };
   }
 
   function createUpload(request: Request, response: Response): void {
@@ -79,21 +70,17 @@ export function createBucketRouter(directory: string): Router {
     response: Response,
     upload: Upload
   ): Promise<void> {
-    const partIds = (await text(request)).match(/(?<=<ETag>")[^"]+/g);
-    const storedIds = [...upload.parts.values()].map((part) => part.id);
-    if (!partIds?.every((partId) => storedIds.includes(partId)))
+    const partIds = (await text(request)).match(/(?<=<ETag>")[^"]+/g) ?? [];
+    const parts = partIds.flatMap(
+      (partId) =>
+        [...upload.parts.values()].find(({ id }) => id === partId) ?? []
+    );
+    if (parts.length === 0 || parts.length < partIds.length)
       return sendError(response, 400, 'InvalidPart');
 
-    const id = randomUUID();
-    for (const partId of partIds) {
-      await appendFile(
-        join(directory, id),
-        await readFile(join(directory, partId))
-      );
-    }
-    objects.set(request.path, { id, contentType: upload.contentType });
-    await removeUpload(request, upload);
-    sendXml(response, 'CompleteMultipartUploadResult', `<ETag>"${id}"</ETag>`);
+    objects.set(request.path, { parts, contentType: upload.contentType });
+    uploads.delete(request.query.uploadId);
+    sendXml(response, 'CompleteMultipartUploadResult', '');
   }
 
   async function handleUploadRequest(
@@ -110,7 +97,7 @@ export function createBucketRouter(directory: string): Router {
       const partNumber = Number(request.query.partNumber);
       upload.parts.set(partNumber, await storeBody(request));
     }
-    if (request.method === 'DELETE') await removeUpload(request, upload);
+    if (request.method === 'DELETE') uploads.delete(request.query.uploadId);
     response.end();
   }
 
@@ -122,17 +109,17 @@ export function createBucketRouter(directory: string): Router {
 
     const storedObject = objects.get(request.path);
     if (request.method === 'PUT') {
-      const { id } = await storeBody(request);
-      objects.set(request.path, { id, contentType: getContentType(request) });
+      const parts = [await storeBody(request)];
+      objects.set(request.path, {
+        parts,
+        contentType: getContentType(request),
+      });
       response.end();
     } else if (request.method === 'DELETE') {
       objects.delete(request.path);
       response.end();
     } else if (storedObject) {
-      // sendFile serves HEAD and Range requests.
-      response
-        .type(storedObject.contentType)
-        .sendFile(storedObject.id, { root: directory });
+      await sendObject(request, response, storedObject);
     } else {
       sendError(response, 404, 'NoSuchKey');
     }

@@ -50,10 +50,10 @@ function allowCrossOrigin(
 function ignoreAbortedRequest(
   error: unknown,
   request: Request,
-  _response: Response,
+  response: Response,
   next: NextFunction
 ): void {
-  if (!request.readableAborted) next(error);
+  if (!request.readableAborted && !response.destroyed) next(error);
 }
 
 /** Starts an empty S3-compatible bucket that accepts the `DEV_BUCKET` credentials. */

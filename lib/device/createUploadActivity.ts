@@ -13,7 +13,7 @@ import { VIDEOS_URL } from './videosLink';
 export const STALE_DELAY_MS = MINUTE_MS;
 const DISMISSAL_DELAY_MS = 5 * MINUTE_MS;
 
-/** iOS clips a Live Activity at 160 points. The summary counts every upload. */
+/** iOS clips a Live Activity at 160 points. */
 const MAX_ROW_COUNT = 3;
 
 interface UploadActivity {

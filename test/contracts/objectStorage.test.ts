@@ -154,15 +154,18 @@ describe(`S3 client on ${process.env.STORAGE_ENDPOINT ?? 'the dev bucket'}`, () 
   });
 
   it('serves a byte range, which a video player needs to seek', async () => {
-    const { key } = await storeObject(Buffer.from('0123456789'));
+    const { key } = await storeObject(
+      Buffer.alloc(PART_BYTES, 'a'),
+      Buffer.from('bcde')
+    );
 
     const response = await fetch(
       await storage.signDownloadUrl(key, URL_LIFETIME_S),
-      { headers: { Range: 'bytes=2-5' } }
+      { headers: { Range: `bytes=${PART_BYTES - 2}-${PART_BYTES + 1}` } }
     );
 
     expect(response.status).toBe(206);
-    expect(await response.text()).toBe('2345');
+    expect(await response.text()).toBe('aabc');
   });
 
   it('refuses a download without a signature', async () => {

@@ -5,7 +5,11 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { type UploadTaskOptions, startUploadTask } from './nodeUploadTask';
 
-export const fileSystem = { rootPath: '', isDiskFull: false };
+export const fileSystem: {
+  rootPath: string;
+  /** Runs before each write through a handle. It throws to simulate a full disk. */
+  onWrite: (() => void) | null;
+} = { rootPath: '', onWrite: null };
 
 /** Like the native handle, `WriteOnly` does not create the file. */
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'r+' };
@@ -26,7 +30,7 @@ export class FileHandle {
   }
 
   writeBytes(bytes: Uint8Array): void {
-    if (fileSystem.isDiskFull) throw new Error('No space left on device');
+    fileSystem.onWrite?.();
     this.offset += fs.writeSync(
       this.descriptor,
       bytes,

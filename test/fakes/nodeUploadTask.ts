@@ -28,7 +28,9 @@ export const systemUploader: {
   isPaused: boolean;
   /** Connects through this port, and keeps the Host header that the URL signs. */
   proxyPort: string | null;
-} = { requests: [], isPaused: false, proxyPort: null };
+  /** The body bytes of all requests, including failed ones. */
+  sentBytes: number;
+} = { requests: [], isPaused: false, proxyPort: null, sentBytes: 0 };
 
 async function putFile(
   filePath: string,
@@ -46,9 +48,10 @@ async function putFile(
     });
     const fileStream = createReadStream(filePath);
     pipeline(fileStream, request).catch(reject);
-    fileStream.on('data', () =>
-      onProgress({ bytesSent: fileStream.bytesRead })
-    );
+    fileStream.on('data', (chunk) => {
+      systemUploader.sentBytes += chunk.length;
+      onProgress({ bytesSent: fileStream.bytesRead });
+    });
     request.on('error', reject).on('response', (response) => {
       response.resume();
       resolve(response.statusCode ?? 0);

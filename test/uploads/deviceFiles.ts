@@ -9,7 +9,7 @@ import { systemUploader } from '@/test/fakes/nodeUploadTask';
 
 beforeEach(() => {
   fileSystem.rootPath = fs.mkdtempSync(path.join(tmpdir(), 'cartside-phone-'));
-  fileSystem.isDiskFull = false;
+  fileSystem.onWrite = null;
   systemUploader.requests = [];
   systemUploader.isPaused = true;
 });

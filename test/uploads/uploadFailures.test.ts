@@ -170,12 +170,14 @@ it('reuses no part when the file is replaced by another of the same size', async
 
 it('needs the user on a full disk, and sends the video after Retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  fileSystem.isDiskFull = true;
+  fileSystem.onWrite = () => {
+    throw new Error('No space left on device');
+  };
   await resumeUploader();
   const { uploadId } = await waitForStatus('disk_full');
   expect(listPhoneFiles()).toEqual(['file-1.mp4']);
 
-  fileSystem.isDiskFull = false;
+  fileSystem.onWrite = null;
   phone.session.uploads.retryUpload(uploadId);
 
   await expectVideoToArrive();
