@@ -10,6 +10,8 @@ import {
   simulatedTruck,
 } from '@/dev/standIns/simulatedTruck';
 import { METERS_PER_MILE, offsetCoordinates } from '@/domain/geo/distance';
+import { formatInstantTime } from '@/domain/time/formatTimes';
+import { SAMPLE_COMPANY } from '@/lib/demo/sample/sampleTeam';
 import type { Session } from '@/lib/session/types';
 import { logError } from '@/lib/utils/logError';
 
@@ -86,7 +88,14 @@ export function LocationSection(): ReactNode {
         <p>Location is off. Clock in as a driver to drive.</p>
       )}
       {reminder && (
-        <p>Clock-out reminder at {reminder.dueAt.toLocaleTimeString()}.</p>
+        <p>
+          Clock-out reminder at{' '}
+          {formatInstantTime(
+            reminder.dueAt.toISOString(),
+            SAMPLE_COMPANY.timezone
+          )}
+          .
+        </p>
       )}
     </>
   );

@@ -70,10 +70,12 @@ export const scenarios: ScreenshotScenario[] = [
   },
   {
     name: 'error',
+    hasFakeTimers: true,
     fault: 'stalled',
     async prepareScreen(page) {
       await openClock(page, 'Time Clock');
 
+      await page.clock.fastForward('00:20');
       await page.getByText('Couldn’t load earlier shifts.').waitFor();
     },
   },
