@@ -9,6 +9,7 @@ export interface LinkActions {
   openDirections: (destination: string | Coordinates) => void;
   openCall: (phone: string) => void;
   openText: (phone: string, body?: string) => void;
+  openWebPage: (url: string) => void;
   openPhoneSettings: () => void;
 }
 
@@ -19,7 +20,7 @@ export function useLinks(): LinkActions {
 
   async function reportFailure(
     request: Promise<boolean>,
-    kind: 'directions' | 'call' | 'text' | 'settings',
+    kind: 'directions' | 'call' | 'text' | 'webPage' | 'settings',
     phone = ''
   ): Promise<void> {
     if (await request) return;
@@ -37,6 +38,7 @@ export function useLinks(): LinkActions {
       void reportFailure(links.openCall(phone), 'call', phone),
     openText: (phone, body = '') =>
       void reportFailure(links.openText(phone, body), 'text', phone),
+    openWebPage: (url) => void reportFailure(links.openWebPage(url), 'webPage'),
     openPhoneSettings: () =>
       void reportFailure(links.openPhoneSettings(), 'settings'),
   };

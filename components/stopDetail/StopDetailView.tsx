@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { OfficeStopActions } from '@/components/dispatch/OfficeStopActions';
 import { DropoffVideoLink } from '@/components/evidence/DropoffVideoLink';
 import { GuestActions } from '@/components/route/GuestActions';
 import { StopStatusBadge } from '@/components/route/StopStatusBadge';
@@ -61,7 +62,6 @@ export function StopDetailView({
 
   function renderFooter(): ReactElement | null {
     const inspectionId = stop.inspection_id;
-    const isOpen = stop.status === 'open';
     if (inspectionId) {
       return (
         <Button
@@ -73,22 +73,17 @@ export function StopDetailView({
         />
       );
     }
-    if (user.role === 'driver') {
-      const isOwnWork = stop.driver_id === user.id && isStopUnfinished(stop);
-      return isOpen || isOwnWork ? <DriverStopActions stop={stop} /> : null;
+    if (!isStopUnfinished(stop)) return null;
+    if (user.role !== 'driver') {
+      return (
+        <OfficeStopActions
+          stops={[stop]}
+          booking={booking}
+        />
+      );
     }
-    return isOpen ? (
-      <Button
-        label={t('stopDetail.assignStop')}
-        onPress={() =>
-          navigation.navigate(
-            'DispatchStops',
-            { date: stop.date, filter: 'open' },
-            { pop: true }
-          )
-        }
-      />
-    ) : null;
+    const isActionable = stop.status === 'open' || stop.driver_id === user.id;
+    return isActionable ? <DriverStopActions stop={stop} /> : null;
   }
 
   return (

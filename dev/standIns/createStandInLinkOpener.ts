@@ -23,6 +23,7 @@ export function createStandInLinkOpener(): LinkOpener {
     openCall: (phone) => announceLink('the dialer', formatE164(phone)),
     openText: (phone, body) =>
       announceLink('Messages', `${formatE164(phone)}: ${body}`),
+    openWebPage: (url) => announceLink('the browser', url),
     openPhoneSettings: () => announceLink('Settings'),
   };
 }

@@ -52,6 +52,12 @@ it('opens a text with an encoded body', async () => {
   );
 });
 
+it('opens a web page', async () => {
+  await links.openWebPage('https://example.com/about');
+
+  expect(openURL).toHaveBeenLastCalledWith('https://example.com/about');
+});
+
 it('opens the settings of the app', async () => {
   expect(await links.openPhoneSettings()).toBe(true);
   expect(openSettings).toHaveBeenCalled();

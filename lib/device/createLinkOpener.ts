@@ -34,6 +34,7 @@ export function createLinkOpener(): LinkOpener {
         openURL(`sms:${phone}${separator}body=${encodeURIComponent(body)}`)
       );
     },
+    openWebPage: (url) => reportOpened(openURL(url)),
     openPhoneSettings: () => reportOpened(openSettings()),
   };
 }

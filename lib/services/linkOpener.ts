@@ -5,5 +5,6 @@ export interface LinkOpener {
   openDirections(destination: string | Coordinates): Promise<boolean>;
   openCall(phone: string): Promise<boolean>;
   openText(phone: string, body: string): Promise<boolean>;
+  openWebPage(url: string): Promise<boolean>;
   openPhoneSettings(): Promise<boolean>;
 }

@@ -7,6 +7,7 @@ export function createFakeLinkOpener() {
     openDirections: fn(async () => true),
     openCall: fn(async () => true),
     openText: fn(async () => true),
+    openWebPage: fn(async () => true),
     openPhoneSettings: fn(async () => true),
   };
 }

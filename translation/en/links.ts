@@ -5,6 +5,10 @@ export const links = {
   },
   call: { title: 'Call not started', message: 'The number is {{phone}}.' },
   text: { title: 'Couldn’t open a text', message: 'The number is {{phone}}.' },
+  webPage: {
+    title: 'Couldn’t open the page',
+    message: 'Check that this phone has a browser.',
+  },
   settings: {
     title: 'Couldn’t open settings',
     message: 'Open your phone’s Settings app and find Cartside.',

@@ -93,7 +93,7 @@ export const route = {
     title: 'Stops haven’t loaded',
     message:
       'This phone was last updated on {{date}}. You may have stops that it can’t show until it has signal.',
-    neverSyncedMessage: 'This phone needs signal once to get your route.',
+    neverSyncedMessage: 'Check your signal and try again.',
     bannerTitle: 'Last updated {{date}}.',
     bannerMessage: 'Your stops may have changed.',
   },

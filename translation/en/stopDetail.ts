@@ -11,7 +11,6 @@ export const stopDetail = {
   driver: 'Driver',
   arrival: 'Arrived',
   takeStop: 'Take this stop',
-  assignStop: 'Assign a driver',
   notHereYet: 'Not here yet',
   arrivalUndone: 'Arrival cleared',
   viewInspection: { dropoff: 'View Check In', pickup: 'View Check Out' },
