@@ -237,3 +237,13 @@ it('opens from another screen on a Lock Screen tap', async () => {
 
   expect(await screen.findByText('My Videos')).toBeOnTheScreen();
 });
+
+it('opens at launch when a Lock Screen tap started the app', async () => {
+  await renderApp({
+    beforeLaunch({ lockScreen }) {
+      lockScreen.subscribeToTaps = (listener) => listener();
+    },
+  });
+
+  expect(await screen.findByText('My Videos')).toBeOnTheScreen();
+});

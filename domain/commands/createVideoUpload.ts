@@ -21,7 +21,7 @@ import {
 } from '@/domain/videos/videoObjects';
 import { type SignedPart, getMissingParts } from '@/domain/videos/videoParts';
 
-export const PART_URL_LIFETIME_S = 24 * 60 * 60;
+const PART_URL_LIFETIME_S = 24 * 60 * 60;
 
 interface UploadPlan {
   ok: true;

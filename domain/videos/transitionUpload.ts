@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import type { Instant } from '@/domain/time/types';
 
-export const MAX_UPLOAD_ATTEMPTS = 5;
+const MAX_UPLOAD_ATTEMPTS = 5;
 const RETRY_DELAYS_MS = [30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS];
 
 export type UploadErrorKind =

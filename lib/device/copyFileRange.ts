@@ -1,6 +1,6 @@
 import { type File, type FileHandle, FileMode } from 'expo-file-system';
 
-export const COPY_CHUNK_BYTES = 1024 * 1024;
+const COPY_CHUNK_BYTES = 1024 * 1024;
 
 function runWithHandle(
   file: File,

@@ -10,7 +10,7 @@ import {
 } from './renderUploadActivity';
 import { VIDEOS_URL } from './videosLink';
 
-export const STALE_DELAY_MS = MINUTE_MS;
+const STALE_DELAY_MS = MINUTE_MS;
 const DISMISSAL_DELAY_MS = 5 * MINUTE_MS;
 
 /** iOS clips a Live Activity at 160 points. */

@@ -5,7 +5,7 @@ import type { FileTransfer, PartResponse } from '@/lib/services/fileTransfer';
 import type { UploadControls, UploadProgress } from '@/lib/services/videoStore';
 
 /** Two keep the link busy. A lost connection loses every part in flight. */
-export const CONCURRENT_PART_COUNT = 2;
+const CONCURRENT_PART_COUNT = 2;
 
 /** 404 means that the multipart upload has ended, so new URLs are needed too. */
 const REFUSAL_STATUSES = [401, 403, 404];

@@ -74,6 +74,16 @@ it('lists a sent video until another is queued', async () => {
   expect(getStatusTexts(phone)).toEqual(['Sending · 0%']);
 });
 
+it('publishes progress at most once a second', async () => {
+  const phone = await launchPhone({ stepDelayMs: 200 });
+  const { history } = phone.services.lockScreen;
+  const publishedCount = history.length;
+
+  await phone.clock.advanceTime(1800);
+
+  expect(history).toHaveLength(publishedCount + 1);
+});
+
 it('publishes the final status once', async () => {
   const phone = await launchPhone({ stepDelayMs: SECOND_MS });
   await phone.clock.advanceTime(10 * SECOND_MS);

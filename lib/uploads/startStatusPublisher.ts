@@ -19,9 +19,10 @@ import {
 } from './uploadPhases';
 
 /** Keeps unchanged content from going stale while JavaScript runs. */
-export const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 30 * SECOND_MS;
 
-/** Android drops notification updates that arrive more than five times a second. */
+/** Android drops updates, the final one included, above five a second. */
+export const PROGRESS_INTERVAL_MS = SECOND_MS;
 const PERCENT_STEP = 5;
 
 function toLockScreenUpload(
@@ -74,6 +75,8 @@ export function startStatusPublisher(
   const runExclusive = createMutex();
   let listedVideoIds = new Set<string>();
   let publishedJson: string | null = null;
+  let publishedAtMs = 0;
+  let cancelProgressTimer: CancelTimer | null = null;
   let cancelRefresh: CancelTimer | null = null;
   let isStopped = false;
 
@@ -98,6 +101,7 @@ export function startStatusPublisher(
     const json = JSON.stringify(uploads);
     if (isStopped || json === publishedJson) return;
     publishedJson = json;
+    publishedAtMs = clock.getNow().getTime();
 
     const summary = summarizeUploads(items);
     const staleText = translator.t('videos.lockScreen.stale', {
@@ -107,18 +111,28 @@ export function startStatusPublisher(
     cancelRefresh = uploads.some(({ phase }) => phase !== 'sent')
       ? clock.setTimer(refreshStatus, REFRESH_INTERVAL_MS)
       : null;
-    await Promise.all([
-      backgroundExecution.setWork(getBackgroundWork(uploads, summary)),
-      lockScreen.setContent(
-        uploads.length > 0 ? { summary, uploads, staleText } : null
-      ),
-    ]);
+    backgroundExecution
+      .setWork(getBackgroundWork(uploads, summary))
+      .catch(logError);
+    await lockScreen.setContent(
+      uploads.length > 0 ? { summary, uploads, staleText } : null
+    );
   }
 
   function publishStatus(): void {
     runExclusive(publishLatestStatus).catch(logError);
   }
 
+  function publishProgress(): void {
+    cancelProgressTimer?.();
+    const delayMs =
+      publishedAtMs + PROGRESS_INTERVAL_MS - clock.getNow().getTime();
+    if (delayMs > 0)
+      cancelProgressTimer = clock.setTimer(publishStatus, delayMs);
+    else publishStatus();
+  }
+
+  /** Repeats unchanged content, unless it is the final status. */
   function refreshStatus(): void {
     if (cancelRefresh) publishedJson = null;
     publishStatus();
@@ -126,7 +140,7 @@ export function startStatusPublisher(
 
   const unsubscribes = [
     itemStore.subscribe(publishStatus),
-    progress.subscribe(publishStatus),
+    progress.subscribe(publishProgress),
     // A Live Activity can start only in the foreground.
     deviceStatus.subscribe(refreshStatus),
   ];
@@ -134,6 +148,7 @@ export function startStatusPublisher(
 
   return () => {
     isStopped = true;
+    cancelProgressTimer?.();
     cancelRefresh?.();
     unsubscribes.forEach((unsubscribe) => unsubscribe());
     backgroundExecution.setWork(null).catch(logError);

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { DEV_BUCKET, DEV_BUCKET_ENDPOINT } from '@/dev/config/servers';
 import { PART_BYTES } from '@/domain/videos/videoParts';
 import { createS3ObjectStorage } from '@/functions/src/storage/createS3ObjectStorage';
+import { PROGRESS_INTERVAL_MS } from '@/lib/uploads/startStatusPublisher';
 import { buildVideo } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
@@ -41,7 +42,7 @@ function waitForLockScreen(expectedText) {
 it('shows progress on the Lock Screen and ends as uploaded when the phone is locked mid-upload', async () => {
   const fileHash = writeVideoFile(VIDEO);
   const company = await createEmulatorCompany({ videos: [VIDEO] });
-  await renderApp(
+  const app = await renderApp(
     createEmulatorPhoneOptions(company, { services: createDeviceServices() })
   );
   await runInAct(() => waitForPendingRequests(2));
@@ -57,6 +58,7 @@ it('shows progress on the Lock Screen and ends as uploaded when the phone is loc
   await runInAct(async () => {
     for (const request of getPendingRequests().slice(0, 2))
       await request.completeTask();
+    await app.phone.clock.advanceTime(PROGRESS_INTERVAL_MS);
     await waitForLockScreen('Cart 42 · Check In: Sending · 50%');
     await resumeUploader();
     await waitForLockScreen('Cart 42 · Check In: Sent');
