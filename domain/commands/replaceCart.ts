@@ -6,6 +6,7 @@ import {
   type CartRefusal,
   checkCartAvailability,
 } from '@/domain/bookings/checkCartAvailability';
+import { createImmediateSchedule } from '@/domain/bookings/createImmediateSchedule';
 import { loadRental } from '@/domain/bookings/loadRental';
 import { createBookingStop } from '@/domain/bookings/planBookingStops';
 import { writeRental } from '@/domain/bookings/writeRental';
@@ -16,8 +17,6 @@ import {
   defineCommand,
 } from '@/domain/server/defineCommand';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
-import { getCompanyDateTime } from '@/domain/time/companyTime';
-import { createWindowFrom } from '@/domain/time/timeWindows';
 import { OFFICE_ROLES } from '@/domain/users/types';
 
 const schema = object({
@@ -43,16 +42,10 @@ export function replaceCart(
 ): Promise<ReplaceResult> {
   const { clock, company, createId, database } = context;
   const { cart_id: oldCartId, new_cart_id: newCartId } = input;
-  const { date: today, time } = getCompanyDateTime(
+  const exchangeSchedule = createImmediateSchedule(
     clock.getNow(),
     company.timezone
   );
-  const { start, end } = createWindowFrom(`${time.slice(0, 2)}:00`);
-  const exchangeSchedule = {
-    date: today,
-    window_start: start,
-    window_end: end,
-  };
 
   return database.runTransaction<ReplaceResult>(async (transaction) => {
     const rental = await loadRental(transaction, company.id, input.booking_id);
@@ -76,7 +69,7 @@ export function replaceCart(
       return { ok: false, code: 'cart_not_replaceable' };
     }
     const needsExchange = isCartCheckedIn(rental.stops, oldCartId);
-    if (needsExchange && booking.end_date < today)
+    if (needsExchange && booking.end_date < exchangeSchedule.date)
       return { ok: false, code: 'rental_overdue' };
 
     const availability = await checkCartAvailability(transaction, {

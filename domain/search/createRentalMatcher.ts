@@ -6,7 +6,7 @@ import {
 import type { Booking } from '@/domain/bookings/types';
 import type { Cart } from '@/domain/fleet/types';
 
-import { parseSearchText } from './parseSearchText';
+import { type SearchTerm, parseSearchText } from './parseSearchText';
 
 /** Each word follows a space, so a prefix search is one `includes` call. */
 interface IndexEntry {
@@ -29,14 +29,30 @@ function getIndexEntry(booking: Booking): IndexEntry {
   return entry;
 }
 
-function hasPrefix(booking: Booking, prefix: string): boolean {
-  const { words, phoneSuffixes } = getIndexEntry(booking);
+function createTermMatcher({
+  prefix,
+  cartIds,
+}: SearchTerm): (booking: Booking) => boolean {
   const wordStart = ` ${prefix}`;
-  return (
-    words.includes(wordStart) ||
-    (prefix.length >= MIN_PHONE_PREFIX_LENGTH &&
-      phoneSuffixes.includes(wordStart))
-  );
+
+  function hasCart(booking: Booking): boolean {
+    return cartIds.some(
+      (cartId) =>
+        booking.cart_ids.includes(cartId) ||
+        booking.held_cart_ids.includes(cartId)
+    );
+  }
+
+  if (prefix === null) return hasCart;
+  return (booking) => {
+    const { words, phoneSuffixes } = getIndexEntry(booking);
+    return (
+      words.includes(wordStart) ||
+      (prefix.length >= MIN_PHONE_PREFIX_LENGTH &&
+        phoneSuffixes.includes(wordStart)) ||
+      hasCart(booking)
+    );
+  };
 }
 
 /**
@@ -47,15 +63,9 @@ export function createRentalMatcher(
   searchText: string,
   cartsById: Record<string, Cart>
 ): (booking: Booking) => boolean {
-  const terms = parseSearchText(searchText, Object.values(cartsById));
-  return (booking) =>
-    terms.every(
-      ({ prefix, cartIds }) =>
-        cartIds.some(
-          (cartId) =>
-            booking.cart_ids.includes(cartId) ||
-            booking.held_cart_ids.includes(cartId)
-        ) ||
-        (prefix !== null && hasPrefix(booking, prefix))
-    );
+  const termMatchers = parseSearchText(
+    searchText,
+    Object.values(cartsById)
+  ).map(createTermMatcher);
+  return (booking) => termMatchers.every((matchesTerm) => matchesTerm(booking));
 }

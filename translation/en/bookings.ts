@@ -135,7 +135,7 @@ export const bookings = {
   conflict: {
     title_one: 'Cart {{numbers}} is already booked.',
     title_other: 'Carts {{numbers}} are already booked.',
-    holder: '{{guest}} has cart {{number}} {{dates}}.',
+    holder: '{{guest}} has cart {{number}} for {{dates}}.',
     turnoverAllowed: 'The pickup comes before the next drop-off that day.',
     turnoverBlocked:
       'To turn it over the same day, the pickup window must end by the time the drop-off window starts.',

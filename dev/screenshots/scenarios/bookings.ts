@@ -62,6 +62,7 @@ const listScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'error',
+    hasFakeTimers: true,
     fault: 'stalled',
     async prepareScreen(page) {
       await page.getByRole('progressbar').waitFor();
