@@ -2,7 +2,8 @@ import type { CompanyDocument } from '@/domain/database/types';
 import type { StopType } from '@/domain/stops/types';
 import type { CalendarDate, Instant, TimeOfDay } from '@/domain/time/types';
 
-export type NotificationKind = 'assigned' | 'open_stop' | 'canceled' | 'moved';
+export type NotificationKind =
+  'assigned' | 'unassigned' | 'open_stop' | 'canceled' | 'moved';
 
 /**
  * Describes the first of `stop_count` stops. It holds no guest data, because

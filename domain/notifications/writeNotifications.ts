@@ -3,7 +3,7 @@ import type { Transaction } from '@/domain/services/database';
 import type { ServerServices } from '@/domain/services/serverServices';
 import type { Stop } from '@/domain/stops/types';
 
-import type { NotificationKind } from './types';
+import type { NotificationKind, StopNotification } from './types';
 
 interface NotificationRequest {
   kind: NotificationKind;
@@ -11,6 +11,29 @@ interface NotificationRequest {
   stops: Stop[];
   /** Required when the same transaction creates or changes the booking. */
   town?: string;
+}
+
+/** Returns the fields that a notification copies from `stop`. */
+export function getStopFields(
+  stop: Stop
+): Pick<
+  StopNotification,
+  | 'company_id'
+  | 'stop_id'
+  | 'stop_type'
+  | 'date'
+  | 'window_start'
+  | 'window_end'
+> {
+  const { id, company_id, type, date, window_start, window_end } = stop;
+  return {
+    company_id,
+    stop_id: id,
+    stop_type: type,
+    date,
+    window_start,
+    window_end,
+  };
 }
 
 /** Writes one notification about `stops` per user. A trigger sends each push. */
@@ -30,18 +53,13 @@ export async function writeNotifications(
   ]);
   for (const userId of userIds) {
     transaction.set('notifications', {
+      ...getStopFields(stop),
       id: services.createId(),
-      company_id: stop.company_id,
       user_id: userId,
       kind,
-      stop_id: stop.id,
       stop_count: stops.length,
-      stop_type: stop.type,
       cart_number: cart?.number ?? '',
       town: booking?.town ?? '',
-      date: stop.date,
-      window_start: stop.window_start,
-      window_end: stop.window_end,
       sent_at: services.clock.getNow().toISOString(),
       pushed_at: null,
       read_at: null,

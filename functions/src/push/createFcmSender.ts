@@ -1,11 +1,9 @@
 import type { Messaging } from 'firebase-admin/messaging';
 
+import { STOP_CHANNEL_ID } from '@/domain/notifications/stopPush';
 import type { PushSender } from '@/domain/services/pushSender';
 
 import { getErrorCode } from '../firebase/getErrorCode';
-
-/** The notification channel that the app creates. */
-const CHANNEL_ID = 'stops';
 
 /** Rejects when FCM refuses a push for any reason other than its token. */
 export function createFcmSender(
@@ -22,7 +20,7 @@ export function createFcmSender(
           data: { title, message: body, body: JSON.stringify(data) },
           android: {
             priority: 'high',
-            notification: { channelId: CHANNEL_ID },
+            notification: { channelId: STOP_CHANNEL_ID },
           },
         });
         return 'sent';

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
+import { useTranslation } from 'react-i18next';
+
+import { NoNotificationsState } from '@/components/notifications/NoNotificationsState';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { PermissionBanner } from '@/components/notifications/PermissionBanner';
+import {
+  type NotificationListRow,
+  buildNotificationRows,
+} from '@/components/notifications/buildNotificationRows';
+import { useNotificationActions } from '@/components/notifications/useNotificationActions';
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ItemList } from '@/components/ui/ItemList';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { spacing } from '@/constants/theme';
+import { useData } from '@/hooks/useData';
+import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { formatRelativeDate } from '@/translation/formatRelativeDate';
+
+export function NotificationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const notifications = useData((state) => Object.values(state.notifications));
+  const today = useData((state) => state.today);
+  const timeZone = useData((state) => state.company.timezone);
+  const loadState = useDataLoadState();
+  const isConnected = useIsConnected();
+  const { markRead, openNotification } = useNotificationActions();
+
+  const unreadIds = notifications
+    .filter((notification) => notification.read_at === null)
+    .map((notification) => notification.id);
+
+  function renderRow({
+    item: row,
+    index,
+  }: {
+    item: NotificationListRow;
+    index: number;
+  }): ReactElement {
+    if (row.type === 'date')
+      return (
+        <View style={index > 0 && styles.laterDate}>
+          <SectionHeader title={formatRelativeDate(row.key, today)} />
+        </View>
+      );
+    const { notification } = row;
+    return (
+      <NotificationRow
+        notification={notification}
+        onPress={() => openNotification(notification.id, notification.stop_id)}
+      />
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t('notifications.title')}
+      layout="fill"
+      trailing={
+        unreadIds.length > 0 && (
+          <Button
+            variant="link"
+            label={t('notifications.markAllRead')}
+            onPress={() => markRead(unreadIds)}
+          />
+        )
+      }
+    >
+      <ItemList
+        variant="rows"
+        data={buildNotificationRows(notifications, timeZone)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <>
+            {!isConnected && loadState.status === 'ready' && (
+              <Banner
+                tone="warning"
+                icon={IconCloudOff}
+                title={t('notifications.offline.title')}
+                message={t('notifications.offline.message')}
+              />
+            )}
+            <PermissionBanner />
+          </>
+        }
+        ListEmptyComponent={
+          <LoadGuard {...loadState}>
+            <NoNotificationsState />
+          </LoadGuard>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  laterDate: { paddingTop: spacing.xl },
+});
