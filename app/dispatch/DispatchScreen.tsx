@@ -31,7 +31,7 @@ export function DispatchScreen(): ReactElement {
   function getSubtitle(): string {
     const date = formatDateFromToday(day.date, today);
     if (!isReady || day.stops.length === 0) return date;
-    return t('route.progress', {
+    return t('dispatch.progress', {
       date,
       doneCount: day.stops.filter((stop) => stop.status === 'done').length,
       stopCount: day.stops.length,

@@ -12,7 +12,6 @@ import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
 import { buildWorkloadRows } from '@/components/dispatch/buildDispatchRows';
 import { useStopSelection } from '@/components/dispatch/useStopSelection';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -57,14 +56,13 @@ export function DriverRouteScreen({
           day={day}
         />
       );
-    return unfinishedStops.length > 0 ? (
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="center"
-      >
-        {t('dispatch.route.hint')}
-      </AppText>
+    return orderableStops.length > 1 ? (
+      <Button
+        label={t('dispatch.reorder.action')}
+        icon={IconArrowsSort}
+        variant="secondary"
+        onPress={() => setIsReordering(true)}
+      />
     ) : null;
   }
 
@@ -72,17 +70,6 @@ export function DriverRouteScreen({
     <StackScreen
       title={driver?.full_name ?? t('dispatch.route.title')}
       layout="fill"
-      trailing={
-        orderableStops.length > 1 && (
-          <Button
-            label={t('dispatch.reorder.action')}
-            icon={IconArrowsSort}
-            variant="secondary"
-            size="compact"
-            onPress={() => setIsReordering(true)}
-          />
-        )
-      }
       toolbar={workload && !isConnected && <StaleDataBanner />}
       footer={renderFooter()}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
@@ -30,22 +31,21 @@ export function AssigneeRow({
 }: AssigneeRowProps): ReactElement {
   const { t } = useTranslation();
   const { driver, unfinishedStops } = workload;
+  const towns = new Set(
+    unfinishedStops.flatMap(
+      (stop) => day?.bookings[stop.booking_id]?.town ?? []
+    )
+  );
 
   function getSubtitle(): string | undefined {
     if (isAssigned) return t('dispatch.assign.alreadyAssigned');
     if (!day) return undefined;
-    const summary = [
+    return [
       t('dispatch.driver.stopsLeft', { count: unfinishedStops.length }),
       formatClockStatus(workload, day),
     ]
       .filter(Boolean)
       .join(' · ');
-    const towns = new Set(
-      unfinishedStops.flatMap(
-        (stop) => day.bookings[stop.booking_id]?.town ?? []
-      )
-    );
-    return towns.size > 0 ? `${summary}\n${[...towns].join(', ')}` : summary;
   }
 
   return (
@@ -61,6 +61,15 @@ export function AssigneeRow({
       subtitle={getSubtitle()}
       trailing={isPending ? <Spinner /> : undefined}
       onPress={isAssigned ? undefined : onPress}
-    />
+    >
+      {towns.size > 0 && (
+        <AppText
+          variant="captionMedium"
+          numberOfLines={1}
+        >
+          {[...towns].join(', ')}
+        </AppText>
+      )}
+    </ListRow>
   );
 }

@@ -21,12 +21,12 @@ interface DayPickerProps {
   onChange: (date: CalendarDate) => void;
 }
 
-/** A header button that offers the next seven days, and a calendar for any other. */
+/** A header button that offers today and the next seven days, and a calendar for any other. */
 export function DayPicker({ date, onChange }: DayPickerProps): ReactElement {
   const { t } = useTranslation();
   const today = useData((data) => data.today);
   const [view, setView] = useState<'week' | 'calendar' | null>(null);
-  const weekDates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+  const weekDates = Array.from({ length: DAYS_PER_WEEK + 1 }, (_, index) =>
     addCalendarDays(today, index)
   );
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
-import { addCalendarDays } from '@/domain/time/calendarDates';
+import { addCalendarDays, countDaysBetween } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
@@ -23,10 +23,18 @@ interface DayStepperProps {
 export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
   const { t } = useTranslation();
   const today = useData((data) => data.today);
+  const dayOffset = countDaysBetween(today, date);
+  const count = Math.abs(dayOffset);
 
   return (
     <SectionHeader
-      title={formatRelativeDate(date, today)}
+      title={
+        count > 1
+          ? t(dayOffset > 0 ? 'dispatch.day.future' : 'dispatch.day.past', {
+              count,
+            })
+          : formatRelativeDate(date, today)
+      }
       trailing={
         <View style={styles.controls}>
           <IconButton

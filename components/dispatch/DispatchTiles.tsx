@@ -10,6 +10,8 @@ import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
 
+const TILE_GAP = spacing.xs + spacing.xxs;
+
 interface DispatchTilesProps {
   day: DispatchDay;
 }
@@ -27,30 +29,41 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
 
   return (
     <View style={styles.row}>
-      {tiles.map(({ name, count, tone }) => (
-        <StatTile
-          key={name}
-          value={count}
-          label={t(`dispatch.tiles.${name}`)}
-          tone={count > 0 ? tone : 'neutral'}
-          onPress={() =>
-            name === 'problems'
-              ? navigation.navigate('Problems')
-              : navigation.navigate('DispatchStops', {
-                  date: day.date,
-                  filter: name,
-                })
-          }
-        />
+      {/* The tiles wrap in pairs on a narrow screen. */}
+      {[tiles.slice(0, 2), tiles.slice(2)].map((pair, index) => (
+        <View
+          key={index}
+          style={styles.pair}
+        >
+          {pair.map(({ name, count, tone }) => (
+            <StatTile
+              key={name}
+              value={count}
+              label={t(`dispatch.tiles.${name}`)}
+              tone={count > 0 ? tone : 'neutral'}
+              onPress={() =>
+                name === 'problems'
+                  ? navigation.navigate('Problems')
+                  : navigation.navigate('DispatchStops', {
+                      date: day.date,
+                      filter: name,
+                    })
+              }
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.xs + spacing.xxs,
+    flexGrow: 1,
+    maxWidth: '100%',
+    gap: TILE_GAP,
   },
 });

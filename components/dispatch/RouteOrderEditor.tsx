@@ -18,6 +18,7 @@ import type { Stop } from '@/domain/stops/types';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
 
+import { MoveStopSheet } from './MoveStopSheet';
 import { RouteOrderRow } from './RouteOrderRow';
 import { describeDispatchFailure } from './describeDispatchFailure';
 
@@ -39,7 +40,9 @@ export function RouteOrderEditor({
   const { execute, isPending } = useCommand('reorderRoute');
   const [orderedIds, setOrderedIds] = useState<string[]>([]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [movingStopId, setMovingStopId] = useState<string | null>(null);
   const orderedStops = applyStopOrder(stops, orderedIds);
+  const movingStop = orderedStops.find((stop) => stop.id === movingStopId);
   const isChanged = orderedStops.some((stop, index) => stop !== stops[index]);
 
   function requestClose(): void {
@@ -99,7 +102,7 @@ export function RouteOrderEditor({
         variant="caption"
         color="textSecondary"
       >
-        {t('dispatch.reorder.hint', { name: driver.full_name })}
+        {t('dispatch.reorder.hint')}
       </AppText>
       <View style={styles.rows}>
         {orderedStops.map((stop, index) => (
@@ -110,9 +113,19 @@ export function RouteOrderEditor({
             index={index}
             stopCount={orderedStops.length}
             onMove={(toIndex) => moveStop(stop, toIndex)}
+            onPress={() => setMovingStopId(stop.id)}
           />
         ))}
       </View>
+      {movingStop && (
+        <MoveStopSheet
+          stop={movingStop}
+          route={orderedStops}
+          day={day}
+          onMove={(toIndex) => moveStop(movingStop, toIndex)}
+          onClose={() => setMovingStopId(null)}
+        />
+      )}
       <DiscardDialog
         visible={isConfirmingDiscard}
         onDiscard={onClose}

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import { useTranslation } from 'react-i18next';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
+import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
@@ -23,6 +25,7 @@ interface RouteOrderRowProps {
   index: number;
   stopCount: number;
   onMove: (toIndex: number) => void;
+  onPress: () => void;
 }
 
 export function RouteOrderRow({
@@ -31,6 +34,7 @@ export function RouteOrderRow({
   index,
   stopCount,
   onMove,
+  onPress,
 }: RouteOrderRowProps): ReactElement {
   const { t } = useTranslation();
   const caption = useStopCaption(stop, day.date);
@@ -44,42 +48,48 @@ export function RouteOrderRow({
   const labelValues = { stop: `${address}, ${caption}` };
 
   return (
-    <Card style={styles.card}>
-      <ListRow
-        leading={
-          <SelectionMark
-            checked={false}
-            stepNumber={index + 1}
+    <Animated.View layout={LinearTransition}>
+      <Card style={styles.card}>
+        <Touchable
+          style={styles.summary}
+          onPress={onPress}
+        >
+          <ListRow
+            leading={
+              <SelectionMark
+                checked={false}
+                stepNumber={index + 1}
+              />
+            }
+            title={address}
+            subtitle={`${caption}\n${detail}`}
           />
-        }
-        title={address}
-        subtitle={`${caption}\n${detail}`}
-        trailing={
-          <View style={styles.buttons}>
-            <IconButton
-              icon={IconArrowUp}
-              label={t('dispatch.reorder.moveUp', labelValues)}
-              disabled={index === 0}
-              onPress={() => onMove(index - 1)}
-            />
-            <IconButton
-              icon={IconArrowDown}
-              label={t('dispatch.reorder.moveDown', labelValues)}
-              disabled={index === stopCount - 1}
-              onPress={() => onMove(index + 1)}
-            />
-          </View>
-        }
-      />
-    </Card>
+        </Touchable>
+        <IconButton
+          icon={IconArrowUp}
+          label={t('dispatch.reorder.moveUp', labelValues)}
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={IconArrowDown}
+          label={t('dispatch.reorder.moveDown', labelValues)}
+          disabled={index === stopCount - 1}
+          onPress={() => onMove(index + 1)}
+        />
+      </Card>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  buttons: { flexDirection: 'row' },
+  summary: { flex: 1 },
 });

@@ -12,14 +12,18 @@ import type { Stop } from '@/domain/stops/types';
 
 interface StopBadgesProps {
   stop: Stop;
+  hasTypeBadge: boolean;
 }
 
-export function StopBadges({ stop }: StopBadgesProps): ReactElement {
+export function StopBadges({
+  stop,
+  hasTypeBadge,
+}: StopBadgesProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View style={styles.column}>
-      <StopTypeBadge type={stop.type} />
+      {hasTypeBadge && <StopTypeBadge type={stop.type} />}
       {stop.blocked_reason ? (
         <Badge
           label={t('route.blocked')}

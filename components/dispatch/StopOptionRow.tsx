@@ -1,38 +1,28 @@
 import type { ReactElement } from 'react';
 
 import { OptionRow } from '@/components/ui/OptionRow';
-import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
-import type { Stop } from '@/domain/stops/types';
 
-import { StopBadges } from './StopBadges';
-import { formatStopAddress } from './formatDispatchText';
-import { useStopCaption } from './useStopCaption';
+import { type StopRowProps, useStopRowContent } from './useStopRowContent';
 import type { StopSelection } from './useStopSelection';
 
-interface StopOptionRowProps {
-  stop: Stop;
-  day: DispatchDay;
-  /** A second line under the cart and window. */
-  detail?: string;
+interface StopOptionRowProps extends StopRowProps {
   selection: StopSelection;
 }
 
 export function StopOptionRow({
-  stop,
-  day,
-  detail,
   selection,
+  ...rowProps
 }: StopOptionRowProps): ReactElement {
-  const caption = useStopCaption(stop, day.date);
+  const { title, subtitle, trailing } = useStopRowContent(rowProps);
 
   return (
     <OptionRow
-      label={formatStopAddress(stop, day)}
-      hint={detail ? `${caption}\n${detail}` : caption}
+      label={title}
+      hint={subtitle}
       markPosition="leading"
-      trailing={<StopBadges stop={stop} />}
-      checked={selection.areSelected([stop])}
-      onPress={() => selection.toggleStops([stop])}
+      trailing={trailing}
+      checked={selection.areSelected([rowProps.stop])}
+      onPress={() => selection.toggleStops([rowProps.stop])}
     />
   );
 }

@@ -1,11 +1,14 @@
 export const dispatch = {
   title: 'Dispatch',
+  progress: '{{date}} · {{doneCount}}\u00a0of\u00a0{{stopCount}}\u00a0done',
   day: {
     change: 'Change day',
     choose: 'Choose a day',
     other: 'Another date',
     previous: 'Previous day',
     next: 'Next day',
+    future: 'In {{count}} days',
+    past: '{{count}} days ago',
     backToToday: 'Back to today',
   },
   tiles: {
@@ -14,7 +17,7 @@ export const dispatch = {
     problems: 'Problems',
     video_pending: 'Video pending',
   },
-  offline: 'Showing the last update on this phone.',
+  offline: 'This may be out of date.',
   openStops: 'Open stops',
   allAssigned: 'Every stop has a driver',
   overdueOnRoutes: 'Overdue on routes',
@@ -33,7 +36,7 @@ export const dispatch = {
   },
   noDrivers: {
     title: 'No drivers yet',
-    message: 'An owner can add drivers on the Team tab.',
+    message: 'An owner adds drivers in Team.',
     action: 'Open Team',
   },
   driver: {
@@ -47,6 +50,7 @@ export const dispatch = {
     inactive: 'No longer driving',
     late: '{{count}} late',
     progress: '{{doneCount}} of {{stopCount}} done',
+    stopsLeft_zero: 'No stops to do',
     stopsLeft_one: '{{count}} stop to do',
     stopsLeft_other: '{{count}} stops to do',
     call: 'Call {{name}}',
@@ -111,7 +115,6 @@ export const dispatch = {
   route: {
     title: 'Route',
     toDo: 'To do',
-    hint: 'Select stops to reassign, publish or reschedule.',
     emptyTitle: 'No stops on this route',
     emptyMessage: 'Assign open stops to start it.',
     seeOpenStops: 'See open stops',
@@ -119,7 +122,10 @@ export const dispatch = {
   reorder: {
     action: 'Reorder',
     title: 'Reorder route',
-    hint: '{{name}} sees the new order as soon as you save.',
+    hint: 'Use the arrows, or tap a stop to move it farther.',
+    moveTitle: 'Move stop',
+    first: 'First',
+    after: 'After {{address}}',
     moveUp: 'Move up, {{stop}}',
     moveDown: 'Move down, {{stop}}',
     sortByWindow: 'Sort by time',

@@ -15,7 +15,7 @@ export const problems = {
   cart_problem: {
     title: 'Cart {{cart}}: {{problems}}',
     noteTitle: 'A note about cart {{cart}}',
-    message: '{{driver}} reported this while checking the cart.',
+    message: '{{driver}} reported this at a stop.',
   },
   cart_delivered_elsewhere: {
     title: 'Cart {{cart}} went to another guest',

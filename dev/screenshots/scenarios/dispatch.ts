@@ -162,6 +162,14 @@ const officeScenarios: ScreenshotScenario[] = [
     },
   },
   {
+    name: 'route-move',
+    async prepareScreen(page) {
+      await openRoute(page);
+      await tapButtons(page, 'Reorder');
+      await page.getByText('310 Bay Street').tap();
+    },
+  },
+  {
     name: 'route-empty',
     prepareScreen: (page) => openRoute(page, SAMPLE_USER_IDS.idleDriver),
   },
