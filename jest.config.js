@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -95,6 +97,9 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 module.exports = {
   // The first render in a file transpiles React Native when the cache is cold.
   testTimeout: 120_000,
+  // The default leaves one of two cores idle. A worker takes up to 1.5 GB.
+  maxWorkers: Math.min(availableParallelism(), 6),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject({
       displayName: 'node',
