@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCompanyDateTime } from '@/domain/time/companyTime';
+import { getCompanyDate } from '@/domain/time/companyTime';
 import { getCalendarYear } from '@/domain/time/formatDateFromToday';
 import { formatCalendarDate } from '@/domain/time/formatDates';
-import { formatTimeOfDay } from '@/domain/time/formatTimes';
+import { formatInstantTime } from '@/domain/time/formatTimes';
 import type { Instant } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 
 interface EventFormatters {
   /** Returns "Jul 3, 2:14 PM", with the year when it is not the current one. */
   formatInstant: (instant: Instant) => string;
+  /** Like `formatInstant`, without the time. */
+  formatDate: (instant: Instant) => string;
   /** A driver cannot read other users, and gets a description of `role` instead. */
   formatUser: (userId: string | null, role: 'driver' | 'office') => string;
 }
@@ -23,13 +25,19 @@ export function useEventFormatters(): EventFormatters {
     timeZone: state.company.timezone,
   }));
 
+  function formatDate(instant: Instant): string {
+    const date = getCompanyDate(instant, timeZone);
+    return formatCalendarDate(
+      date,
+      getCalendarYear(date) === getCalendarYear(today) ? 'short' : 'withYear'
+    );
+  }
+
   return {
-    formatInstant(instant) {
-      const { date, time } = getCompanyDateTime(instant, timeZone);
-      const dateStyle =
-        getCalendarYear(date) === getCalendarYear(today) ? 'short' : 'withYear';
-      return `${formatCalendarDate(date, dateStyle)}, ${formatTimeOfDay(time)}`;
-    },
+    formatDate,
+    // The no-break space keeps "PM" with its time in a narrow column.
+    formatInstant: (instant) =>
+      `${formatDate(instant)}, ${formatInstantTime(instant, timeZone).replace(' ', '\u00a0')}`,
     formatUser(userId, role) {
       if (userId === user.id) return user.full_name;
       return (

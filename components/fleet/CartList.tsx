@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useTranslation } from 'react-i18next';
+
+import { useEventFormatters } from '@/components/evidence/useEventFormatters';
 import { Card } from '@/components/ui/Card';
 import { ItemList } from '@/components/ui/ItemList';
 import { findCurrentRental } from '@/domain/fleet/cartRentals';
@@ -22,18 +25,25 @@ export function CartList({
   header,
   emptyState,
 }: CartListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useEventFormatters();
   const bookings = Object.values(useData((state) => state.bookings));
   const today = useData((state) => state.today);
 
-  function renderCart({ item: cart }: { item: Cart }): ReactElement {
+  function getSubtitle(cart: Cart): string | undefined {
     const rental = findCurrentRental(cart, bookings);
+    if (rental) return `${rental.town} · ${formatRentalEnd(rental, today)}`;
+    return cart.last_seen_at
+      ? t('fleet.lastSeen', { time: formatDate(cart.last_seen_at) })
+      : undefined;
+  }
+
+  function renderCart({ item: cart }: { item: Cart }): ReactElement {
     return (
       <Card onPress={() => onSelect(cart.id)}>
         <CartSummaryRow
           cart={cart}
-          subtitle={
-            rental && `${rental.town} · ${formatRentalEnd(rental, today)}`
-          }
+          subtitle={getSubtitle(cart)}
         />
       </Card>
     );

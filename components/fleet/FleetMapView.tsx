@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconFocusCentered from '@tabler/icons-react-native/IconFocusCentered';
@@ -33,6 +33,8 @@ import { MapCartCard } from './MapCartCard';
 import { type StatusFilterProps, StatusFilters } from './StatusFilters';
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
+const MAX_COMPACT_WINDOW_HEIGHT = 700;
+
 interface FleetMapViewProps extends StatusFilterProps {
   FleetMap: ComponentType<FleetMapProps>;
 }
@@ -48,6 +50,7 @@ export function FleetMapView({
   const { colors, scheme } = useTheme();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
+  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   const mapRef = useRef<FleetMapHandle>(null);
   const [selectedCartId, setSelectedCartId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ title: string; carts: Cart[] } | null>(
@@ -122,7 +125,13 @@ export function FleetMapView({
         onMarkerPress={selectMarker}
         onMapPress={() => setSelectedCartId(null)}
       />
-      <View style={[styles.overlay, styles.filters]}>
+      <View
+        style={[
+          styles.overlay,
+          styles.filters,
+          isCompact && selectedGroup && styles.hidden,
+        ]}
+      >
         <StatusFilters
           carts={carts}
           status={status}
@@ -157,6 +166,7 @@ export function FleetMapView({
           <MapCartCard
             cart={selectedCart}
             position={selectedGroup}
+            isCompact={isCompact}
           />
         )}
       </View>
@@ -185,6 +195,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   filters: { top: spacing.sm },
+  hidden: { display: 'none' },
   unplotted: { alignSelf: 'flex-start' },
   footer: { gap: spacing.sm },
   // The platform's own legal label is at the left.

@@ -6,6 +6,7 @@ import IconUser from '@tabler/icons-react-native/IconUser';
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -21,11 +22,14 @@ import { formatRentalEnd } from './formatRentalEnd';
 interface MapCartCardProps {
   cart: Cart;
   position: Coordinates;
+  /** Keeps the card to three short rows, so that a small phone still shows the map. */
+  isCompact: boolean;
 }
 
 export function MapCartCard({
   cart,
   position: { lat, lng },
+  isCompact,
 }: MapCartCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -47,9 +51,18 @@ export function MapCartCard({
     >
       <CartSummaryRow
         cart={cart}
+        subtitle={
+          isCompact && rental ? formatRentalEnd(rental, today) : undefined
+        }
         onPress={openCart}
       />
-      {rental && (
+      {rental && isCompact && (
+        <AppText
+          variant="captionMedium"
+          numberOfLines={1}
+        >{`${rental.guest_name} · ${rental.address}`}</AppText>
+      )}
+      {rental && !isCompact && (
         <DetailRow
           icon={IconUser}
           label={`${rental.guest_name} · ${formatRentalEnd(rental, today)}`}
@@ -59,7 +72,7 @@ export function MapCartCard({
       <ButtonRow>
         <Button
           label={t('route.directions')}
-          icon={IconNavigation}
+          icon={isCompact ? undefined : IconNavigation}
           variant="secondary"
           size="compact"
           onPress={() => openDirections({ lat, lng })}

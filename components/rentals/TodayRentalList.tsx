@@ -40,11 +40,12 @@ function buildRows(rentals: TodayRental[]): (HeaderRow | TodayRental)[] {
 }
 
 function VisitBadges({ visit }: { visit: RentalVisit }): ReactElement {
+  const today = useData((state) => state.today);
   const stop = visit.stops.find(isStopUnfinished) ?? visit.stops[0];
 
   return (
     <>
-      <StopTypeBadge type={visit.type} />
+      {visit.date !== today && <StopTypeBadge type={visit.type} />}
       {stop?.status !== 'done' && (
         <Badge
           label={formatWindow(visit.window_start, visit.window_end, 'compact')}

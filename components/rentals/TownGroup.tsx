@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
   },
-  town: { flex: 1 },
+  town: { flex: 1, minWidth: 0 },
   visit: {
     marginHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 
-import { View } from 'react-native';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
+import { useData } from '@/hooks/useData';
 import type { WeekVisitsResult } from '@/hooks/useWeekVisits';
 
 import { WeekDayRow } from './WeekDayRow';
@@ -22,12 +23,21 @@ export function WeekCalendar({
   result,
 }: WeekCalendarProps): ReactElement {
   const { t } = useTranslation();
+  const today = useData((state) => state.today);
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledRef = useRef(false);
   const dates = Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
     addCalendarDays(weekStart, index)
   );
 
+  function scrollToToday({ nativeEvent }: LayoutChangeEvent): void {
+    if (hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
+
   return (
-    <ScrollBody>
+    <ScrollBody ref={scrollRef}>
       <PartialDataBanner
         loadState={result}
         message={t('rentals.week.partial')}
@@ -39,6 +49,7 @@ export function WeekCalendar({
             date={date}
             visits={result.visits.filter((visit) => visit.date === date)}
             status={result.status}
+            onLayout={date === today ? scrollToToday : undefined}
           />
         ))}
       </View>

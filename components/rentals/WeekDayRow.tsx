@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from 'react-i18next';
 
@@ -32,12 +32,14 @@ interface WeekDayRowProps {
   date: CalendarDate;
   visits: RentalVisit[];
   status: LoadStatus;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function WeekDayRow({
   date,
   visits,
   status,
+  onLayout,
 }: WeekDayRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -84,7 +86,10 @@ export function WeekDayRow({
   }
 
   return (
-    <View style={[styles.row, { borderColor: colors.border }]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.row, { borderColor: colors.border }]}
+    >
       <View
         accessible
         role="heading"

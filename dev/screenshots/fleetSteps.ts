@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 import type { StackParamList } from '@/app/navigation/routes';
 import { openScreen } from '@/dev/browser/openScreen';
+import { tapButton } from '@/dev/browser/pickDateTime';
 
-import { tapButton, waitForText } from './routeSteps';
+import { waitForText } from './routeSteps';
 import type { ScreenshotScenario } from './types';
 
-export async function tapTabs(page: Page, ...names: string[]): Promise<void> {
+async function tapTabs(page: Page, ...names: string[]): Promise<void> {
   for (const name of names) await page.getByRole('tab', { name }).last().tap();
 }
 

@@ -1,10 +1,9 @@
 import { type ReactElement, useImperativeHandle, useState } from 'react';
 
-import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { createProjection } from '@/domain/geo/createProjection';
 import type { FleetMapProps } from '@/lib/services/fleetMap';
 
 const PIN_SIZE = 32;
@@ -14,7 +13,16 @@ const MAP_COLORS = {
   dark: { land: '#202825', water: '#152B3A', road: '#374140' },
 };
 
-/** Plots the markers to scale over a drawn coast, which is decoration and not geography. */
+function getRankPercent(value: number, values: number[]): number {
+  const distinctValues = [...new Set(values)];
+  const rank = distinctValues.filter((other) => other < value).length;
+  return (100 * (rank + 0.5)) / distinctValues.length;
+}
+
+/**
+ * A drawn coast that cannot zoom. Markers keep their compass order and are
+ * spaced evenly instead of to scale, so that each one can be pressed.
+ */
 export function StandInFleetMap({
   markers,
   initialPositions,
@@ -25,17 +33,10 @@ export function StandInFleetMap({
   onMapPress,
   ref,
 }: FleetMapProps): ReactElement {
-  const windowSize = useWindowDimensions();
-  const [size, setSize] = useState<{ width: number; height: number }>(
-    windowSize
-  );
   const [fittedPositions, setFittedPositions] = useState(initialPositions);
   const { land, water, road } = MAP_COLORS[scheme];
-  const projectPosition = createProjection(fittedPositions, {
-    width: size.width,
-    height: size.height - insets.top - insets.bottom,
-    padding: PIN_SIZE,
-  });
+  const lats = fittedPositions.map(({ lat }) => lat);
+  const lngs = fittedPositions.map(({ lng }) => lng);
 
   useImperativeHandle(ref, () => ({
     fitToPositions(positions) {
@@ -45,7 +46,6 @@ export function StandInFleetMap({
 
   return (
     <View
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       style={[
         StyleSheet.absoluteFill,
         { backgroundColor: land, overflow: 'hidden' },
@@ -74,44 +74,57 @@ export function StandInFleetMap({
           />
         </Svg>
       </Pressable>
-      {markers.map((marker) => {
-        const isSelected = marker.id === selectedMarkerId;
-        const pinSize = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
-        const { x, y } = projectPosition(marker);
-        return (
-          <Pressable
-            key={marker.id}
-            role="button"
-            aria-label={marker.label}
-            onPress={() => onMarkerPress(marker.id)}
-            style={{
-              position: 'absolute',
-              left: x - pinSize / 2,
-              top: insets.top + y - pinSize,
-              zIndex: Number(isSelected),
-            }}
-          >
-            <Svg
-              width={pinSize}
-              height={pinSize}
-              viewBox="0 0 32 32"
+      <View style={[styles.pinArea, { top: insets.top + SELECTED_PIN_SIZE }]}>
+        {markers.map((marker) => {
+          const isSelected = marker.id === selectedMarkerId;
+          const pinSize = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
+
+          return (
+            <Pressable
+              key={marker.id}
+              role="button"
+              aria-label={marker.label}
+              onPress={() => onMarkerPress(marker.id)}
+              style={{
+                position: 'absolute',
+                left: `${getRankPercent(marker.lng, lngs)}%`,
+                bottom: `${getRankPercent(marker.lat, lats)}%`,
+                marginLeft: -pinSize / 2,
+                zIndex: Number(isSelected),
+              }}
             >
-              <Path
-                d="M16 31C9 23 5 18 5 12a11 11 0 0 1 22 0c0 6-4 11-11 19z"
-                fill={marker.color}
-                stroke="white"
-                strokeWidth={1.5}
-              />
-              <Circle
-                cx={16}
-                cy={12}
-                r={4}
-                fill="white"
-              />
-            </Svg>
-          </Pressable>
-        );
-      })}
+              <Svg
+                width={pinSize}
+                height={pinSize}
+                viewBox="0 0 32 32"
+              >
+                <Path
+                  d="M16 31C9 23 5 18 5 12a11 11 0 0 1 22 0c0 6-4 11-11 19z"
+                  fill={marker.color}
+                  stroke="white"
+                  strokeWidth={1.5}
+                />
+                <Circle
+                  cx={16}
+                  cy={12}
+                  r={4}
+                  fill="white"
+                />
+              </Svg>
+            </Pressable>
+          );
+        })}
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pinArea: {
+    position: 'absolute',
+    left: PIN_SIZE,
+    right: PIN_SIZE,
+    bottom: '52%',
+    pointerEvents: 'box-none',
+  },
+});

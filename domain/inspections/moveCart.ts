@@ -25,9 +25,12 @@ export function moveCart(
   const position = (
     isPickup ? [yard, handover, booking] : [handover, booking]
   ).find(({ lat, lng }) => lat !== null && lng !== null);
+  // Only the office returns a cart to service.
+  const statusAfterPickup =
+    cart.status === 'maintenance' ? 'maintenance' : 'available';
   return {
     ...cart,
-    status: isPickup ? 'available' : 'rented',
+    status: isPickup ? statusAfterPickup : 'rented',
     status_changed_at: handover.completed_at,
     ...(position && {
       last_lat: position.lat,

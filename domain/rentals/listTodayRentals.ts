@@ -21,7 +21,11 @@ export interface TodayRental {
   visit: RentalVisit | null;
 }
 
-/** Returns today's and overdue visits, then every other rental that a guest has now. */
+function isVisitDone({ stops }: RentalVisit): boolean {
+  return stops.length > 0 && !stops.some(isStopUnfinished);
+}
+
+/** Returns today's and overdue visits, done ones last, then every other rental in progress. */
 export function listTodayRentals(
   bookingsById: Record<string, Booking>,
   stops: readonly Stop[],
@@ -32,6 +36,9 @@ export function listTodayRentals(
       (visit) =>
         visit.date === today ||
         (visit.date < today && visit.stops.some(isStopUnfinished))
+    )
+    .sort(
+      (left, right) => Number(isVisitDone(left)) - Number(isVisitDone(right))
     )
     .map((visit): TodayRental => ({
       key: visit.key,

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { addCalendarDays, getWeekStart } from '@/domain/time/calendarDates';
 import { formatCalendarDate } from '@/domain/time/formatDates';
@@ -8,28 +8,26 @@ import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhone
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
 
-it("shows an owner's booking in a driver's Week, In on its start date and Out on its end date", async () => {
+function findChip(date) {
+  return screen.findByLabelText(
+    new RegExp(`Nina Calloway, ${formatCalendarDate(date, 'long')}$`)
+  );
+}
+
+it('shows a driver the town of a new booking, In on its start date and Out on its end date', async () => {
   const company = await createEmulatorCompany();
-  // Monday and Thursday of next week, whatever today's weekday is.
   const startDate = addCalendarDays(getWeekStart(company.today), 8);
   const endDate = addCalendarDays(startDate, 3);
   await renderApp(createEmulatorPhoneOptions(company, { userId: 'owner-1' }));
-  await bookCart({ town: 'Holden Beach', startDate, endDate });
+  await bookCart({ town: 'Southport', startDate, endDate });
   await screen.findByText('Booking saved');
   screen.unmount();
 
-  const driverApp = await renderApp(
-    createEmulatorPhoneOptions(company, { userId: 'driver-1' })
-  );
-  await driverApp.openScreen('Tabs', { screen: 'Rentals' });
+  await renderApp(createEmulatorPhoneOptions(company, { userId: 'driver-1' }));
+  await pressByRole('tab', 'Rentals');
   await pressByRole('tab', 'Week');
   await pressByRole('button', 'Next week');
 
-  for (const [tag, date] of Object.entries({ In: startDate, Out: endDate })) {
-    const chip = await screen.findByRole('button', {
-      name: new RegExp(`${formatCalendarDate(date, 'long')}$`),
-    });
-    expect(within(chip).getByText(tag)).toBeOnTheScreen();
-    expect(within(chip).getByText('Holden Beach')).toBeOnTheScreen();
-  }
+  expect(await findChip(startDate)).toHaveTextContent(/^In\s*Southport$/);
+  expect(await findChip(endDate)).toHaveTextContent(/^Out\s*Southport$/);
 });

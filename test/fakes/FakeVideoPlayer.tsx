@@ -2,7 +2,7 @@ import { useImperativeHandle, useState } from 'react';
 
 import { View } from 'react-native';
 
-/** Exposes `uri` and `positionS` as props. Tests fire `ready` and `error` on it. */
+/** Exposes `uri` and `positionS` as props. Tests fire `ready`, `error` and `seek` on it. */
 export function FakeVideoPlayer({ ref, ...playerProps }) {
   const [positionS, setPositionS] = useState(0);
   useImperativeHandle(ref, () => ({
@@ -14,6 +14,7 @@ export function FakeVideoPlayer({ ref, ...playerProps }) {
     <View
       testID="video-player"
       positionS={positionS}
+      onSeek={setPositionS}
       {...playerProps}
     />
   );

@@ -1,5 +1,7 @@
+import { tapButton } from '@/dev/browser/pickDateTime';
+
 import { createScreenStep } from '../fleetSteps';
-import { tapButton, waitForText } from '../routeSteps';
+import { waitForText } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 const RENTED_CART = { cartId: 'sample-cart-17' };

@@ -1,13 +1,9 @@
+import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { Video } from '@/domain/videos/types';
 
 import { createScreenStep } from '../fleetSteps';
-import {
-  PICKUP_STOP_ID,
-  changeStops,
-  tapButton,
-  waitForText,
-} from '../routeSteps';
+import { PICKUP_STOP_ID, changeStops, waitForText } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 const ACTIVE_RENTAL = { bookingId: 'sample-88-heron-point-drive' };

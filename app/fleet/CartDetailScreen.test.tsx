@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBookedRental, buildNextBooking } from '@/test/bookingBuilders';
+import { NOW, buildCart, buildStop } from '@/test/builders';
+import { pressByRole } from '@/test/pressByRole';
+import { renderScreen } from '@/test/renderScreen';
+import { buildDeliveredRental } from '@/test/rentalDocuments';
+
+function renderCart(documents, userId = 'office-1') {
+  return renderScreen(
+    'CartDetail',
+    { cartId: 'cart-42' },
+    { documents, userId }
+  );
+}
+
+describe('CartDetail', () => {
+  it('shows a driver the current and upcoming rentals, and no actions', async () => {
+    const documents = buildDeliveredRental();
+    documents.bookings.push(buildNextBooking());
+
+    await renderCart(documents, 'driver-1');
+
+    expect(screen.getByText('Current rental')).toBeOnTheScreen();
+    expect(screen.getByText('Tom Lindqvist')).toBeOnTheScreen();
+    expect(screen.queryByText('Retire')).toBeNull();
+  });
+
+  it('loads a second page of history when the end of the first is visible', async () => {
+    await renderCart({
+      stops: Array.from({ length: 22 }, (_, index) =>
+        buildStop({ id: `stop-${index}`, status: 'done', completed_at: NOW })
+      ),
+    });
+
+    expect(screen.getAllByText('Drop-off')).toHaveLength(22);
+  });
+
+  it('lists the affected bookings before setting maintenance', async () => {
+    const { database } = await renderCart(buildBookedRental());
+    await pressByRole('button', 'Maintenance');
+    expect(await screen.findByText('Jul 10–17 · Oak Island')).toBeOnTheScreen();
+
+    await pressByRole('button', 'Take out of service');
+
+    expect(await database.get('carts', 'cart-42')).toMatchObject({
+      status: 'maintenance',
+    });
+  });
+
+  it('replaces the cart on an affected booking from the maintenance sheet', async () => {
+    await renderCart(buildBookedRental());
+    await pressByRole('button', 'Maintenance');
+
+    await pressByRole('button', 'Replace for Dana Whitfield');
+    await pressByRole('radio', /Cart 51/);
+    await pressByRole('button', /cart 51/);
+
+    expect(screen.getByText('No bookings have this cart.')).toBeOnTheScreen();
+  });
+
+  it('returns a cart to service', async () => {
+    await renderCart({ carts: [buildCart({ status: 'maintenance' })] });
+
+    await pressByRole('button', 'Repaired');
+    await pressByRole('button', 'Return to service');
+
+    expect(screen.getByText('Available')).toBeOnTheScreen();
+  });
+
+  it('offers to recover a rented cart that no booking holds', async () => {
+    await renderCart({ carts: [buildCart({ status: 'rented' })] });
+
+    expect(
+      screen.getByRole('button', { name: 'Mark recovered' })
+    ).toBeOnTheScreen();
+  });
+
+  it('retires and restores a cart', async () => {
+    await renderCart({});
+    await pressByRole('button', 'Retire');
+    await pressByRole('button', 'Retire cart');
+    expect(screen.getByText('Retired')).toBeOnTheScreen();
+
+    await pressByRole('button', 'Restore');
+
+    expect(screen.getByText('Available')).toBeOnTheScreen();
+  });
+});

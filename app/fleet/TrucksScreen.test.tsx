@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText } from '@/test/bookingForm';
+import { buildTruck } from '@/test/builders';
+import { pressByRole } from '@/test/pressByRole';
+import { renderScreen } from '@/test/renderScreen';
+
+function renderTrucks(truckFields) {
+  return renderScreen('Trucks', undefined, {
+    documents: { trucks: [buildTruck(truckFields)] },
+  });
+}
+
+describe('Trucks', () => {
+  it.each([
+    [' White Ford ', 'White Ford'],
+    ['truck 1', 'Another truck already has this name.'],
+    [' ', 'Enter a name.'],
+  ])('after saving the name %j, shows %j', async (name, expectedText) => {
+    await renderTrucks();
+    await pressByRole('button', 'Add truck');
+
+    await enterText('Truck name', name);
+    await pressByRole('button', 'Save');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Retire truck', true],
+    ['Restore truck', false],
+  ])('%s sets retired to %s', async (buttonName, retired) => {
+    const { database } = await renderTrucks({ retired: !retired });
+
+    await pressByRole('button', 'Edit Truck 1');
+    await pressByRole('button', buttonName);
+
+    expect(database.listDocuments('trucks')).toMatchObject([{ retired }]);
+  });
+});

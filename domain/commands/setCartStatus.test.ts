@@ -1,0 +1,79 @@
+import { createOwnerContext } from '@/test/bookingBuilders';
+import { NOW, buildCart, buildCompany } from '@/test/builders';
+import {
+  buildDeliveredRental,
+  buildLeftBehindRental,
+} from '@/test/rentalDocuments';
+
+import { setCartStatus } from './setCartStatus';
+
+async function applyStatus(context, status) {
+  await setCartStatus(context, { cart_id: 'cart-42', status });
+  return context.database.get('carts', 'cart-42');
+}
+
+const companies = [buildCompany({ yard_lat: 34, yard_lng: -78 })];
+
+describe('setCartStatus', () => {
+  it('sets maintenance on a rented cart and leaves it at the guest', async () => {
+    const context = createOwnerContext({
+      ...buildDeliveredRental(),
+      companies,
+    });
+
+    expect(await applyStatus(context, 'maintenance')).toMatchObject({
+      status: 'maintenance',
+      status_changed_at: NOW,
+      last_lat: 33.9166,
+    });
+  });
+
+  it('does not advance status_changed_at when the status is unchanged', async () => {
+    expect(await applyStatus(createOwnerContext(), 'available')).toEqual(
+      buildCart()
+    );
+  });
+
+  it.each([
+    ['available', 'no guest has', {}],
+    ['rented', 'a guest has', buildDeliveredRental()],
+  ])(
+    'clears maintenance to %s for a cart that %s',
+    async (status, _, documents) => {
+      const context = createOwnerContext({
+        ...documents,
+        carts: [buildCart({ status: 'maintenance' })],
+      });
+
+      expect(await applyStatus(context, 'available')).toMatchObject({ status });
+    }
+  );
+
+  it('returns a cart left behind to the yard and completes its booking', async () => {
+    const context = createOwnerContext({
+      ...buildLeftBehindRental(),
+      companies,
+    });
+
+    expect(await applyStatus(context, 'available')).toMatchObject({
+      status: 'available',
+      last_lat: 34,
+    });
+    expect(context.database.listDocuments('bookings')).toMatchObject([
+      { status: 'completed', held_cart_ids: [] },
+    ]);
+  });
+
+  it('returns not_found for a cart of another company', async () => {
+    const context = createOwnerContext({
+      carts: [buildCart({ company_id: 'company-2' })],
+    });
+
+    expect(
+      await setCartStatus(context, {
+        cart_id: 'cart-42',
+        status: 'maintenance',
+      })
+    ).toEqual({ ok: false, code: 'not_found' });
+  });
+});
