@@ -21,6 +21,8 @@ import type {
   NotificationKind,
   StopNotification,
 } from '@/domain/notifications/types';
+import { getCompanyDate } from '@/domain/time/companyTime';
+import { formatDateFromToday } from '@/domain/time/formatDateFromToday';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
@@ -50,11 +52,12 @@ export function NotificationRow({
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);
 
-  const { title, body } = describeNotification(
-    t,
-    notification,
-    formatRelativeDate(notification.date, today)
-  );
+  // Under an earlier day's header, "Today" could mean that day.
+  const dateText =
+    getCompanyDate(notification.sent_at, timeZone) === today
+      ? formatRelativeDate(notification.date, today)
+      : formatDateFromToday(notification.date, today);
+  const { title, body } = describeNotification(t, notification, dateText);
   const timeText = formatInstantTime(notification.sent_at, timeZone);
   const { icon, tone } = KIND_STYLES[notification.kind];
   const isUnread = notification.read_at === null;

@@ -1,4 +1,8 @@
 import { navigationRef } from '@/app/navigation/navigationRef';
+import {
+  STAND_IN_PUSH_TOKEN,
+  createStandInPushService,
+} from '@/dev/standIns/createStandInPushService';
 import { createStandInServices } from '@/dev/standIns/createStandInServices';
 import {
   standInDeviceStatus,
@@ -22,7 +26,14 @@ export async function launchPreview(): Promise<PreviewControls> {
   const standIns = createStandInServices();
   const { services, scenario } = window.cartsideScenario
     ? await applyScenario(window.cartsideScenario, standIns)
-    : { services: { ...standIns, server: connectEmulators() }, scenario: null };
+    : {
+        services: {
+          ...standIns,
+          push: createStandInPushService(STAND_IN_PUSH_TOKEN),
+          server: connectEmulators(),
+        },
+        scenario: null,
+      };
   const controls = {
     services,
     scenario,

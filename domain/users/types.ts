@@ -23,4 +23,6 @@ export interface User extends CompanyDocument, UserSettings {
   email: string;
   /** E.164, or an empty string. */
   phone: string;
+  /** Server-only: the last `push_token` that was removed from all other users. */
+  claimed_push_token?: string | null;
 }

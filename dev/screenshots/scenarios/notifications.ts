@@ -4,6 +4,7 @@ import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { NotificationKind } from '@/domain/notifications/types';
+import { MINUTE_MS } from '@/domain/time/durations';
 
 import type { ScreenshotScenario } from '../types';
 
@@ -77,7 +78,16 @@ export const scenarios: ScreenshotScenario[] = [
     fault: 'stalled',
     prepareScreen: createListStep('Notifications'),
   },
-  { name: 'error', fault: 'denied', prepareScreen: createListStep('Retry') },
+  {
+    name: 'error',
+    fault: 'stalled',
+    hasFakeTimers: true,
+    async prepareScreen(page) {
+      await createListStep('Notifications')(page);
+      await page.clock.fastForward(MINUTE_MS);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
   {
     name: 'offline-empty',
     isConnected: false,
