@@ -4,7 +4,7 @@ const { defineConfig } = require('eslint/config');
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
 const TEST_FILES = ['test/**', '**/*.{test,bench}.{ts,tsx}'];
-const UNSHIPPED_FILES = ['dev/**', 'playwright.config.ts', ...TEST_FILES];
+const UNSHIPPED_FILES = ['dev/**', ...TEST_FILES];
 const UI_DIRECTORIES = ['app', 'components', 'hooks', 'contexts'];
 
 /** Each zone forbids the files in `target` to import the files in `from`. */
@@ -83,7 +83,14 @@ module.exports = defineConfig([
   },
   {
     files: TYPESCRIPT_FILES,
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // React Navigation takes its route types by declaration merging.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
   },
   {
     files: TYPESCRIPT_FILES,

@@ -67,7 +67,13 @@ export async function runPlaywright(
   const reportPath = createReportPath();
   const isSuccess = await runProcess(
     getPackageBinary('playwright'),
-    ['test', '--pass-with-no-tests', '--reporter=list,json', ...patterns],
+    [
+      'test',
+      '--config=test/e2e',
+      '--pass-with-no-tests',
+      '--reporter=list,json',
+      ...patterns,
+    ],
     {
       environment: {
         PREVIEW_URL: previewUrl,

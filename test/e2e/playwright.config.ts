@@ -4,7 +4,7 @@ import { getLaunchOptions } from '@/dev/browser/launchBrowser';
 import { PREVIEW_URL } from '@/dev/config/servers';
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  outputDir: '../../test-results',
   testMatch: '*.spec.ts',
   forbidOnly: true,
   // The emulators and one browser already occupy two cores.
