@@ -42,7 +42,7 @@ async function renderProblems(documents) {
 }
 
 it.each([
-  ['Can’t complete: Guest isn’t there', buildBlockedAlert().details],
+  ['Cart 42: Guest isn’t there', buildBlockedAlert().details],
   ['Cart 42: Damage', DAMAGE],
   ['A note about cart 42', { ...DAMAGE, problems: [], note: 'Squeaks' }],
   ['Cart 42 went to another guest', DELIVERED_ELSEWHERE],

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +10,8 @@ import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
 
+/** The screen width that fits all four labels at the default text size. */
+const MIN_SINGLE_ROW_WIDTH = 384;
 const TILE_GAP = spacing.xs + spacing.xxs;
 
 interface DispatchTilesProps {
@@ -19,6 +21,7 @@ interface DispatchTilesProps {
 export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const alerts = useUnresolvedAlerts();
   const tiles = [
     { name: 'open', count: day.openStops.length, tone: 'warning' },
@@ -26,16 +29,19 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
     { name: 'problems', count: alerts.length, tone: 'danger' },
     { name: 'video_pending', count: day.pendingVideos.length, tone: 'neutral' },
   ] as const;
+  const rows =
+    width / fontScale >= MIN_SINGLE_ROW_WIDTH
+      ? [tiles]
+      : [tiles.slice(0, 2), tiles.slice(2)];
 
   return (
-    <View style={styles.row}>
-      {/* The tiles wrap in pairs on a narrow screen. */}
-      {[tiles.slice(0, 2), tiles.slice(2)].map((pair, index) => (
+    <View style={styles.grid}>
+      {rows.map((rowTiles, index) => (
         <View
           key={index}
-          style={styles.pair}
+          style={styles.row}
         >
-          {pair.map(({ name, count, tone }) => (
+          {rowTiles.map(({ name, count, tone }) => (
             <StatTile
               key={name}
               value={count}
@@ -58,12 +64,6 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  grid: { gap: TILE_GAP },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
-  pair: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexGrow: 1,
-    maxWidth: '100%',
-    gap: TILE_GAP,
-  },
 });

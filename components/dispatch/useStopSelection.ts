@@ -7,6 +7,7 @@ export interface StopSelection {
   areSelected: (stops: readonly Stop[]) => boolean;
   /** Deselects `stops` when all are selected, and otherwise selects them. */
   toggleStops: (stops: readonly Stop[]) => void;
+  /** Deselects `selectedStops` only, so a late response keeps a newer selection. */
   clearSelection: () => void;
 }
 
@@ -35,6 +36,10 @@ export function useStopSelection(
             : [...previousIds, ...ids]
         );
       }),
-    clearSelection: () => setSelectedIds(new Set()),
+    clearSelection: () =>
+      setSelectedIds(
+        (latestIds) =>
+          new Set([...latestIds].filter((id) => !selectedIds.has(id)))
+      ),
   };
 }

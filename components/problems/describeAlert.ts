@@ -50,7 +50,10 @@ export function describeAlert(
   switch (details.kind) {
     case 'stop_blocked': {
       const reason = t(`route.blockedReason.${details.reason}`);
-      return { title: t('problems.stop_blocked.title', { reason }), message };
+      return {
+        title: t('problems.stop_blocked.title', { cart, reason }),
+        message,
+      };
     }
     case 'cart_problem': {
       const problems = details.problems

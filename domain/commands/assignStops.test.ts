@@ -112,7 +112,7 @@ it('notifies the driver who loses a stop', async () => {
   await assignStops(context, INPUT);
 
   expect(context.database.listDocuments('notifications')).toContainEqual(
-    expect.objectContaining({ kind: 'moved', user_id: 'driver-2' })
+    expect.objectContaining({ kind: 'unassigned', user_id: 'driver-2' })
   );
 });
 

@@ -82,7 +82,7 @@ export function assignStops(
         stops: changedStops,
       }),
       notifyStopDrivers(context, transaction, {
-        kind: 'moved',
+        kind: 'unassigned',
         stops: changedStops.filter((stop) => stop.driver_id !== driver.id),
       }),
     ]);

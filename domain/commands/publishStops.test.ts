@@ -31,7 +31,11 @@ it('writes its notifications once when it is repeated', async () => {
   const notifications = context.database.listDocuments('notifications');
   expect(
     notifications.map(({ user_id, kind }) => `${user_id} ${kind}`).sort()
-  ).toEqual(['driver-1 moved', 'driver-1 open_stop', 'driver-2 open_stop']);
+  ).toEqual([
+    'driver-1 open_stop',
+    'driver-1 unassigned',
+    'driver-2 open_stop',
+  ]);
 });
 
 it.each([

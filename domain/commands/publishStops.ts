@@ -43,7 +43,7 @@ export function publishStops(
     openStops.forEach((stop) => transaction.set('stops', stop));
     await Promise.all([
       notifyStopDrivers(context, transaction, {
-        kind: 'moved',
+        kind: 'unassigned',
         stops: assignedStops,
       }),
       notifyOpenStops(context, transaction, {

@@ -9,8 +9,8 @@ export const problems = {
   unknown: { driver: 'A driver', guest: 'the guest', truck: 'A truck' },
   note: '“{{note}}”',
   stop_blocked: {
-    title: 'Can’t complete: {{reason}}',
-    message: '{{driver}} couldn’t finish the stop for cart {{cart}}.',
+    title: 'Cart {{cart}}: {{reason}}',
+    message: '{{driver}} couldn’t complete this stop.',
   },
   cart_problem: {
     title: 'Cart {{cart}}: {{problems}}',
