@@ -1,5 +1,7 @@
 import type { ServerServices } from '@/domain/services/serverServices';
 import { syncUserClaims } from '@/domain/triggers/syncUserClaims';
+import { createActiveUser } from '@/domain/users/createActiveUser';
+import { provisionAccount } from '@/domain/users/provisionAccount';
 
 import type { Company } from './types';
 
@@ -26,12 +28,10 @@ export async function createCompany(
   }: Pick<ServerServices, 'database' | 'accountAdmin' | 'createId'>,
   { name, timezone, ownerName, ownerEmail }: NewCompany
 ): Promise<CreateCompanyResult> {
-  const existingId = await accountAdmin.findAccountId(ownerEmail);
-  // Someone else may have registered this email through the Auth API.
-  if (existingId && !(await database.get('users', existingId))) {
-    await accountAdmin.resetCredentials(existingId);
-  }
-  const ownerId = existingId ?? (await accountAdmin.createAccount(ownerEmail));
+  const ownerId = await provisionAccount(
+    { database, accountAdmin },
+    ownerEmail
+  );
   const companyId = createId();
 
   const result = await database.runTransaction<CreateCompanyResult>(
@@ -54,18 +54,17 @@ export async function createCompany(
         yard_lng: null,
       };
       transaction.set('companies', company);
-      transaction.set('users', {
-        id: ownerId,
-        company_id: companyId,
-        role: 'owner',
-        active: true,
-        full_name: ownerName,
-        email: ownerEmail,
-        phone: '',
-        push_token: null,
-        push_platform: null,
-        notifications_enabled: false,
-      });
+      transaction.set(
+        'users',
+        createActiveUser({
+          id: ownerId,
+          company_id: companyId,
+          role: 'owner',
+          full_name: ownerName,
+          email: ownerEmail,
+          phone: '',
+        })
+      );
       return { ok: true, company, isNew: true };
     }
   );
