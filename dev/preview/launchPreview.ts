@@ -10,6 +10,7 @@ import {
 } from '@/dev/standIns/deviceControls';
 import { createSessionManager } from '@/lib/session/createSessionManager';
 
+import { adoptSampleShift } from './adoptSampleShift';
 import { applyScenario } from './applyScenario';
 import { connectEmulators } from './connectEmulators';
 import { installSignalSwitch } from './installSignalSwitch';
@@ -47,5 +48,6 @@ export async function launchPreview(): Promise<PreviewControls> {
   );
   await window.cartsideBeforeLaunch?.(window.cartside);
   window.cartside.sessionManager = createSessionManager(services);
+  adoptSampleShift(window.cartside.sessionManager);
   return window.cartside;
 }
