@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressByRole } from '@/test/pressByRole';
+import { renderApp } from '@/test/renderApp';
+import { typeIntoField } from '@/test/typeIntoField';
+
+async function renderCompanySettings(options = {}) {
+  const app = await renderApp({ userId: 'owner-1', ...options });
+  await app.openScreen('CompanySettings');
+  return app;
+}
+
+it('saves the name and a geocoded yard', async () => {
+  const { phone } = await renderCompanySettings();
+
+  await typeIntoField('Company name', 'Island Carts');
+  await typeIntoField(/^Yard address/, '1 Bay Street, Southport');
+  await pressByRole('button', 'Save');
+
+  expect(phone.getData().company).toMatchObject({
+    name: 'Island Carts',
+    yard_lat: expect.closeTo(33.93, 1),
+  });
+});
+
+it('warns when the yard cannot be geocoded', async () => {
+  await renderCompanySettings();
+
+  await typeIntoField(/^Yard address/, 'Behind the marina');
+  await pressByRole('button', 'Save');
+
+  expect(screen.getByText(/The yard isn’t on the map/)).toBeOnTheScreen();
+});
+
+it("moves the phone's date to the chosen time zone", async () => {
+  const { phone } = await renderCompanySettings({
+    now: '2027-07-10T05:00:00.000Z',
+  });
+
+  await pressByRole('button', 'Time zone, Eastern');
+  await pressByRole('radio', /Hawaii/);
+  expect(screen.getByText(/It’s 7:00 PM there/)).toBeOnTheScreen();
+  await pressByRole('button', 'Save');
+
+  expect(phone.getData().today).toBe('2027-07-09');
+});
+
+it('shows the office no form', async () => {
+  await renderCompanySettings({ userId: 'office-1' });
+
+  expect(screen.getByText('For owners only')).toBeOnTheScreen();
+});

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressByRole } from '@/test/pressByRole';
+import { renderApp } from '@/test/renderApp';
+import { typeIntoField } from '@/test/typeIntoField';
+
+async function fillProfile() {
+  const app = await renderApp();
+  await pressByRole('button', 'Settings');
+  await pressByRole('button', 'Edit profile');
+  await typeIntoField('Full name', 'Marc Reed');
+  await typeIntoField('Phone (optional)', '910.555.0142');
+  return app;
+}
+
+it("shows a driver's saved name and phone in Settings", async () => {
+  await fillProfile();
+
+  await pressByRole('button', 'Save');
+
+  expect(screen.getByText('Marc Reed')).toBeOnTheScreen();
+  expect(screen.getByText('(910) 555-0142')).toBeOnTheScreen();
+});
+
+it('keeps the typed text when saving without signal', async () => {
+  const app = await fillProfile();
+  await app.setConnected(false);
+
+  await pressByRole('button', 'Save');
+
+  expect(screen.getByText(/^No signal\. Try again/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Marc Reed');
+});

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+
+import IconMail from '@tabler/icons-react-native/IconMail';
+import IconPencil from '@tabler/icons-react-native/IconPencil';
+import IconPhone from '@tabler/icons-react-native/IconPhone';
+import IconUserOff from '@tabler/icons-react-native/IconUserOff';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routes';
+import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
+import { DriverDayCard } from '@/components/team/DriverDayCard';
+import { MemberAccountActions } from '@/components/team/MemberAccountActions';
+import { MemberSummary } from '@/components/team/MemberSummary';
+import { MissingMember } from '@/components/team/MissingMember';
+import { ReactivateButton } from '@/components/team/ReactivateButton';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { isActiveDriver } from '@/domain/dispatch/assignment';
+import { formatE164 } from '@/domain/phone/phoneNumbers';
+import { useData } from '@/hooks/useData';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsOwner } from '@/hooks/useIsOwner';
+
+export function MemberDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'MemberDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = route.params;
+  const member = useData((state) => state.users[userId]);
+  const isOwner = useIsOwner();
+  const isConnected = useIsConnected();
+  if (!member) return <MissingMember />;
+
+  return (
+    <StackScreen
+      title={t('team.detail.title')}
+      trailing={
+        isOwner && (
+          <Button
+            variant="secondary"
+            size="compact"
+            icon={IconPencil}
+            label={t('common.edit')}
+            aria-label={t('team.detail.edit')}
+            onPress={() => navigation.navigate('MemberForm', { userId })}
+          />
+        )
+      }
+      footer={
+        isOwner && !member.active ? (
+          <ReactivateButton member={member} />
+        ) : undefined
+      }
+    >
+      {!isConnected && <StaleDataBanner />}
+      <MemberSummary member={member} />
+      {!member.active && (
+        <Banner
+          icon={IconUserOff}
+          title={t('team.status.deactivated')}
+          message={t('team.detail.deactivatedNotice')}
+        />
+      )}
+      {isActiveDriver(member) && <DriverDayCard userId={userId} />}
+      <Card>
+        <DetailRow
+          icon={IconPhone}
+          label={t('settings.phone')}
+          value={
+            member.phone ? formatE164(member.phone) : t('settings.noPhone')
+          }
+        />
+        <DetailRow
+          icon={IconMail}
+          label={t('settings.email')}
+          value={member.email}
+        />
+      </Card>
+      {isOwner && member.active && <MemberAccountActions member={member} />}
+    </StackScreen>
+  );
+}

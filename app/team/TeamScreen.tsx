@@ -1,0 +1,124 @@
+import { type ReactElement, useState } from 'react';
+
+import { StyleSheet, View } from 'react-native';
+
+import { useNavigation } from '@react-navigation/native';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
+import { useTranslation } from 'react-i18next';
+
+import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
+import { SetupGuide } from '@/components/setup/SetupGuide';
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { MemberCard } from '@/components/team/MemberCard';
+import { TimesheetsLinkCard } from '@/components/team/TimesheetsLinkCard';
+import { buildTeamRows } from '@/components/team/buildTeamRows';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ItemList } from '@/components/ui/ItemList';
+import { NoResultsState } from '@/components/ui/NoResultsState';
+import { SearchField } from '@/components/ui/SearchField';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { spacing } from '@/constants/theme';
+import { findOpenShift } from '@/domain/shifts/shiftTimes';
+import { useData } from '@/hooks/useData';
+import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsOwner } from '@/hooks/useIsOwner';
+
+export function TeamScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const users = Object.values(useData((state) => state.users));
+  const shifts = useData((state) => state.shifts);
+  const companyName = useData((state) => state.company.name);
+  const isOwner = useIsOwner();
+  const isConnected = useIsConnected();
+  const loadState = useDataLoadState();
+  const [searchText, setSearchText] = useState('');
+
+  const isLoaded = loadState.status === 'ready';
+  const showsOverview = isLoaded && searchText.trim() === '';
+  const hasDriver = users.some((user) => user.role === 'driver');
+  const summary = t('team.summary', {
+    count: users.filter((user) => user.active).length,
+    clockedInCount: users.filter((user) => findOpenShift(shifts, user.id))
+      .length,
+  });
+
+  return (
+    <TabScreen
+      title={t('team.title')}
+      subtitle={isLoaded && hasDriver ? summary : companyName}
+      layout="fill"
+      toolbar={
+        <View style={styles.toolbar}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('team.searchPlaceholder')}
+            style={styles.searchField}
+          />
+          {isOwner && (
+            <Button
+              label={t('common.add')}
+              aria-label={t('team.addMember')}
+              icon={IconPlus}
+              size="compact"
+              onPress={() => navigation.navigate('MemberForm')}
+            />
+          )}
+        </View>
+      }
+    >
+      <ItemList
+        data={isLoaded ? buildTeamRows(users, searchText) : []}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => ('memberCount' in row ? 'header' : 'member')}
+        renderItem={({ item }) =>
+          'memberCount' in item ? (
+            <SectionHeader
+              title={t(`team.sections.${item.id}`)}
+              caption={String(item.memberCount)}
+            />
+          ) : (
+            <MemberCard member={item} />
+          )
+        }
+        ListHeaderComponent={
+          showsOverview ? (
+            <>
+              {!isConnected && <StaleDataBanner />}
+              {users.length > 1 ? <TimesheetsLinkCard /> : <SetupGuide />}
+            </>
+          ) : null
+        }
+        ListFooterComponent={
+          showsOverview && users.length > 1 && !hasDriver ? (
+            <EmptyState
+              icon={IconSteeringWheel}
+              title={t('team.noDrivers.title')}
+              message={t(
+                isOwner ? 'team.noDrivers.owner' : 'team.noDrivers.office'
+              )}
+            />
+          ) : null
+        }
+        ListEmptyComponent={
+          <LoadGuard {...loadState}>
+            <NoResultsState
+              query={searchText.trim()}
+              onClear={() => setSearchText('')}
+            />
+          </LoadGuard>
+        }
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  searchField: { flex: 1 },
+});

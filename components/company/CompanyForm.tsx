@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitFooter } from '@/components/team/SubmitFooter';
+import { formatFieldError } from '@/components/team/formatTeamErrors';
+import { Banner } from '@/components/ui/Banner';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { StackScreen } from '@/components/ui/StackScreen';
+import { showToast } from '@/components/ui/showToast';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import {
+  type CompanySettings,
+  companySettingsSchema,
+} from '@/domain/company/companySettingsSchema';
+import { useCommand } from '@/hooks/useCommand';
+import { useData } from '@/hooks/useData';
+
+import { TimeZoneField } from './TimeZoneField';
+
+export function CompanyForm(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, timezone, yard_address, yard_lat } = useData(
+    (state) => state.company
+  );
+  const { execute } = useCommand('saveCompanySettings');
+  const form = useForm({
+    resolver: yupResolver(companySettingsSchema),
+    defaultValues: { name, timezone, yard_address },
+  });
+  const { control, formState, handleSubmit, setError, setFocus } = form;
+  const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const yardText = useWatch({ control, name: 'yard_address' });
+  const isYardUnlocated =
+    yardText !== '' && yardText === yard_address && yard_lat === null;
+
+  async function saveSettings(settings: CompanySettings): Promise<void> {
+    const response = await execute(settings);
+    if (!response.ok)
+      return setError('root', { message: t(`failures.${response.code}`) });
+
+    const title = t('company.saved');
+    showToast(
+      settings.yard_address && !response.has_coordinates
+        ? { title, tone: 'warning', message: t('company.yardNotFound') }
+        : { title }
+    );
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <FormProvider {...form}>
+      <StackScreen
+        title={t('settings.companySettings')}
+        footer={
+          <SubmitFooter
+            label={t('common.save')}
+            onPress={handleSubmit(saveSettings)}
+          />
+        }
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('company.name')}
+          formatError={formatFieldError}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('yard_address')}
+        />
+        <FormTextField
+          control={control}
+          name="yard_address"
+          label={t('company.yard')}
+          placeholder={t('company.yardPlaceholder')}
+          hint={t('company.yardHint')}
+          formatError={formatFieldError}
+          autoCapitalize="words"
+          autoComplete="street-address"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
+        {isYardUnlocated && (
+          <Banner
+            tone="warning"
+            icon={IconMapPinOff}
+            message={t('company.yardNotFound')}
+          />
+        )}
+        <TimeZoneField />
+        <DiscardDialog {...dialogProps} />
+      </StackScreen>
+    </FormProvider>
+  );
+}

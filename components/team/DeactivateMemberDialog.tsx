@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+
+import IconUserOff from '@tabler/icons-react-native/IconUserOff';
+import IconVideo from '@tabler/icons-react-native/IconVideo';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { showToast } from '@/components/ui/showToast';
+import { useSession } from '@/contexts/sessionContext';
+import type { User } from '@/domain/users/types';
+import { useCommand } from '@/hooks/useCommand';
+import { useMemberActivity } from '@/hooks/useMemberActivity';
+
+import { DriverRemovalEffects } from './DriverRemovalEffects';
+import { formatMemberFailure } from './formatTeamErrors';
+
+interface DeactivateMemberDialogProps {
+  member: User;
+  onClose: () => void;
+}
+
+/** Open while it is mounted. */
+export function DeactivateMemberDialog({
+  member,
+  onClose,
+}: DeactivateMemberDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const isOwnAccount = useSession().userId === member.id;
+  const { execute, isPending } = useCommand('setMemberActive');
+  const { pendingVideoCount } = useMemberActivity(member.id);
+  const [failureText, setFailureText] = useState<string | null>(null);
+  const name = member.full_name;
+
+  async function deactivateMember(): Promise<void> {
+    setFailureText(null);
+    const response = await execute({ user_id: member.id, active: false });
+    if (!response.ok) return setFailureText(formatMemberFailure(response));
+    showToast({ title: t('team.deactivate.done', { name }) });
+    onClose();
+  }
+
+  return (
+    <ConfirmDialog
+      visible
+      destructive
+      icon={IconUserOff}
+      title={
+        isOwnAccount
+          ? t('team.deactivate.ownTitle')
+          : t('team.deactivate.title', { name })
+      }
+      message={t(
+        isOwnAccount ? 'team.deactivate.ownMessage' : 'team.deactivate.message'
+      )}
+      confirmLabel={t('team.deactivate.action')}
+      loading={isPending}
+      onConfirm={deactivateMember}
+      onCancel={onClose}
+    >
+      {pendingVideoCount > 0 && (
+        <Banner
+          tone="warning"
+          icon={IconVideo}
+          title={t('team.effects.videos', { count: pendingVideoCount })}
+          message={t('team.effects.videosDetail')}
+        />
+      )}
+      {member.role === 'driver' && <DriverRemovalEffects driver={member} />}
+      {failureText !== null && (
+        <Banner
+          tone="danger"
+          message={failureText}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}

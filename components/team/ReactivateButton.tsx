@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import IconUserCheck from '@tabler/icons-react-native/IconUserCheck';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { showToast } from '@/components/ui/showToast';
+import type { User } from '@/domain/users/types';
+import { useCommand } from '@/hooks/useCommand';
+
+import { formatMemberFailure } from './formatTeamErrors';
+
+interface ReactivateButtonProps {
+  member: User;
+}
+
+export function ReactivateButton({
+  member,
+}: ReactivateButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { execute, isPending } = useCommand('setMemberActive');
+
+  async function reactivateMember(): Promise<void> {
+    const response = await execute({ user_id: member.id, active: true });
+    showToast(
+      response.ok
+        ? { title: t('team.reactivate.done', { name: member.full_name }) }
+        : { tone: 'danger', title: formatMemberFailure(response) }
+    );
+  }
+
+  return (
+    <Button
+      icon={IconUserCheck}
+      label={t('team.reactivate.action')}
+      loading={isPending}
+      onPress={reactivateMember}
+    />
+  );
+}
