@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -14,7 +14,6 @@ export interface LayoutBodyProps {
    * height. `fill` is for an `ItemList` or a map.
    */
   layout?: 'scroll' | 'fit' | 'fill';
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -22,19 +21,13 @@ export interface LayoutBodyProps {
 export function LayoutBody({
   toolbar,
   layout = 'scroll',
-  scrollRef,
   children,
 }: LayoutBodyProps): ReactElement {
   return (
     <>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {layout !== 'fill' ? (
-        <ScrollBody
-          ref={scrollRef}
-          fitsContent={layout === 'fit'}
-        >
-          {children}
-        </ScrollBody>
+        <ScrollBody fitsContent={layout === 'fit'}>{children}</ScrollBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

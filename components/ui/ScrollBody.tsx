@@ -1,13 +1,19 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { useBottomInset } from './insets';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScrollBodyProps {
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
   /** Takes only the height of `children`. By default it takes all available height. */
   fitsContent?: boolean;
   children: ReactNode;
@@ -20,15 +26,19 @@ export function ScrollBody({
   children,
 }: ScrollBodyProps): ReactElement {
   const paddingBottom = useBottomInset();
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? defaultRef;
+  const scrollProps = useFocusedInputScroll(scrollRef);
   // Yoga stretches a content-sized parent to its maximum when a child has flexGrow.
   const flexGrow = fitsContent ? 0 : 1;
 
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow }}
       contentContainerStyle={[styles.content, { flexGrow, paddingBottom }]}
+      {...scrollProps}
     >
       {children}
     </ScrollView>
