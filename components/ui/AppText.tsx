@@ -35,6 +35,7 @@ export function AppText({
         textStyles[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.shrinkable,
         style,
       ]}
       {...textProps}
@@ -44,4 +45,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  // A fixed line height does not shrink with the font, so after a rounding error
+  // in the frame's height iOS reduces the font to its minimum size.
+  shrinkable: { lineHeight: undefined },
 });
