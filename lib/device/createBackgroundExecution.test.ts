@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { nativeSystem, setAppState } from '@/test/uploads/nativeModules';
 
@@ -48,15 +49,24 @@ it('waits for the foreground to start the service on Android', async () => {
   expect(nativeSystem.service).not.toBeNull();
 });
 
-it('renews the time limit on each return to the foreground', async () => {
-  await createBackgroundExecution().setWork(WORK);
+it.each([
+  ['restarts', 'ios', MINUTE_MS, 2],
+  ['keeps', 'android', MINUTE_MS, 1],
+  ['restarts', 'android', 7 * HOUR_MS, 2],
+])(
+  '%s the service on %s after %d ms in the background',
+  async (_, platform, durationMs, startCount) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await createBackgroundExecution().setWork(WORK);
 
-  setAppState('background');
-  setAppState('active');
-  await flushTasks();
+    setAppState('background');
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
+    setAppState('active');
+    await flushTasks();
 
-  expect(nativeSystem.serviceStartCount).toBe(2);
-});
+    expect(nativeSystem.serviceStartCount).toBe(startCount);
+  }
+);
 
 it.each([
   ['ios', 'backgroundTask', true],

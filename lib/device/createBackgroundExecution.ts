@@ -5,7 +5,7 @@ import { getRegisteredTasksAsync } from 'expo-task-manager';
 import BackgroundService from 'react-native-background-actions';
 
 import { palettes } from '@/constants/theme';
-import { SECOND_MS } from '@/domain/time/durations';
+import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 import { systemClock } from '@/domain/time/systemClock';
 import type {
   BackgroundExecution,
@@ -18,6 +18,8 @@ import { runWithTimeout } from '@/lib/utils/runWithTimeout';
 import { VIDEOS_URL } from './videosLink';
 
 const START_TIMEOUT_MS = 10 * SECOND_MS;
+/** Android 15 stops a `dataSync` service after this long in the background. */
+const ANDROID_TIME_LIMIT_MS = 6 * HOUR_MS;
 
 type ServiceOptions = Parameters<typeof BackgroundService.start>[1];
 
@@ -54,6 +56,7 @@ function startService(work: BackgroundWork): Promise<void> {
 export function createBackgroundExecution(): BackgroundExecution {
   const runExclusive = createMutex();
   let currentWork: BackgroundWork | null = null;
+  let stateChangedAtMs = Date.now();
 
   async function stopService(): Promise<void> {
     if (BackgroundService.isRunning()) await BackgroundService.stop();
@@ -74,10 +77,20 @@ export function createBackgroundExecution(): BackgroundExecution {
       );
   }
 
-  // Both systems end the task at a time limit, and `isRunning` stays true.
+  /** Both systems end the task at a time limit, and `isRunning` stays true. */
+  async function resumeWork(backgroundDurationMs: number): Promise<void> {
+    // Android is active for an instant before the camera opens, which is long
+    // enough to stop a running service but not to start it again.
+    if (Platform.OS === 'ios' || backgroundDurationMs >= ANDROID_TIME_LIMIT_MS)
+      await stopService();
+    await applyWork();
+  }
+
   AppState.addEventListener('change', (state) => {
+    const previousStateDurationMs = Date.now() - stateChangedAtMs;
+    stateChangedAtMs = Date.now();
     if (state === 'active')
-      runExclusive(() => stopService().then(applyWork)).catch(logError);
+      runExclusive(() => resumeWork(previousStateDurationMs)).catch(logError);
   });
 
   return {
