@@ -83,13 +83,30 @@ describe('getDeniedSources', () => {
 });
 
 describe('getPendingVideo', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function waitForPendingVideo() {
+    const pendingVideo = videoCapture.getPendingVideo();
+    await jest.runAllTimersAsync();
+    return pendingVideo;
+  }
+
   it.each([
     ['the pending video', PICKER_RESULT, CAPTURED_VIDEO],
     ['null without a pending result', null, null],
   ])('returns %s', async (_, result, expected) => {
     ImagePicker.getPendingResultAsync.mockResolvedValue(result);
 
-    expect(await videoCapture.getPendingVideo()).toEqual(expected);
+    expect(await waitForPendingVideo()).toEqual(expected);
+  });
+
+  it('returns a video that Android stores after the first read', async () => {
+    ImagePicker.getPendingResultAsync
+      .mockResolvedValueOnce(null)
+      .mockResolvedValueOnce(PICKER_RESULT);
+
+    expect(await waitForPendingVideo()).toEqual(CAPTURED_VIDEO);
   });
 
   it('rejects when the pending result is an error', async () => {

@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import {
+  type ImagePickerErrorResult,
   type ImagePickerOptions,
   type ImagePickerResult,
   getCameraPermissionsAsync,
@@ -11,6 +12,7 @@ import {
 } from 'expo-image-picker';
 
 import { MAX_VIDEO_DURATION_S } from '@/domain/limits';
+import { SECOND_MS } from '@/domain/time/durations';
 import {
   type CapturedVideo,
   VIDEO_SOURCES,
@@ -25,6 +27,8 @@ const PICKER_OPTIONS: ImagePickerOptions = {
   shouldDownloadFromNetwork: true,
 };
 
+const PENDING_RESULT_RETRY_DELAY_MS = 2 * SECOND_MS;
+
 function toCapturedVideo(result: ImagePickerResult): CapturedVideo | null {
   const asset = result.assets?.[0];
   if (!asset) return null;
@@ -36,6 +40,21 @@ function toCapturedVideo(result: ImagePickerResult): CapturedVideo | null {
     bytes: file.size,
     durationMs: asset.duration ?? null,
   };
+}
+
+/**
+ * Android stores the result on its main thread after the activity resumes, which
+ * can be later than the foreground event that leads to this call.
+ */
+async function readPendingResult(): Promise<
+  ImagePickerResult | ImagePickerErrorResult | null
+> {
+  const result = await getPendingResultAsync();
+  if (result) return result;
+  await new Promise((resolve) =>
+    setTimeout(resolve, PENDING_RESULT_RETRY_DELAY_MS)
+  );
+  return getPendingResultAsync();
 }
 
 export function createVideoCapture(): VideoCapture {
@@ -62,7 +81,7 @@ export function createVideoCapture(): VideoCapture {
       return toCapturedVideo(await launchPicker(PICKER_OPTIONS)) ?? 'canceled';
     },
     async getPendingVideo() {
-      const result = await getPendingResultAsync();
+      const result = await readPendingResult();
       if (result && 'code' in result) {
         throw new Error(
           `pending picker result has error ${result.code}: ${result.message}`
