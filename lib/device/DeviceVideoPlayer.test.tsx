@@ -3,6 +3,7 @@ import { createRef } from 'react';
 import { EventEmitter } from 'expo';
 import { useVideoPlayer } from 'expo-video';
 
+import { NavigationContext } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 
 import { DeviceVideoPlayer } from './DeviceVideoPlayer';
@@ -12,10 +13,11 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: jest.fn(),
 }));
 
-function renderPlayer(props) {
+function renderPlayer(props, navigation) {
   const player = Object.assign(new EventEmitter(), {
     currentTime: 3,
     play: jest.fn(),
+    pause: jest.fn(),
     seekBy: jest.fn(),
   });
   useVideoPlayer.mockImplementation((_, configurePlayer) => {
@@ -23,11 +25,13 @@ function renderPlayer(props) {
     return player;
   });
   render(
-    <DeviceVideoPlayer
-      uri="file:///clip.mp4"
-      aria-label="Video"
-      {...props}
-    />
+    <NavigationContext value={navigation}>
+      <DeviceVideoPlayer
+        uri="file:///clip.mp4"
+        aria-label="Video"
+        {...props}
+      />
+    </NavigationContext>
   );
   return player;
 }
@@ -58,6 +62,22 @@ describe('DeviceVideoPlayer', () => {
     player.emit('statusChange', { status: 'error' });
 
     expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('pauses when its screen loses focus', () => {
+    const listeners = {};
+    const player = renderPlayer(
+      {},
+      {
+        addListener(eventName, listener) {
+          listeners[eventName] = listener;
+        },
+      }
+    );
+
+    listeners.blur();
+
+    expect(player.pause).toHaveBeenCalledTimes(1);
   });
 
   it('seeks to an absolute position', () => {

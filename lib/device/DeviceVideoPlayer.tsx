@@ -1,7 +1,14 @@
-import { type ReactElement, useImperativeHandle } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+} from 'react';
 
 import { useEventListener } from 'expo';
 import { VideoView, useVideoPlayer } from 'expo-video';
+
+import { NavigationContext } from '@react-navigation/native';
 
 import type { VideoPlayerProps } from '@/lib/services/videoPlayer';
 
@@ -14,6 +21,7 @@ export function DeviceVideoPlayer({
   ref,
   style,
 }: VideoPlayerProps): ReactElement {
+  const navigation = useContext(NavigationContext);
   const player = useVideoPlayer(uri, (createdPlayer) => {
     if (autoPlay) createdPlayer.play();
   });
@@ -22,6 +30,11 @@ export function DeviceVideoPlayer({
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status === 'error') onError?.();
   });
+  // A screen stays mounted, and audible, under the next one in the stack.
+  useEffect(
+    () => navigation?.addListener('blur', () => player.pause()),
+    [navigation, player]
+  );
   useImperativeHandle(ref, () => ({
     seekTo: (positionS) => player.seekBy(positionS - player.currentTime),
     getPositionS: () => player.currentTime,
