@@ -255,11 +255,12 @@ service cloud.firestore {
         return data.points is list
           && data.points.size() <= 500
           && isId(data.shift_id)
+          && (!('takeover_at' in data) || isInstant(data.takeover_at))
           && getDocument('shifts', data.shift_id).user_id == request.auth.uid;
       }
 
       allow read: if isOfficeMember(resource.data) || isDocumentOwner(resource.data);
-      allow create: if isOwnRecord(id, ['shift_id', 'points'])
+      allow create: if isOwnRecord(id, ['shift_id', 'points', 'takeover_at'])
         && isValidBatch(request.resource.data);
       allow update: if isResend();
     }

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useSession } from '@/contexts/sessionContext';
+import { isRecordingCurrent } from '@/domain/shifts/recording';
 import type { LocationProblem } from '@/lib/tracking/createLocationController';
 
 import { useOpenShift } from './useOpenShift';
@@ -11,7 +12,8 @@ export function useLocationProblem(): LocationProblem | null {
   const shift = useOpenShift();
   const hasRecording = useStore(
     tracker.recordings,
-    (recordings) => shift !== null && shift.id in recordings
+    (recordings) =>
+      shift !== null && isRecordingCurrent(shift, recordings[shift.id])
   );
   const problem = useStore(tracker.locationState, (state) => state.problem);
 

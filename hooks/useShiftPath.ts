@@ -24,14 +24,17 @@ export function useShiftPath(shift: Shift): ShiftPathResult {
       ? [record.batch]
       : []
   );
-  const pendingPoints = useStore(
+  const recording = useStore(
     useSession().tracker.recordings,
-    (recordings) => recordings[shift.id]?.pendingPoints
+    (recordings) => recordings[shift.id]
   );
   const batches = [
     ...documents,
     ...outboxBatches,
-    { points: pendingPoints ?? [] },
+    {
+      points: recording?.pendingPoints ?? [],
+      takeover_at: recording?.takeoverAt,
+    },
   ];
   return { ...loadState, path: getDrivenPath(getBatchPoints(shift, batches)) };
 }

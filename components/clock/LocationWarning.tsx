@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLinks } from '@/components/links/useLinks';
 import { Banner } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
+import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useSession } from '@/contexts/sessionContext';
 import { useLocationProblem } from '@/hooks/useLocationProblem';
 
@@ -19,6 +20,10 @@ export function LocationWarning(): ReactElement | null {
   const problem = useLocationProblem();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
+  function recordOnThisPhone(): void {
+    tracker.recordOnThisPhone().catch(reportStorageError);
+  }
+
   function getAction(): ButtonProps {
     switch (problem) {
       case 'undetermined':
@@ -29,12 +34,12 @@ export function LocationWarning(): ReactElement | null {
       case 'failed':
         return {
           label: t('common.retry'),
-          onPress: tracker.recordOnThisPhone,
+          onPress: recordOnThisPhone,
         };
       case 'other_phone':
         return {
           label: t('clock.locationProblem.useThisPhone'),
-          onPress: tracker.recordOnThisPhone,
+          onPress: recordOnThisPhone,
         };
       default:
         return { label: t('common.openSettings'), onPress: openPhoneSettings };

@@ -1,4 +1,5 @@
 import { filterShiftPoints } from './shiftTimes';
+import { filterTakeoverPoints } from './takeovers';
 import type { LocationPoint, PointBatch, Shift } from './types';
 
 function isInRange(value: unknown, min: number, max: number): boolean {
@@ -6,7 +7,7 @@ function isInRange(value: unknown, min: number, max: number): boolean {
 }
 
 /** Security rules cannot check the elements of a list, so a stored point can be malformed. */
-function isValidPoint(point: Partial<LocationPoint> | null): boolean {
+export function isValidPoint(point: Partial<LocationPoint> | null): boolean {
   return (
     typeof point?.recorded_at === 'string' &&
     new Date(point.recorded_at).toJSON() === point.recorded_at &&
@@ -16,14 +17,19 @@ function isValidPoint(point: Partial<LocationPoint> | null): boolean {
   );
 }
 
-/** Returns the valid points of `batches` that were recorded during `shift`. */
+/** Returns the valid points of `batches` from during `shift`, one phone at a time. */
 export function getBatchPoints(
   shift: Shift,
-  batches: readonly Pick<PointBatch, 'points'>[]
+  batches: readonly Pick<PointBatch, 'points' | 'takeover_at'>[]
 ): LocationPoint[] {
   const points = batches
-    .flatMap((batch) => batch.points)
-    .filter(isValidPoint)
+    .flatMap((batch) =>
+      filterTakeoverPoints(
+        shift,
+        batch.points.filter(isValidPoint),
+        batch.takeover_at
+      )
+    )
     .map(({ lat, lng, accuracy_m, recorded_at }) => ({
       lat,
       lng,

@@ -1,9 +1,11 @@
 import type { Coordinates } from '@/domain/geo/types';
 import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time/durations';
+import type { Instant } from '@/domain/time/types';
 
 import { type Departures, MAX_POSITION_ACCURACY_M } from './arrival';
 import { EMPTY_ODOMETER, advanceOdometer, isSampleDue } from './mileage';
+import { findNextTakeover } from './takeovers';
 import type { LocationPoint, Odometer, Shift } from './types';
 
 const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -12,6 +14,8 @@ const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
 /** The phone's state for one shift. Its size does not grow with the shift's length. */
 export interface Recording {
   shiftId: string;
+  /** When this phone took the shift over. Absent if it clocked in. */
+  takeoverAt?: Instant;
   odometer: Odometer;
   lastFix: LocationPoint | null;
   lastSample: LocationPoint | null;
@@ -21,18 +25,30 @@ export interface Recording {
 }
 
 /** Continues from the server's odometer when `shift` started on another phone. */
-export function createRecording({
-  id,
-  odometer = EMPTY_ODOMETER,
-}: Shift): Recording {
+export function createRecording(
+  { id, odometer = EMPTY_ODOMETER }: Shift,
+  takeoverAt?: Instant
+): Recording {
   return {
     shiftId: id,
+    takeoverAt,
     odometer,
-    lastFix: odometer.last_accepted,
-    lastSample: odometer.last_accepted,
+    lastFix: null,
+    lastSample: null,
     pendingPoints: [],
     departures: {},
   };
+}
+
+/** Returns false without `recording`, or once another phone has taken `shift` over. */
+export function isRecordingCurrent(
+  shift: Shift,
+  recording: Recording | undefined
+): boolean {
+  return (
+    recording !== undefined &&
+    findNextTakeover(shift, recording.takeoverAt) === null
+  );
 }
 
 /** Keeps the last fix as a sample, unless it already is one. */

@@ -46,7 +46,7 @@ function isMileageIncomplete(shift: Shift, odometer: Odometer): boolean {
   );
 }
 
-/** The phone's odometer applies until the server has its points or changes the times. */
+/** The phone's odometer applies until the server has its points or excludes some. */
 function selectOdometer(
   shift: Shift,
   localOdometer?: Odometer
@@ -54,9 +54,13 @@ function selectOdometer(
   if (!localOdometer || !shift.odometer) return localOdometer ?? shift.odometer;
   const hasServerTimes =
     getLastCorrection(shift) !== null || getShiftEnd(shift) !== shift.clock_out;
-  const isLocalNewer =
-    (localOdometer.last_point_at ?? '') > (shift.odometer.last_point_at ?? '');
-  return isLocalNewer && !hasServerTimes ? localOdometer : shift.odometer;
+  const lastPointAt = localOdometer.last_point_at ?? '';
+  const isLocalNewer = lastPointAt > (shift.odometer.last_point_at ?? '');
+  const isPastClockOut =
+    shift.clock_out !== null && lastPointAt > shift.clock_out;
+  return isLocalNewer && !hasServerTimes && !isPastClockOut
+    ? localOdometer
+    : shift.odometer;
 }
 
 /** Returns what screens and exports show for `shift` at `now`. */

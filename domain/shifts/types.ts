@@ -53,6 +53,8 @@ export interface Shift extends CompanyDocument {
   odometer?: Odometer;
   closure?: ShiftClosure;
   flag?: ShiftFlag | null;
+  /** When the driver moved the recording to another phone, oldest first. */
+  takeovers?: Instant[];
   /** Oldest first. The last one applies. */
   corrections?: ShiftCorrection[];
   applied_at?: Instant;
@@ -62,6 +64,8 @@ export interface PointBatch extends CompanyDocument {
   user_id: string;
   shift_id: string;
   points: LocationPoint[];
+  /** When the sending phone took the shift over. Absent if it clocked in. */
+  takeover_at?: Instant;
   /** Server-only. */
   applied_at?: Instant;
 }

@@ -8,6 +8,8 @@ import {
   getOdometerMiles,
   sortPoints,
 } from '@/domain/shifts/mileage';
+import { removePointsAfterClockOut } from '@/domain/shifts/removePointsAfterClockOut';
+import { addTakeover } from '@/domain/shifts/takeovers';
 import type { Odometer, PointBatch, Shift } from '@/domain/shifts/types';
 import { recalculateOdometer } from '@/domain/shifts/writeShift';
 
@@ -46,8 +48,15 @@ export function applyPointBatch(
       batch.shift_id
     );
     if (shift?.user_id !== batch.user_id) return;
-    const odometer = await addBatchToOdometer(transaction, shift, batch);
-    transaction.update('shifts', shift.id, {
+    removePointsAfterClockOut(transaction, shift, [batch]);
+
+    // A takeover excludes points of the previous phone that are already counted.
+    const nextShift = addTakeover(shift, batch.takeover_at);
+    const odometer = await (nextShift === shift
+      ? addBatchToOdometer(transaction, shift, batch)
+      : recalculateOdometer(transaction, nextShift));
+    transaction.set('shifts', {
+      ...nextShift,
       odometer,
       miles: getOdometerMiles(odometer),
     });

@@ -2,10 +2,12 @@ import { indexById } from '@/domain/database/mergeDocuments';
 import {
   queryShiftAndNext,
   queryShiftAndPrevious,
+  queryShiftPoints,
 } from '@/domain/queries/shiftQueries';
 import type { Trigger } from '@/domain/server/trigger';
 import type { Transaction } from '@/domain/services/database';
 import type { ServerServices } from '@/domain/services/serverServices';
+import { removePointsAfterClockOut } from '@/domain/shifts/removePointsAfterClockOut';
 import { compareShifts, getShiftEnd } from '@/domain/shifts/shiftTimes';
 import type { Shift } from '@/domain/shifts/types';
 import { isShiftOutdated, writeShift } from '@/domain/shifts/writeShift';
@@ -64,6 +66,12 @@ export function applyShift(
     if (!shift.applied_at) await applyClockIn(transaction, shift, now);
     else if (isShiftOutdated(shift, now))
       await writeShift(transaction, shift, now);
+
+    if (shift.clock_out === null) return;
+    const batches = await transaction.query(
+      queryShiftPoints(shift.company_id, shift.user_id, shift.id)
+    );
+    removePointsAfterClockOut(transaction, shift, batches);
   });
 }
 

@@ -177,9 +177,12 @@ export function createSessionManager(services: AppServices): SessionManager {
   void launchStoredSession();
   // The process can end during a demo.
   runExclusive(() => deleteDemoFiles(services)).catch(logError);
-  registerBackgroundHandlers(services, () =>
-    runExclusive(async () => store.getState())
-  );
+  registerBackgroundHandlers(services, async () => {
+    // A launch in the background has no user to press Retry.
+    if (store.getState().status === 'storage_error')
+      await launchStoredSession();
+    return runExclusive(async () => store.getState());
+  });
 
   return {
     store,

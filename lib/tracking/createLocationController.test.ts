@@ -32,12 +32,12 @@ describe('starting', () => {
     ).toHaveLength(1);
   });
 
-  it('starts for a shift that another phone opened', async () => {
+  it('reads no location for a shift that another phone opened', async () => {
     const { services } = await createTestPhone({
       documents: { shifts: [buildShift()] },
     });
 
-    expect(services.location.isRunning).toBe(true);
+    expect(new Set(services.location.calls)).toEqual(new Set(['stopUpdates']));
   });
 
   it('starts again on foreground after the system stopped the service', async () => {

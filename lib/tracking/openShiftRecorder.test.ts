@@ -122,6 +122,20 @@ it('keeps the points that arrive while storage is failing', async () => {
   expect(listStoredPoints(phone)).toEqual(samplePoints(fixes));
 });
 
+it('records fixes after a background launch whose first disk read failed', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await createClockedInPhone();
+  const { faults } = phone.services.keyValueStorage;
+  await phone.setForeground(false);
+  faults.failsReads = true;
+  await phone.restartApp();
+  faults.failsReads = false;
+
+  await driveTrack(phone, buildDrive({ miles: 2 }));
+
+  expect((await clockOutPhone(phone)).miles).toBe(2);
+});
+
 it('removes a recording once its shift has left the synced range', async () => {
   const phone = await createClockedInPhone();
   await clockOutPhone(phone);

@@ -7,9 +7,11 @@ import {
   addFix,
   createRecording,
   isBatchDue,
+  isRecordingCurrent,
   sampleLastFix,
 } from '@/domain/shifts/recording';
 import { filterShiftPoints, isShiftOpen } from '@/domain/shifts/shiftTimes';
+import { filterTakeoverPoints } from '@/domain/shifts/takeovers';
 import type { LocationPoint, Shift } from '@/domain/shifts/types';
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { SessionCore } from '@/lib/session/types';
@@ -26,12 +28,13 @@ export type Recordings = Record<string, Recording>;
 /** Turns fixes into arrivals and point batches. Calls that change a recording must not overlap. */
 export interface ShiftRecorder {
   store: StoreApi<Recordings>;
-  /** Does nothing when `shift` has a recording. */
   startRecording(shift: Shift): Promise<void>;
+  /** Moves the recording of `shift` to this phone, unless it is here already. */
+  takeOverRecording(shift: Shift): Promise<void>;
   recordFixes(shift: Shift, fixes: LocationPoint[]): Promise<void>;
   /** Enqueues the remaining points of `shift`, including its last fix. */
   finishRecording(shift: Shift): Promise<void>;
-  /** Enqueues the batches that are due, and removes the recordings of old shifts. */
+  /** Enqueues the batches that are due, and removes old and taken-over recordings. */
   flushRecordings(): Promise<void>;
 }
 
@@ -62,6 +65,23 @@ export async function openShiftRecorder(
     store.setState(recordings, true);
   }
 
+  function enqueueBatch(
+    { shiftId, takeoverAt }: Recording,
+    points: LocationPoint[]
+  ): Promise<void> {
+    return outbox.enqueueRecord({
+      kind: 'points',
+      batch: {
+        id: services.createId(),
+        company_id: core.companyId,
+        user_id: core.userId,
+        shift_id: shiftId,
+        points,
+        ...(takeoverAt && { takeover_at: takeoverAt }),
+      },
+    });
+  }
+
   /** A crash before the last write resends points, which the mileage rule deduplicates. */
   async function enqueuePoints(recording: Recording): Promise<void> {
     const { shiftId, pendingPoints } = recording;
@@ -71,16 +91,10 @@ export async function openShiftRecorder(
       ? filterShiftPoints(shift, pendingPoints)
       : pendingPoints;
     for (let index = 0; index < points.length; index += MAX_POINTS_PER_BATCH) {
-      await outbox.enqueueRecord({
-        kind: 'points',
-        batch: {
-          id: services.createId(),
-          company_id: core.companyId,
-          user_id: core.userId,
-          shift_id: shiftId,
-          points: points.slice(index, index + MAX_POINTS_PER_BATCH),
-        },
-      });
+      await enqueueBatch(
+        recording,
+        points.slice(index, index + MAX_POINTS_PER_BATCH)
+      );
     }
     await saveRecording({ ...recording, pendingPoints: [] });
   }
@@ -89,9 +103,11 @@ export async function openShiftRecorder(
     shift: Shift,
     fixes: LocationPoint[]
   ): LocationPoint[] {
-    const lastFixAt = getRecording(shift).lastFix?.recorded_at ?? '';
+    const { lastFix, takeoverAt } = getRecording(shift);
+    const lastFixAt = lastFix?.recorded_at ?? '';
     const maxTimeMs = services.clock.getNow().getTime() + MAX_CLOCK_SKEW_MS;
-    return sortPoints(filterShiftPoints(shift, fixes)).filter(
+    const ownFixes = filterTakeoverPoints(shift, fixes, takeoverAt);
+    return sortPoints(filterShiftPoints(shift, ownFixes)).filter(
       ({ recorded_at }) =>
         recorded_at > lastFixAt && Date.parse(recorded_at) <= maxTimeMs
     );
@@ -123,22 +139,37 @@ export async function openShiftRecorder(
   async function flushRecording(recording: Recording): Promise<void> {
     const { shifts, syncedDate } = data.getState();
     const shift = shifts[recording.shiftId];
-    if (shift && isShiftOpen(shift)) {
+    const isObsolete = shift
+      ? !isRecordingCurrent(shift, recording)
+      : syncedDate !== null;
+    if (shift && isShiftOpen(shift) && !isObsolete) {
       if (isBatchDue(recording, services.clock.getNow()))
         await enqueuePoints(recording);
       return;
     }
     await enqueuePoints(sampleLastFix(recording));
-    if (!shift && syncedDate !== null) await removeRecording(recording.shiftId);
+    if (isObsolete) await removeRecording(recording.shiftId);
+  }
+
+  async function takeOverRecording(shift: Shift): Promise<void> {
+    const previousRecording = store.getState()[shift.id];
+    if (isRecordingCurrent(shift, previousRecording)) return;
+    if (previousRecording) await flushRecording(previousRecording);
+
+    const recording = createRecording(
+      shift,
+      services.clock.getNow().toISOString()
+    );
+    // The empty batch stops the other phone, so it is stored before this one starts.
+    await enqueueBatch(recording, []);
+    await saveRecording(recording);
   }
 
   return {
     store,
     recordFixes,
-    async startRecording(shift) {
-      if (!(shift.id in store.getState()))
-        await saveRecording(createRecording(shift));
-    },
+    takeOverRecording,
+    startRecording: (shift) => saveRecording(createRecording(shift)),
     finishRecording: (shift) =>
       enqueuePoints(sampleLastFix(getRecording(shift))),
     async flushRecordings() {

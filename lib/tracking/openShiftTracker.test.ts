@@ -92,7 +92,7 @@ describe('two phones clocking in', () => {
   it('lets the driver take over on the first phone', async () => {
     const [firstPhone] = await clockInTwice();
 
-    firstPhone.session.tracker.recordOnThisPhone();
+    await firstPhone.session.tracker.recordOnThisPhone();
     await flushTasks();
 
     expect(firstPhone.services.location.isRunning).toBe(true);

@@ -2,7 +2,10 @@ import { isSameMinute } from 'date-fns/isSameMinute';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Coordinates } from '@/domain/geo/types';
-import { getRecentPosition } from '@/domain/shifts/recording';
+import {
+  getRecentPosition,
+  isRecordingCurrent,
+} from '@/domain/shifts/recording';
 import {
   MAX_RECORDING_MS,
   findOpenShift,
@@ -30,8 +33,8 @@ export interface ShiftTracker {
   clockOut(): Promise<void>;
   /** Shows the system prompts, and starts recording when they allow it. */
   requestPermission(): Promise<void>;
-  /** Tries again after a failed start, or takes over from another phone. */
-  recordOnThisPhone(): void;
+  /** Retries a failed start, or takes over from another phone. Rejects on a storage error. */
+  recordOnThisPhone(): Promise<void>;
   handleFixes(fixes: LocationPoint[]): Promise<void>;
   /** Returns the open shift's last fix when it is recent. Calls no location API. */
   getRecentPosition(): Coordinates | null;
@@ -60,28 +63,9 @@ export async function openShiftTracker(
     const shift = getOpenShift();
     if (!shift || isClosed || data.getState().user.role !== 'driver')
       return null;
-    return shift.id in recorder.store.getState() ? shift : null;
-  }
-
-  function takeOverShift(): void {
-    const shift = getOpenShift();
-    if (shift) recorder.startRecording(shift).catch(logError);
-  }
-
-  /** Lets a replacement phone continue a shift that it did not start. */
-  function canTakeOverWithoutAsking(): boolean {
-    const { shifts } = data.getState();
-    const clockIn = getOpenShift()?.clock_in;
-    // The phone that clocked in second is recording, and two tracks would corrupt the miles.
-    const wasSuperseded = Object.keys(recorder.store.getState()).some(
-      (shiftId) => shifts[shiftId]?.closure?.closed_at === clockIn
-    );
-    // The demo opens with a sample shift, for which the visitor gave no consent.
-    return (
-      !wasSuperseded &&
-      !services.isDemo &&
-      services.deviceStatus.getState().isForeground
-    );
+    return isRecordingCurrent(shift, recorder.store.getState()[shift.id])
+      ? shift
+      : null;
   }
 
   function shouldRecord(): boolean {
@@ -93,7 +77,6 @@ export async function openShiftTracker(
   }
 
   function syncWithShift(): void {
-    if (canTakeOverWithoutAsking()) takeOverShift();
     void locationController.syncUpdates();
     void syncReminder(getTrackedShift());
     runExclusive(async () => {
@@ -127,6 +110,11 @@ export async function openShiftTracker(
     });
   }
 
+  async function takeOverShift(): Promise<void> {
+    const shift = getOpenShift();
+    if (shift) await recorder.takeOverRecording(shift);
+  }
+
   async function handleFixes(fixes: LocationPoint[]): Promise<void> {
     if (!shouldRecord()) {
       // The callback proves that the task is still registered.
@@ -145,9 +133,12 @@ export async function openShiftTracker(
 
   const subscriptions = [
     data.subscribe(({ shifts }, previousState) => {
+      if (shifts === previousState.shifts) return;
+      const shift = findOpenShift(shifts, userId);
+      const previousShift = findOpenShift(previousState.shifts, userId);
       if (
-        findOpenShift(shifts, userId)?.id !==
-        findOpenShift(previousState.shifts, userId)?.id
+        shift?.id !== previousShift?.id ||
+        shift?.takeovers?.length !== previousShift?.takeovers?.length
       ) {
         syncWithShift();
       }
@@ -169,10 +160,7 @@ export async function openShiftTracker(
     recordings: recorder.store,
     locationState: locationController.store,
     handleFixes,
-    recordOnThisPhone() {
-      takeOverShift();
-      syncWithShift();
-    },
+    recordOnThisPhone: () => runExclusive(takeOverShift).finally(syncWithShift),
     async clockIn() {
       await runExclusive(writeClockIn);
       await locationController.syncUpdates();

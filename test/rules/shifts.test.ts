@@ -100,6 +100,18 @@ describe('a point batch', () => {
     expect(await canWritePoints(MAX_POINTS_PER_BATCH + 1)).toBe(false);
   });
 
+  it.each([
+    [NOW, true],
+    ['noon', false],
+  ])('with takeover_at %s is allowed: %s', async (takeover_at, isAllowed) => {
+    expect(
+      await getClient().canWrite(
+        'points',
+        buildPointBatch({ takeover_at, points: [] })
+      )
+    ).toBe(isAllowed);
+  });
+
   it("is denied for another driver's shift", async () => {
     expect(
       await getClient('driver-2').canWrite(

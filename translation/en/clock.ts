@@ -38,9 +38,8 @@ export const clock = {
     services_off:
       'Your hours still count. Turn on this phone’s location services.',
     failed: 'Your hours still count. Location didn’t start on this phone.',
-    other_phone:
-      'That phone is counting your miles. Switch only if it’s off or with you.',
-    otherPhoneTitle: 'You clocked in on another phone.',
+    other_phone: 'If you switch to this phone, the other one stops.',
+    otherPhoneTitle: 'Your miles are being counted on another phone.',
     allow: 'Allow location',
     useThisPhone: 'Use this phone',
   },
