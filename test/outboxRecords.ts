@@ -20,3 +20,11 @@ export const CLOCK_OUT_RECORD = {
   shift_id: 'shift-1',
   clock_out: NOW,
 };
+
+export function buildSettingsRecord(isEnabled) {
+  return {
+    kind: 'user_settings',
+    user_id: 'driver-1',
+    fields: { notifications_enabled: isEnabled },
+  };
+}

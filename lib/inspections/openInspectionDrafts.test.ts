@@ -76,6 +76,16 @@ describe('openInspectionDrafts', () => {
     ]);
   });
 
+  it('drops a stored draft when the first sync shows that it was submitted', async () => {
+    await phone.database.runTransaction(async (transaction) =>
+      transaction.set('inspections', buildInspection({ id: draft.id }))
+    );
+
+    await phone.setConnected(true);
+
+    expect(getDrafts()).toEqual([]);
+  });
+
   it.each([
     ['discard', (drafts) => drafts.discardDraft(draft.id)],
     ['save', (drafts) => drafts.saveDraft({ ...draft, note: 'Late edit' })],

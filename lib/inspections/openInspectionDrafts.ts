@@ -143,16 +143,28 @@ export async function openInspectionDrafts(
       await saveDraft({ ...draft, ...getCaptureChanges(recovery.result) });
   }
 
+  async function removeSubmittedDrafts(): Promise<void> {
+    const submittedDrafts = store.getState().drafts.filter(isSubmitted);
+    await Promise.all(submittedDrafts.map(removeSubmittedDraft));
+  }
+
   // The app can end between the outbox write and the removal of the draft.
-  await Promise.all(storedDrafts.filter(isSubmitted).map(removeSubmittedDraft));
+  await removeSubmittedDrafts();
 
   // A background task can launch the app while the camera is still open, so the
   // result may exist only at the next foreground.
   recoverVideo().catch(logError);
-  const unsubscribe = deviceStatus.subscribe((status, previousStatus) => {
-    if (status.isForeground && !previousStatus.isForeground)
-      recoverVideo().catch(logError);
-  });
+  const unsubscribes = [
+    deviceStatus.subscribe((status, previousStatus) => {
+      if (status.isForeground && !previousStatus.isForeground)
+        recoverVideo().catch(logError);
+    }),
+    // After a sign-in, only the first sync shows which drafts were submitted.
+    data.subscribe(({ inspections }, previousState) => {
+      if (inspections !== previousState.inspections)
+        void removeSubmittedDrafts();
+    }),
+  ];
 
   return {
     store,
@@ -161,6 +173,6 @@ export async function openInspectionDrafts(
     submitDraft: (draftId, position) =>
       runExclusive(() => submitDraft(draftId, position)),
     captureVideoFile: createRetryingCapture(core),
-    close: unsubscribe,
+    close: () => unsubscribes.forEach((unsubscribe) => unsubscribe()),
   };
 }

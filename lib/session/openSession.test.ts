@@ -13,6 +13,7 @@ import {
   CLOCK_IN_RECORD,
   CLOCK_OUT_RECORD,
   INSPECTION_RECORD,
+  buildSettingsRecord,
 } from '@/test/outboxRecords';
 
 const ROUTE_DOCUMENTS = { stops: [buildAssignedStop(), buildPickupStop()] };
@@ -178,11 +179,7 @@ describe('the outbox applied to server data', () => {
     const phone = await createSyncedPhone();
 
     for (const isEnabled of [false, true]) {
-      await phone.session.outbox.enqueueRecord({
-        kind: 'user_settings',
-        user_id: 'driver-1',
-        fields: { notifications_enabled: isEnabled },
-      });
+      await phone.session.outbox.enqueueRecord(buildSettingsRecord(isEnabled));
     }
     await phone.clock.advanceTime(60_000);
 

@@ -12,6 +12,7 @@ import { createTimeStore } from '@/lib/stores/createTimeStore';
 import { openOutbox } from '@/lib/sync/openOutbox';
 import { startServerSync } from '@/lib/sync/startServerSync';
 import { startSnapshotPersistence } from '@/lib/sync/startSnapshotPersistence';
+import { startSupersededEntryCheck } from '@/lib/sync/startSupersededEntryCheck';
 import { openShiftTracker } from '@/lib/tracking/openShiftTracker';
 import { openUploadQueue } from '@/lib/uploads/openUploadQueue';
 import { logError } from '@/lib/utils/logError';
@@ -76,8 +77,12 @@ export async function openSession(
         outbox,
         serverSync,
       }),
+      startSupersededEntryCheck({ services, outbox, time }),
       data.subscribe((state, previousState) => {
-        if (state.today !== previousState.today)
+        if (
+          state.today !== previousState.today ||
+          state.company.timezone !== previousState.company.timezone
+        )
           serverSync.setRange(state, state.today);
       }),
       // Firestore has no connectivity monitor on React Native.

@@ -55,3 +55,22 @@ it('keeps each value under 500 KB for 5,000 bookings with full notes', async () 
     500_000
   );
 });
+
+it('rewrites a chunk that a failed save left ahead of the data', async () => {
+  const { storage, cache } = await createSavedCache(0);
+  const { setItem } = storage;
+  jest
+    .spyOn(storage, 'setItem')
+    .mockImplementationOnce(setItem)
+    .mockRejectedValueOnce(new Error('ENOSPC'));
+  await expect(
+    cache.saveSnapshot({
+      ...buildSnapshot([buildBooking()]),
+      syncedDate: '2027-07-11',
+    })
+  ).rejects.toThrow('ENOSPC');
+
+  await cache.saveSnapshot(buildSnapshot([]));
+
+  expect(await cache.loadSnapshot()).toEqual(buildSnapshot([]));
+});

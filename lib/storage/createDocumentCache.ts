@@ -51,20 +51,27 @@ function getChunkIndex(collection: CollectionName, id: string): number {
   return hashText(id) % (CHUNK_COUNTS[collection] ?? DEFAULT_CHUNK_COUNT);
 }
 
-function getChangedChunks(
+function getChangedChunkIndexes(
   collection: CollectionName,
   previous: DocumentsById,
   current: DocumentsById
-): Map<number, Chunk> {
-  const chunks = new Map<number, Chunk>();
-  if (previous === current) return chunks;
+): number[] {
+  if (previous === current) return [];
+  return [...Object.keys(previous), ...Object.keys(current)]
+    .filter((id) => previous[id] !== current[id])
+    .map((id) => getChunkIndex(collection, id));
+}
 
-  for (const id of [...Object.keys(previous), ...Object.keys(current)]) {
-    if (previous[id] !== current[id]) {
-      chunks.set(getChunkIndex(collection, id), { collection, documents: {} });
-    }
-  }
-  for (const document of Object.values(current)) {
+function buildChunks(
+  collection: CollectionName,
+  documents: DocumentsById,
+  indexes: readonly number[]
+): Map<number, Chunk> {
+  const chunks = new Map<number, Chunk>(
+    indexes.map((index) => [index, { collection, documents: {} }])
+  );
+  if (chunks.size === 0) return chunks;
+  for (const document of Object.values(documents)) {
     const chunk = chunks.get(getChunkIndex(collection, document.id));
     if (chunk) chunk.documents[document.id] = document;
   }
@@ -75,6 +82,8 @@ function getChangedChunks(
 export function createDocumentCache(storage: VersionedStorage): DocumentCache {
   const runExclusive = createMutex();
   let savedSnapshot = createEmptySnapshot();
+  /** Chunks that a failed save can have made different from `savedSnapshot`. */
+  const dirtyIndexes = new Map<CollectionName, number[]>();
 
   async function loadSnapshot(): Promise<ServerSnapshot> {
     const [chunks, syncedDate] = await Promise.all([
@@ -91,11 +100,16 @@ export function createDocumentCache(storage: VersionedStorage): DocumentCache {
 
   async function writeChanges(snapshot: ServerSnapshot): Promise<void> {
     for (const collection of COLLECTION_NAMES) {
-      const chunks = getChangedChunks(
-        collection,
-        savedSnapshot.documents[collection],
-        snapshot.documents[collection]
-      );
+      const documents = snapshot.documents[collection];
+      const chunks = buildChunks(collection, documents, [
+        ...(dirtyIndexes.get(collection) ?? []),
+        ...getChangedChunkIndexes(
+          collection,
+          savedSnapshot.documents[collection],
+          documents
+        ),
+      ]);
+      dirtyIndexes.set(collection, [...chunks.keys()]);
       for (const [index, chunk] of chunks) {
         await storage.writeValue(
           `${CHUNK_PREFIX}${collection}/${index}`,
@@ -107,6 +121,7 @@ export function createDocumentCache(storage: VersionedStorage): DocumentCache {
       await storage.writeValue(SYNCED_DATE_KEY, snapshot.syncedDate);
     }
     savedSnapshot = snapshot;
+    dirtyIndexes.clear();
   }
 
   return {

@@ -24,6 +24,8 @@ export interface OutboxStorage {
   addEntry(record: OutboxRecord): Promise<void>;
   setEntryStatus(sequence: number, status: OutboxStatus): Promise<void>;
   removeEntry(sequence: number): Promise<void>;
+  /** Ends all writes, because the user's next session reuses the sequence numbers. */
+  closeStorage(): void;
 }
 
 /** Loads the outbox. Each entry is one stored value, so adding it is atomic. */
@@ -37,8 +39,11 @@ export async function openOutboxStorage(
   const store = createStore<OutboxState>(() => ({ entries: storedEntries }));
   const runExclusive = createMutex();
   let lastSequence = storedEntries.at(-1)?.sequence ?? 0;
+  let isClosed = false;
 
   async function addEntry(record: OutboxRecord): Promise<void> {
+    if (isClosed)
+      throw new Error(`cannot add a ${record.kind} record to a closed outbox`);
     const now = clock.getNow().toISOString();
     const entry: OutboxEntry = {
       sequence: lastSequence + 1,
@@ -58,7 +63,7 @@ export async function openOutboxStorage(
   ): Promise<void> {
     const { entries } = store.getState();
     const entry = entries.find((candidate) => candidate.sequence === sequence);
-    if (!entry) return;
+    if (!entry || isClosed) return;
 
     const changedEntry = {
       ...entry,
@@ -76,6 +81,7 @@ export async function openOutboxStorage(
   }
 
   async function removeEntry(sequence: number): Promise<void> {
+    if (isClosed) return;
     await storage.removeValue(`${KEY_PREFIX}${sequence}`);
     store.setState(({ entries }) => ({
       entries: entries.filter((entry) => entry.sequence !== sequence),
@@ -88,5 +94,8 @@ export async function openOutboxStorage(
     setEntryStatus: (sequence, status) =>
       runExclusive(() => setEntryStatus(sequence, status)),
     removeEntry: (sequence) => runExclusive(() => removeEntry(sequence)),
+    closeStorage() {
+      isClosed = true;
+    },
   };
 }

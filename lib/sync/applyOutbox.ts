@@ -62,6 +62,12 @@ function applyRecord(
   ) {
     return documents;
   }
+  // The server keeps the first clock-out that it receives.
+  if (
+    record.kind === 'clock_out' &&
+    documents.shifts[record.shift_id]?.clock_out
+  )
+    return documents;
 
   const writtenDocuments = getRecordWrites(record).reduce(
     applyWrite,

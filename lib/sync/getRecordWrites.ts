@@ -60,3 +60,10 @@ export function getRecordWrites(record: OutboxRecord): DocumentWrite[] {
       }));
   }
 }
+
+/** Identifies the fields that `record` writes, whatever their values. */
+export function getFieldsKey(record: OutboxRecord): string {
+  return getRecordWrites(record)
+    .map(({ id, fields }) => `${id}:${Object.keys(fields).sort()}`)
+    .join();
+}

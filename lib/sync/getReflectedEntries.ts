@@ -4,17 +4,14 @@ import type { DocumentMaps } from '@/domain/database/collections';
 import { isStopEventCurrent } from '@/domain/stops/applyStopEvent';
 import { HOUR_MS } from '@/domain/time/durations';
 
-import { getRecordWrites } from './getRecordWrites';
+import { getFieldsKey } from './getRecordWrites';
 import { dependsOnEntry } from './outboxDependencies';
 import type { OutboxEntry, OutboxRecord } from './outboxTypes';
 
-/**
- * A delivered record that another phone overwrote, or that is outside the
- * synced range, never appears in the server data.
- */
+/** A delivered record outside the synced range never appears in the server data. */
 export const REFLECTION_TIMEOUT_MS = 12 * HOUR_MS;
 
-function isRecordReflected(
+export function isRecordReflected(
   documents: DocumentMaps,
   record: OutboxRecord
 ): boolean {
@@ -59,18 +56,11 @@ function isRecordReflected(
   }
 }
 
-/** Identifies the fields that `record` writes, whatever their values. */
-function getFieldsKey(record: OutboxRecord): string {
-  return getRecordWrites(record)
-    .map(({ id, fields }) => `${id}:${Object.keys(fields).sort()}`)
-    .join();
-}
-
-/** Returns the delivered entries that the server's `documents` make redundant, in order. */
+/** Returns the delivered entries that `documents`, received at `receivedAt`, make redundant. */
 export function getReflectedEntries(
   documents: DocumentMaps,
   entries: readonly OutboxEntry[],
-  now: Date
+  receivedAt: Date
 ): OutboxEntry[] {
   const deliveredEntries = entries.filter(
     (entry) => entry.status === 'delivered'
@@ -85,7 +75,7 @@ export function getReflectedEntries(
     const isOverwritten =
       lastEntriesByFields.get(getFieldsKey(entry.record)) !== entry;
     const hasTimedOut =
-      now.getTime() - Date.parse(entry.status_changed_at) >
+      receivedAt.getTime() - Date.parse(entry.status_changed_at) >
       REFLECTION_TIMEOUT_MS;
     // Without its clock-out entry, a retained clock-in would reopen the shift.
     const hasRetainedParent = retainedEntries.some((parent) =>

@@ -12,6 +12,7 @@ import {
   CLOCK_OUT_RECORD,
   INSPECTION_RECORD,
   POINTS_RECORD,
+  buildSettingsRecord,
 } from '@/test/outboxRecords';
 
 import { openOutbox } from './openOutbox';
@@ -86,6 +87,16 @@ describe('storage', () => {
     faults.failsReads = true;
 
     await expect(reopenOutbox()).rejects.toThrow('storage fault');
+  });
+
+  it("rejects a record after close, which the next session's entries would overwrite", async () => {
+    const { outbox } = await createOutboxFixture();
+
+    outbox.close();
+
+    await expect(outbox.enqueueRecord(INSPECTION_RECORD)).rejects.toThrow(
+      'closed outbox'
+    );
   });
 
   it('keeps sending when the disk is full', async () => {
@@ -237,4 +248,17 @@ describe('refused records', () => {
       { record: INSPECTION_RECORD },
     ]);
   });
+});
+
+it('does not send an older value over a newer one that was delivered', async () => {
+  const { backend, outbox, enqueueRecords } = await createOutboxFixture();
+  backend.writeDocuments.mockRejectedValueOnce(REJECTED_ERROR);
+  await enqueueRecords(buildSettingsRecord(false), buildSettingsRecord(true));
+
+  await outbox.retryRefused();
+  await flushTasks();
+
+  expect(backend.writeDocuments.mock.lastCall[0]).toMatchObject([
+    { fields: { notifications_enabled: true } },
+  ]);
 });

@@ -14,6 +14,7 @@ import {
 import { logError } from '@/lib/utils/logError';
 
 import { getBackoffDelayMs } from './getBackoffDelayMs';
+import { getFieldsKey } from './getRecordWrites';
 import { dependsOnEntry } from './outboxDependencies';
 import type { OutboxEntry, OutboxRecord, OutboxStatus } from './outboxTypes';
 import { sendRecord } from './sendRecord';
@@ -47,7 +48,7 @@ export async function openOutbox({
   deviceStatus,
   storage,
 }: OutboxOptions): Promise<Outbox> {
-  const { store, addEntry, setEntryStatus, removeEntry } =
+  const { store, addEntry, setEntryStatus, removeEntry, closeStorage } =
     await openOutboxStorage(storage, clock);
   let activeRun: Promise<void> | null = null;
   let cancelRetry: CancelTimer | null = null;
@@ -74,7 +75,17 @@ export async function openOutbox({
     return true;
   }
 
+  /** A retry, or a resend after a failed status write, can follow a newer value. */
+  function isOverwritten({ sequence, record }: OutboxEntry): boolean {
+    return getEntries('delivered').some(
+      (other) =>
+        other.sequence > sequence &&
+        getFieldsKey(other.record) === getFieldsKey(record)
+    );
+  }
+
   async function sendEntry(entry: OutboxEntry): Promise<OutboxStatus> {
+    if (isOverwritten(entry)) return 'delivered';
     const hasRefusedParent = getEntries('refused').some((parent) =>
       dependsOnEntry(entry, parent)
     );
@@ -136,6 +147,7 @@ export async function openOutbox({
     },
     close() {
       isClosed = true;
+      closeStorage();
       cancelRetry?.();
       unsubscribe();
     },

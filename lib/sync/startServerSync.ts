@@ -26,8 +26,8 @@ export interface ServerSync {
   store: StoreApi<ServerSnapshot>;
   /** Moves the synced range. */
   setRange(profile: Profile, today: CalendarDate): void;
-  /** Returns whether the server has answered every current query. */
-  hasAllResults(): boolean;
+  /** Returns when the data in `store` arrived, or null until every query is answered. */
+  getReceivedTime(): Date | null;
   close(): void;
 }
 
@@ -53,6 +53,21 @@ function rebuildCollections(
   return { ...cachedDocuments, ...Object.fromEntries(rebuiltEntries) };
 }
 
+/** Prefers the cache, whose failed writes are retried, unless the account's access changed. */
+function addProfile(
+  documents: DocumentMaps,
+  { user, company }: Profile
+): DocumentMaps {
+  const cachedUser = documents.users[user.id];
+  const isCacheCurrent =
+    cachedUser?.active &&
+    cachedUser.role === user.role &&
+    company.id in documents.companies;
+  return isCacheCurrent
+    ? documents
+    : mergeDocuments(documents, { users: [user], companies: [company] });
+}
+
 /** Keeps `cachedSnapshot` up to date with the server for the user in `profile`. */
 export function startServerSync(
   services: { backend: Backend; clock: Clock },
@@ -61,10 +76,7 @@ export function startServerSync(
 ): ServerSync {
   const store = createStore<ServerSnapshot>(() => ({
     ...cachedSnapshot,
-    documents: mergeDocuments(cachedSnapshot.documents, {
-      users: [user],
-      companies: [company],
-    }),
+    documents: addProfile(cachedSnapshot.documents, { user, company }),
   }));
   const rangeSubscriptions = createQuerySubscriptions(
     services,
@@ -77,12 +89,14 @@ export function startServerSync(
   const changedCollections = new Set<CollectionName>();
   let range: { date: CalendarDate; queries: Query[] } | null = null;
   let cancelPublish: CancelTimer | null = null;
+  let receivedAt: Date | null = null;
 
   // One server transaction reaches each listener in a separate task. The timer
   // runs after all of them, so a document that moves between two queries is
   // never absent.
   function schedulePublish(collection: CollectionName): void {
     changedCollections.add(collection);
+    receivedAt = services.clock.getNow();
     cancelPublish ??= services.clock.setTimer(publishResults, 0);
   }
 
@@ -132,8 +146,10 @@ export function startServerSync(
 
   return {
     store,
-    hasAllResults: () =>
-      rangeSubscriptions.hasAllResults() && changedCollections.size === 0,
+    getReceivedTime: () =>
+      rangeSubscriptions.hasAllResults() && changedCollections.size === 0
+        ? receivedAt
+        : null,
     setRange(profile, today) {
       range = { date: today, queries: getRangeQueries(profile, today) };
       rangeSubscriptions.setQueries(range.queries);

@@ -30,20 +30,20 @@ export function startSnapshotPersistence({
   serverSync,
 }: PersistenceOptions): Unsubscribe {
   let cancelTimer: CancelTimer | null = null;
-  let isStopped = false;
 
   async function persistSnapshot(): Promise<void> {
     const snapshot = serverSync.store.getState();
-    const reflectedEntries = serverSync.hasAllResults()
+    const receivedAt = serverSync.getReceivedTime();
+    const reflectedEntries = receivedAt
       ? getReflectedEntries(
           snapshot.documents,
           outbox.store.getState().entries,
-          clock.getNow()
+          receivedAt
         )
       : [];
     await cache.saveSnapshot(snapshot);
     for (const entry of reflectedEntries) {
-      if (!isStopped) await outbox.removeEntry(entry.sequence);
+      await outbox.removeEntry(entry.sequence);
     }
   }
 
@@ -64,7 +64,6 @@ export function startSnapshotPersistence({
     deviceStatus.subscribe(persistNow),
   ];
   return () => {
-    isStopped = true;
     cancelTimer?.();
     unsubscribes.forEach((unsubscribe) => unsubscribe());
   };
