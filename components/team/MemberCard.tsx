@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
-import IconVideo from '@tabler/icons-react-native/IconVideo';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
@@ -16,6 +15,8 @@ import { useSession } from '@/contexts/sessionContext';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import type { User } from '@/domain/users/types';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+
+import { PendingVideosBadge } from './PendingVideosBadge';
 
 interface MemberCardProps {
   member: User;
@@ -59,14 +60,7 @@ export function MemberCard({ member }: MemberCardProps): ReactElement {
               label={t('team.status.clockedIn')}
             />
           )}
-          {pendingVideoCount > 0 && (
-            <Badge
-              icon={IconVideo}
-              label={t('team.status.pendingVideos', {
-                count: pendingVideoCount,
-              })}
-            />
-          )}
+          <PendingVideosBadge count={pendingVideoCount} />
         </BadgeRow>
       )}
     </Card>

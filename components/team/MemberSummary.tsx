@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
-import IconVideo from '@tabler/icons-react-native/IconVideo';
 import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
@@ -18,6 +17,8 @@ import { RoundAction } from '@/components/ui/RoundAction';
 import { spacing } from '@/constants/theme';
 import type { User } from '@/domain/users/types';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+
+import { PendingVideosBadge } from './PendingVideosBadge';
 
 interface MemberSummaryProps {
   member: User;
@@ -51,14 +52,7 @@ export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
               tone="neutral"
               label={t(`common.roles.${member.role}`)}
             />
-            {pendingVideoCount > 0 && (
-              <Badge
-                icon={IconVideo}
-                label={t('team.status.pendingVideos', {
-                  count: pendingVideoCount,
-                })}
-              />
-            )}
+            <PendingVideosBadge count={pendingVideoCount} />
           </BadgeRow>
         </View>
       </View>
