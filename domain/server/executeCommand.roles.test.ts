@@ -6,10 +6,13 @@ import { executeCommand } from './executeCommand';
 
 const DRIVER = ['driver'];
 const OFFICE = ['office', 'owner'];
+const OWNER = ['owner'];
 const EVERY_ROLE = ['driver', 'office', 'owner'];
 
 const COMMAND_ROLES = {
   addCarts: OFFICE,
+  addMember: OWNER,
+  assignStops: OFFICE,
   cancelBooking: OFFICE,
   claimStop: DRIVER,
   closeStop: OFFICE,
@@ -18,14 +21,22 @@ const COMMAND_ROLES = {
   createVideoUpload: EVERY_ROLE,
   deleteBooking: OFFICE,
   getPlaybackUrl: EVERY_ROLE,
+  publishStops: OFFICE,
   releaseStop: DRIVER,
+  reopenPickup: OFFICE,
+  reorderRoute: OFFICE,
   replaceCart: OFFICE,
   rescheduleStop: OFFICE,
+  resolveAlert: OFFICE,
   saveBooking: OFFICE,
+  saveCompanySettings: OWNER,
+  saveOwnProfile: EVERY_ROLE,
   saveTruck: OFFICE,
   setCartRetired: OFFICE,
   setCartStatus: OFFICE,
+  setMemberActive: OWNER,
   updateCart: OFFICE,
+  updateMember: OWNER,
 };
 
 /** Runs the command with no input, which fails validation after authorization. */
