@@ -9,5 +9,7 @@ export function createStandInFileSharing(): FileSharing {
       link.download = fileName;
       link.click();
     },
+    // A download leaves no copy in the page.
+    deleteSharedFiles: async () => {},
   };
 }

@@ -96,7 +96,12 @@ export async function driveTruck(
   session: Session,
   getDestination: (start: Coordinates) => Coordinates
 ): Promise<void> {
-  const startFix = getStartFix(session);
+  const recordedFix = getStartFix(session);
+  // Fixes carry the phone's time, from which the demo's clock can be offset.
+  const ageMs =
+    session.services.clock.getNow().getTime() -
+    Date.parse(recordedFix.recorded_at);
+  const startFix = createFix(recordedFix, Date.now() - ageMs);
   simulatedTruck.setState({ isDriving: true });
   try {
     for (const fix of planDrive(startFix, getDestination(startFix))) {

@@ -5,5 +5,8 @@ export function createFakeFileSharing() {
     async shareCsv(fileName, content) {
       sharedFiles.push({ fileName, content });
     },
+    async deleteSharedFiles() {
+      sharedFiles.length = 0;
+    },
   };
 }
