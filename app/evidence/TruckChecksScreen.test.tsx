@@ -33,9 +33,9 @@ describe('TruckChecks', () => {
   it('names the driver and the failed items', async () => {
     await renderTruckChecks();
 
-    expect(
-      screen.getByRole('button', { name: /^Truck 1 ·/ })
-    ).toHaveTextContent(/Marcus Reed.*Lights/);
+    expect(screen.getByRole('button', { name: /· Truck 1/ })).toHaveTextContent(
+      /Marcus Reed.*Lights/
+    );
   });
 
   it('filters by truck', async () => {

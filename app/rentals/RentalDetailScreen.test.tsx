@@ -61,7 +61,7 @@ describe('evidence', () => {
 
     expect(screen.getByText('Extra evidence')).toBeOnTheScreen();
     expect(
-      screen.getByRole('button', { name: /Cart 42 · Check In/ })
+      screen.getByRole('button', { name: /Check In · Cart 42/ })
     ).toHaveTextContent(/Damage/);
   });
 

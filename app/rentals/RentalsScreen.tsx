@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { TodayRentalList } from '@/components/rentals/TodayRentalList';
 import { WeekCalendar } from '@/components/rentals/WeekCalendar';
 import { WeekNavigator } from '@/components/rentals/WeekNavigator';
@@ -73,6 +74,12 @@ export function RentalsScreen(): ReactElement {
             <WeekNavigator
               weekStart={weekStart}
               onChange={setSelectedWeekStart}
+            />
+          )}
+          {view === 'week' && (
+            <PartialDataBanner
+              loadState={weekResult}
+              message={t('rentals.week.partial')}
             />
           )}
         </>

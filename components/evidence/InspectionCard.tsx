@@ -49,7 +49,7 @@ export function InspectionCard({
           />
         }
         title={
-          title ?? `${subject} · ${t(`inspections.kind.${inspection.kind}`)}`
+          title ?? `${t(`inspections.kind.${inspection.kind}`)} · ${subject}`
         }
         subtitle={`${formatInstant(inspection.completed_at)} · ${formatUser(inspection.user_id, 'driver')}`}
       >

@@ -4,13 +4,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { StopStatusBadge } from '@/components/route/StopStatusBadge';
-import { formatStopSchedule } from '@/components/route/formatStopSchedule';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Caption } from '@/components/ui/Caption';
 import type { Inspection } from '@/domain/inspections/types';
 import type { Stop, StopType } from '@/domain/stops/types';
+import { formatWindow } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import type { LoadStatus } from '@/hooks/useLoadState';
+import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 import { EvidenceTile } from './EvidenceTile';
 import { InspectionTile } from './InspectionTile';
@@ -71,7 +72,7 @@ export function StopEvidenceTile({
         <Caption numberOfLines={3}>{stop.close_reason}</Caption>
       ) : (
         <>
-          <Caption>{`${formatStopSchedule(stop, today)}\n${stop.driver_id ? formatUser(stop.driver_id, 'driver') : t('evidence.unassigned')}`}</Caption>
+          <Caption>{`${formatRelativeDate(stop.date, today)}, ${formatWindow(stop.window_start, stop.window_end, 'compact')}\n${stop.driver_id ? formatUser(stop.driver_id, 'driver') : t('evidence.unassigned')}`}</Caption>
           <BadgeRow>
             <StopStatusBadge stop={stop} />
           </BadgeRow>

@@ -7,7 +7,6 @@ import { BookingCard } from '@/components/bookings/BookingCard';
 import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { CartActionsButton } from '@/components/rentals/CartActionsButton';
 import { Caption } from '@/components/ui/Caption';
-import { Card } from '@/components/ui/Card';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';

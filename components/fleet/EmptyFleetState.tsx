@@ -18,20 +18,23 @@ export function EmptyFleetState(): ReactElement {
 
   return (
     <LoadGuard {...loadState}>
-      <SetupGuide />
-      <EmptyState
-        title={t('fleet.empty.title')}
-        message={t(hasOfficeRole ? 'fleet.empty.office' : 'fleet.empty.driver')}
-        action={
-          hasOfficeRole
-            ? {
-                label: t('fleet.addCarts'),
-                icon: IconPlus,
-                onPress: () => navigation.navigate('CartForm'),
-              }
-            : undefined
-        }
-      />
+      <SetupGuide>
+        <EmptyState
+          title={t('fleet.empty.title')}
+          message={t(
+            hasOfficeRole ? 'fleet.empty.office' : 'fleet.empty.driver'
+          )}
+          action={
+            hasOfficeRole
+              ? {
+                  label: t('fleet.addCarts'),
+                  icon: IconPlus,
+                  onPress: () => navigation.navigate('CartForm'),
+                }
+              : undefined
+          }
+        />
+      </SetupGuide>
     </LoadGuard>
   );
 }

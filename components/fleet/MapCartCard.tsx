@@ -5,6 +5,7 @@ import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import { useTranslation } from 'react-i18next';
 
+import { formatBookingDates } from '@/components/bookings/formatBooking';
 import { useLinks } from '@/components/links/useLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -52,7 +53,7 @@ export function MapCartCard({
       <CartSummaryRow
         cart={cart}
         subtitle={
-          isCompact && rental ? formatRentalEnd(rental, today) : undefined
+          isCompact && rental ? formatBookingDates(rental, today) : undefined
         }
         onPress={openCart}
       />

@@ -107,8 +107,7 @@ export function TodayRentalList({
               onClear={onClearSearch}
             />
           ) : (
-            <>
-              <SetupGuide />
+            <SetupGuide>
               <EmptyState
                 title={t('rentals.empty.title')}
                 message={t('rentals.empty.message')}
@@ -117,7 +116,7 @@ export function TodayRentalList({
                   onPress: onShowWeek,
                 }}
               />
-            </>
+            </SetupGuide>
           )}
         </LoadGuard>
       }

@@ -2,9 +2,6 @@ import { type ReactElement, useRef } from 'react';
 
 import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
@@ -22,7 +19,6 @@ export function WeekCalendar({
   weekStart,
   result,
 }: WeekCalendarProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const scrollRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -38,10 +34,6 @@ export function WeekCalendar({
 
   return (
     <ScrollBody ref={scrollRef}>
-      <PartialDataBanner
-        loadState={result}
-        message={t('rentals.week.partial')}
-      />
       <View aria-busy={result.status === 'loading'}>
         {dates.map((date) => (
           <WeekDayRow

@@ -1,4 +1,3 @@
-import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { Video } from '@/domain/videos/types';
 
@@ -15,6 +14,12 @@ const openFinishedRental = createScreenStep(
   'RentalDetail',
   FINISHED_RENTAL,
   'Checked in'
+);
+
+const openVideo = createScreenStep(
+  'InspectionDetail',
+  CHECK_OUT,
+  'Recorded in the app'
 );
 
 function changeVideos(
@@ -127,11 +132,7 @@ const ownerScenarios: ScreenshotScenario[] = [
   {
     name: 'video',
     hasSmallVariant: true,
-    prepareScreen: createScreenStep(
-      'InspectionDetail',
-      CHECK_OUT,
-      'Recorded in the app'
-    ),
+    prepareScreen: openVideo,
   },
   {
     name: 'video-pending',
@@ -158,11 +159,7 @@ const ownerScenarios: ScreenshotScenario[] = [
   {
     name: 'video-error',
     async prepareScreen(page) {
-      await createScreenStep(
-        'InspectionDetail',
-        CHECK_OUT,
-        'Recorded in the app'
-      )(page);
+      await openVideo(page);
       await page.locator('video').dispatchEvent('error', { bubbles: false });
       await waitForText(page, 'Couldn’t play');
     },
@@ -170,10 +167,10 @@ const ownerScenarios: ScreenshotScenario[] = [
   {
     name: 'video-offline',
     async prepareScreen(page) {
-      await openFinishedRental(page);
-      await waitForText(page, 'Damage');
+      await openVideo(page);
+      await page.locator('video').waitFor();
       await setSignal(page, false);
-      await tapButton(page, /^Pickup video/);
+      await page.locator('video').dispatchEvent('error', { bubbles: false });
       await waitForText(page, 'No signal');
     },
   },

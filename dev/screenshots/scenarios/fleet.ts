@@ -54,7 +54,7 @@ export const scenarios: ScreenshotScenario[] = [
   },
   {
     name: 'empty',
-    user: 'owner',
+    user: 'office',
     company: 'empty',
     prepareScreen: createTabStep(['Fleet'], 'No carts yet'),
   },

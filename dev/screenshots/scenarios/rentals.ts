@@ -23,7 +23,7 @@ export const scenarios: ScreenshotScenario[] = [
   buildSearchScenario('no-results', 'zanzibar'),
   {
     name: 'empty',
-    user: 'owner',
+    user: 'office',
     company: 'empty',
     prepareScreen: createTabStep(['Rentals'], 'No rentals today'),
   },
@@ -51,8 +51,8 @@ export const scenarios: ScreenshotScenario[] = [
         .map((booking, index) => ({
           ...booking,
           id: `busy-${index}`,
-          start_date: index % 2 === 0 ? '2027-07-04' : '2027-06-27',
-          end_date: index % 2 === 0 ? '2027-07-11' : '2027-07-04',
+          start_date: index % 2 === 0 ? '2027-07-10' : '2027-07-03',
+          end_date: index % 2 === 0 ? '2027-07-17' : '2027-07-10',
         })),
       stops: [],
     }),
