@@ -1,5 +1,6 @@
 import { getStopSchedule } from '@/domain/bookings/bookingSchedule';
 import { deriveBookingState } from '@/domain/bookings/deriveBookingState';
+import type { Rental } from '@/domain/bookings/loadRental';
 import { createBookingStop } from '@/domain/bookings/planBookingStops';
 import type { Booking } from '@/domain/bookings/types';
 import type { Company } from '@/domain/company/types';
@@ -88,6 +89,38 @@ function findCollectionTime(
 }
 
 /**
+ * Returns what `completion` does to the cart, given the resulting `rental`. A
+ * drop-off can arrive, or be completed, after its pickup. In neither order may
+ * the cart stay rented once the booking no longer holds it.
+ */
+function getHandover(
+  target: CompletionTarget,
+  { booking, stops }: Rental,
+  { completed_at }: Completion
+): Pick<CartHandover, 'type' | 'completed_at'> | null {
+  const { id: cartId, status_changed_at: changedAt } = target.cart;
+  const isHeld = booking.held_cart_ids.includes(cartId);
+
+  if (target.stop.type === 'pickup') {
+    const hasLaterDropoff =
+      changedAt > completed_at &&
+      stops.some(
+        (stop) => stop.type === 'dropoff' && stop.completed_at === changedAt
+      );
+    return {
+      type: 'pickup',
+      completed_at: hasLaterDropoff && !isHeld ? changedAt : completed_at,
+    };
+  }
+
+  const collectedAt = findCollectionTime(target, stops, cartId);
+  if (!collectedAt) return isHeld ? { type: 'dropoff', completed_at } : null;
+  return collectedAt === changedAt
+    ? null
+    : { type: 'pickup', completed_at: collectedAt };
+}
+
+/**
  * Returns the documents that change when `target.stop` is completed. A stop
  * that is already done changes nothing; any other stop becomes done.
  */
@@ -113,28 +146,24 @@ export function completeStop(
   const uncollectedCartIds = rental.booking.uncollected_cart_ids.filter(
     (cartId) => !findCollectionTime(target, stops, cartId)
   );
-
-  // A late drop-off must not mark a cart as rented after its pickup was closed.
-  const collectedAt =
-    stop.type === 'dropoff' && findCollectionTime(target, stops, cart.id);
-  const handover: CartHandover = collectedAt
-    ? { type: 'pickup', completed_at: collectedAt, lat, lng }
-    : { type: stop.type, completed_at: completion.completed_at, lat, lng };
-  const movedCart =
-    collectedAt === cart.status_changed_at
-      ? cart
-      : moveCart(cart, handover, target);
+  const nextBooking = deriveBookingState(
+    { ...rental.booking, uncollected_cart_ids: uncollectedCartIds },
+    stops
+  );
+  const handover = getHandover(
+    target,
+    { booking: nextBooking, stops },
+    completion
+  );
+  const movedCart = handover
+    ? moveCart(cart, { ...handover, lat, lng }, target)
+    : cart;
 
   return {
     stops: replaceStops(bookingStops, ...stops).filter(
       (other) => !bookingStops.includes(other)
     ),
     carts: movedCart === cart ? [] : [movedCart],
-    bookings: [
-      deriveBookingState(
-        { ...rental.booking, uncollected_cart_ids: uncollectedCartIds },
-        stops
-      ),
-    ],
+    bookings: [nextBooking],
   };
 }

@@ -20,6 +20,21 @@ const CANCELED_STOPS = [
   buildPickupStop({ status: 'canceled', driver_id: 'driver-2' }),
 ];
 
+describe('a forgotten Check In that is completed after the Check Out', () => {
+  const checkin = buildInspection({ completed_at: '2027-07-17T16:00:00.000Z' });
+
+  it.each([
+    ['first', [checkin, buildCheckout()]],
+    ['last', [buildCheckout(), checkin]],
+  ])('leaves the cart available when it arrives %s', async (_, inspections) => {
+    const server = createInspectionServer();
+
+    await server.receiveInspections(...inspections);
+
+    expect(server.getDocument('carts', 'cart-42').status).toBe('available');
+  });
+});
+
 describe('the stop changed before the inspection arrived', () => {
   it.each([
     ['reassigned', buildAssignedStop({ driver_id: 'driver-2' })],
