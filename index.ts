@@ -24,6 +24,7 @@ import { createShiftReminder } from '@/lib/device/createShiftReminder';
 import { createVideoCapture } from '@/lib/device/createVideoCapture';
 import { createVideoFiles } from '@/lib/device/createVideoFiles';
 import { getSampleVideoUri } from '@/lib/device/getSampleVideoUri';
+import { setNativeColorScheme } from '@/lib/device/setNativeColorScheme';
 import { connectFirebase } from '@/lib/firebase/connectFirebase';
 import { createPhonePersistence } from '@/lib/firebase/createPhonePersistence';
 import type { AppServices } from '@/lib/services/appServices';
@@ -54,6 +55,7 @@ const services: AppServices = {
   shiftReminder: createShiftReminder(),
   push: createPushService(),
   fileSharing: createFileSharing(),
+  setNativeColorScheme,
   views: {
     DateTimePicker: DeviceDateTimePicker,
     FleetMap: createDeviceFleetMap(config.map),

@@ -34,7 +34,7 @@ const ThemeChoiceContext = createContext<ThemeChoiceState | null>(null);
 export function ThemeChoiceProvider({
   children,
 }: ThemeChoiceProviderProps): ReactElement | null {
-  const { keyValueStorage } = useAppRuntime().services;
+  const { keyValueStorage, setNativeColorScheme } = useAppRuntime().services;
   const [storage] = useState(() =>
     createVersionedStorage(keyValueStorage, 'app')
   );
@@ -46,6 +46,10 @@ export function ThemeChoiceProvider({
       .catch(logError)
       .then((storedChoice) => setChoice(storedChoice ?? 'system'));
   }, [storage]);
+
+  useEffect(() => {
+    if (choice) setNativeColorScheme(choice);
+  }, [choice, setNativeColorScheme]);
 
   function saveChoice(nextChoice: ThemeChoice): Promise<void> {
     setChoice(nextChoice);

@@ -52,6 +52,15 @@ describe('Settings', () => {
     );
   });
 
+  it('applies the chosen theme to native dialogs', async () => {
+    const setNativeColorScheme = jest.fn();
+    await openSettings({ services: { setNativeColorScheme } });
+
+    await pressByRole('tab', 'Dark');
+
+    expect(setNativeColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
   it('keeps the chosen theme after a restart', async () => {
     const app = await openSettings();
 

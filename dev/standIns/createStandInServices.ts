@@ -43,6 +43,8 @@ export function createStandInServices(): Omit<AppServices, 'server'> {
     shiftReminder: createStandInShiftReminder(),
     push: createStandInPushService(),
     fileSharing: createStandInFileSharing(),
+    // The preview shows no system dialogs.
+    setNativeColorScheme: () => {},
     views: {
       DateTimePicker: StandInDateTimePicker,
       FleetMap: StandInFleetMap,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { ColorScheme } from '@/constants/theme';
 import type { Clock } from '@/domain/services/clock';
 
 import type { ServerConnection } from './authService';
@@ -50,5 +51,7 @@ export interface AppServices {
   shiftReminder: ShiftReminder;
   push: PushService;
   fileSharing: FileSharing;
+  /** Themes what the system draws in the app, such as date pickers. */
+  setNativeColorScheme: (choice: ColorScheme | 'system') => void;
   views: NativeViews;
 }

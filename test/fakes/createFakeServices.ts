@@ -57,6 +57,7 @@ export function createFakeServices(server, overrides = {}) {
     shiftReminder: createFakeShiftReminder(),
     push: createStandInPushService(),
     fileSharing: createFakeFileSharing(),
+    setNativeColorScheme: () => {},
     ...overrides,
   };
 }
