@@ -1,6 +1,7 @@
 import { METERS_PER_MILE } from '@/domain/geo/distance';
 import type { LocationPoint } from '@/domain/shifts/types';
 
+import { createRandom } from './createRandom';
 import { buildFix } from './tracks';
 
 const ACCELERATION_M_PER_S2 = 1.5;
@@ -21,15 +22,6 @@ interface DriveOptions {
   profile: (typeof ROAD_PROFILES)['town'];
   intervalS: number;
   seed?: number;
-}
-
-/** The Park-Miller generator, so that a seed always gives the same drive. */
-function createRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
 }
 
 /** Simulates at least 50 miles, and returns the noisy fixes with the true distance. */
