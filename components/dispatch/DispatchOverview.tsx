@@ -49,16 +49,18 @@ export function DispatchOverview({ day }: DispatchOverviewProps): ReactElement {
   function renderOpenStopsHeader(): ReactElement {
     if (day.stops.length === 0) {
       return (
-        <EmptyState
-          title={t(
-            day.isToday ? 'dispatch.empty.todayTitle' : 'dispatch.empty.title'
-          )}
-          message={t('dispatch.empty.message')}
-          action={{
-            label: t('dispatch.empty.action'),
-            onPress: () => navigation.navigate('BookingForm'),
-          }}
-        />
+        <SetupGuide>
+          <EmptyState
+            title={t(
+              day.isToday ? 'dispatch.empty.todayTitle' : 'dispatch.empty.title'
+            )}
+            message={t('dispatch.empty.message')}
+            action={{
+              label: t('dispatch.empty.action'),
+              onPress: () => navigation.navigate('BookingForm'),
+            }}
+          />
+        </SetupGuide>
       );
     }
     if (day.openStops.length === 0)
@@ -99,7 +101,6 @@ export function DispatchOverview({ day }: DispatchOverviewProps): ReactElement {
               setHeaderHeight(nativeEvent.layout.height)
             }
           >
-            <SetupGuide />
             <DispatchTiles day={day} />
             {renderOpenStopsHeader()}
           </View>

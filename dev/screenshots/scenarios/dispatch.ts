@@ -94,6 +94,12 @@ const officeScenarios: ScreenshotScenario[] = [
     prepareScreen: waitForTiles,
   },
   {
+    name: 'new-company',
+    user: 'owner',
+    company: 'empty',
+    prepareScreen: (page) => page.getByRole('tab', { name: 'Dispatch' }).tap(),
+  },
+  {
     name: 'loading',
     fault: 'stalled',
     prepareScreen: (page) => page.getByRole('progressbar').waitFor(),
