@@ -94,7 +94,9 @@ export function filterShiftPoints(
   const startMs = Date.parse(getShiftStart(shift));
   const endMs = Math.min(
     Date.parse(shift.clock_in) + MAX_RECORDING_MS,
-    end ? Date.parse(end) : Infinity
+    end ? Date.parse(end) : Infinity,
+    // A correction can extend the paid time, but not the recording.
+    shift.clock_out ? Date.parse(shift.clock_out) : Infinity
   );
   return points.filter((point) => {
     const timeMs = Date.parse(point.recorded_at);

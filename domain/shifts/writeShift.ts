@@ -27,8 +27,14 @@ function deriveStatus(shift: Shift, now: Date): ShiftStatus {
 /** Returns whether the server-only fields of `shift` disagree with its times. */
 export function isShiftOutdated(shift: Shift, now: Date): boolean {
   const { open, minutes, flag } = deriveStatus(shift, now);
+  const countsPointAfterClockOut =
+    shift.clock_out !== null &&
+    (shift.odometer?.last_point_at ?? '') > shift.clock_out;
   return (
-    shift.open !== open || shift.minutes !== minutes || shift.flag !== flag
+    shift.open !== open ||
+    shift.minutes !== minutes ||
+    shift.flag !== flag ||
+    countsPointAfterClockOut
   );
 }
 

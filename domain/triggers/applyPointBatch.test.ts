@@ -37,6 +37,18 @@ it('corrects the total of a closed shift when an earlier batch arrives late', as
   expect(shift.miles).toBe(2);
 });
 
+it('counts no point after the clock-out when a correction ends later', async () => {
+  const shift = await applyBatches(
+    {
+      clock_out: DRIVE[24].recorded_at,
+      corrections: [{ clock_in: NOW, clock_out: '2027-07-10T15:00:00.000Z' }],
+    },
+    buildPointBatch({ points: DRIVE })
+  );
+
+  expect(shift.miles).toBe(1);
+});
+
 it('counts points that were sent in two batches once', async () => {
   const shift = await applyBatches(
     {},

@@ -164,3 +164,21 @@ describe('a second clock-in', () => {
     ]);
   });
 });
+
+it('removes miles after a clock-out that arrives once the shift is corrected', async () => {
+  const drive = buildDrive({ miles: 2 });
+  const server = createTestServer({
+    points: [buildPointBatch({ points: drive })],
+  });
+  const corrections = [
+    { clock_in: NOW, clock_out: '2027-07-10T15:00:00.000Z' },
+  ];
+  await deliverShift(server, buildShift({ clock_in: NOW, corrections }));
+
+  await deliverShift(server, {
+    id: 'shift-1',
+    clock_out: drive[24].recorded_at,
+  });
+
+  expect((await server.database.get('shifts', 'shift-1')).miles).toBe(1);
+});
