@@ -62,3 +62,15 @@ it.each([
   expect(await claimStop(context, INPUT)).toEqual({ ok: false, code });
   expect(context.database.listDocuments('stops')).toEqual(stops);
 });
+
+it('returns forbidden when the caller was deactivated after the request began', async () => {
+  const context = createTestContext({ stops: [buildStop()] });
+  await context.database.runTransaction(async (transaction) =>
+    transaction.update('users', 'driver-1', { active: false })
+  );
+
+  expect(await claimStop(context, INPUT)).toEqual({
+    ok: false,
+    code: 'forbidden',
+  });
+});

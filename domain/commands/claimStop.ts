@@ -2,6 +2,7 @@ import { object } from 'yup';
 
 import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
 import { idSchema } from '@/domain/database/idSchema';
+import { isActiveDriver } from '@/domain/dispatch/assignment';
 import { queryDriverStops } from '@/domain/queries/routeQueries';
 import {
   type CommandContext,
@@ -14,6 +15,7 @@ import { insertStopsByWindow } from '@/domain/stops/routeOrder';
 type ClaimStopResult =
   | { ok: true }
   | { ok: false; code: 'stop_already_claimed' | 'stop_canceled' | 'stop_done' }
+  | { ok: false; code: 'forbidden' }
   | NotFound;
 
 /** Assigns an open stop to the caller. Succeeds when it is already theirs. */
@@ -29,6 +31,10 @@ export function claimStop(
       input.stop_id
     );
     if (!stop) return NOT_FOUND;
+    // A concurrent deactivation reopens only the stops that the driver has by then.
+    const driver = await transaction.get('users', caller.id);
+    if (!driver || !isActiveDriver(driver))
+      return { ok: false, code: 'forbidden' };
     if (stop.status === 'canceled') return { ok: false, code: 'stop_canceled' };
     if (stop.status === 'done') return { ok: false, code: 'stop_done' };
     if (stop.driver_id === caller.id) return { ok: true };
