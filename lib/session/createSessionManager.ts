@@ -70,6 +70,8 @@ export function createSessionManager(services: AppServices): SessionManager {
     if (!profile || !server) {
       setState({ status: 'signed_out', reason: null });
       services.location.stopUpdates().catch(logError);
+      services.lockScreen.setContent(null).catch(logError);
+      services.fileSharing.deleteSharedFiles().catch(logError);
       return;
     }
 
@@ -133,7 +135,11 @@ export function createSessionManager(services: AppServices): SessionManager {
         ];
     demo = null;
     setState({ status: 'signed_out', reason });
-    await Promise.all([...cleanups, closedSession?.tracker.stopRecording()]);
+    await Promise.all([
+      ...cleanups,
+      closedSession?.tracker.stopRecording(),
+      services.fileSharing.deleteSharedFiles(),
+    ]);
   }
 
   async function signIn(
