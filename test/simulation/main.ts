@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { SECOND_MS } from '@/domain/time/durations';
 
-import { runSimulation } from './runSimulation';
+import { DEFAULT_MAX_ACTION_COUNT, runSimulation } from './runSimulation';
 
 const PROGRESS_INTERVAL_DAYS = 500;
 const COUNTED_COLLECTIONS = ['inspections', 'shifts', 'points', 'alerts'];
@@ -28,17 +28,20 @@ async function runCommand() {
   const { values } = parseArgs({
     options: {
       days: { type: 'string', default: '1000' },
+      actions: { type: 'string', default: String(DEFAULT_MAX_ACTION_COUNT) },
       seed: { type: 'string', default: String(randomInt(1, 1_000_000)) },
     },
   });
   const dayCount = parsePositiveInteger('days', values.days);
   const seed = parsePositiveInteger('seed', values.seed);
+  const maxActionCount = parsePositiveInteger('actions', values.actions);
   const totals = { days: 0, faults: 0 };
 
   console.log(`Simulating ${dayCount} days with seed ${seed}.`);
   await runSimulation({
     dayCount,
     seed,
+    maxActionCount,
     onDayPassed(simulation) {
       addDayTotals(totals, simulation);
       if (totals.days % PROGRESS_INTERVAL_DAYS === 0)

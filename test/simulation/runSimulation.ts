@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
-import { dayArbitrary } from './dayArbitrary';
+import { createDayArbitrary } from './createDayArbitrary';
 import { simulateDay } from './simulateDay';
+
+export const DEFAULT_MAX_ACTION_COUNT = 40;
 
 /**
  * Simulates the `dayCount` days that `seed` determines. Rejects for the first
@@ -13,14 +15,18 @@ import { simulateDay } from './simulateDay';
 export async function runSimulation({
   dayCount,
   seed,
+  maxActionCount = DEFAULT_MAX_ACTION_COUNT,
   mutations = {},
   shouldShrink = true,
   onDayPassed,
 }) {
-  const property = fc.asyncProperty(dayArbitrary, async (day) => {
-    const simulation = await simulateDay(day, mutations);
-    onDayPassed?.(simulation);
-  });
+  const property = fc.asyncProperty(
+    createDayArbitrary(maxActionCount),
+    async (day) => {
+      const simulation = await simulateDay(day, mutations);
+      onDayPassed?.(simulation);
+    }
+  );
   const { failed, numRuns, errorInstance } = await fc.check(property, {
     seed,
     numRuns: dayCount,

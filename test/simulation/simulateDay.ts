@@ -27,10 +27,10 @@ async function runUserAction(phone, chooser, name) {
   }
 }
 
-/** The action keeps running during later steps when `runMs` is too short for it. */
-async function runStep(simulation, step) {
+/** The action keeps running during later turns when `runMs` is too short for it. */
+async function runTurn(simulation, turn) {
   const { clock, server, driverPhones, officePhone, reportError } = simulation;
-  const { action, actionSeed, fault, faultSeed, runMs, skipMs } = step;
+  const { action, actionSeed, fault, faultSeed, runMs, skipMs } = turn;
   const chooser = createChooser(actionSeed);
   const phone =
     action in OFFICE_ACTIONS ? officePhone : chooser.chooseItem(driverPhones);
@@ -70,7 +70,7 @@ export async function simulateDay(day, mutations) {
   console.error = simulation.reportError;
   try {
     await simulation.clock.advanceTime(SECOND_MS);
-    for (const step of day.steps) await runStep(simulation, step);
+    for (const turn of day.turns) await runTurn(simulation, turn);
     await settleSimulation(simulation);
     assertInvariants(simulation);
     await assertCacheIsCurrent(simulation);

@@ -71,7 +71,7 @@ export function assertNoRecordRefused({ phones }) {
   }
 }
 
-/** Holds after every step, and not only once the day has settled. */
+/** Holds after every turn, and not only once the day has settled. */
 export function assertSubmittedStopsShownDone({ phones }) {
   for (const phone of phones.filter(({ session }) => session)) {
     for (const { stop_id } of phone.submissions) {

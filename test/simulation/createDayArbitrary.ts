@@ -6,8 +6,7 @@ import { MAX_RANDOM_SEED } from '@/test/createRandom';
 import { DRIVER_ACTIONS, OFFICE_ACTIONS } from './actions';
 import { FAULT_WEIGHTS } from './faults';
 
-const MAX_STEP_COUNT = 60;
-/** About one step in three has a fault. */
+/** About one action in three has a fault. */
 const NO_FAULT_WEIGHT = 50;
 
 /** Takes `[value, weight]` pairs. fast-check shrinks toward the first value. */
@@ -19,7 +18,8 @@ function createWeightedArbitrary(entries) {
 
 const seedArbitrary = fc.noShrink(fc.integer({ min: 1, max: MAX_RANDOM_SEED }));
 
-const stepArbitrary = fc.record({
+/** One user action, an optional fault, and the time until the next turn. */
+const turnArbitrary = fc.record({
   action: fc.noShrink(
     createWeightedArbitrary(
       Object.entries({ ...DRIVER_ACTIONS, ...OFFICE_ACTIONS }).map(
@@ -31,7 +31,7 @@ const stepArbitrary = fc.record({
     [null, NO_FAULT_WEIGHT],
     ...Object.entries(FAULT_WEIGHTS),
   ]),
-  // With seeds of its own, a step keeps its choices when shrinking removes others.
+  // With seeds of its own, a turn keeps its choices when shrinking removes others.
   actionSeed: seedArbitrary,
   faultSeed: seedArbitrary,
   runMs: fc.constantFrom(5 * SECOND_MS, 5 * SECOND_MS, SECOND_MS, 100, 5),
@@ -44,9 +44,14 @@ const stepArbitrary = fc.record({
   ]),
 });
 
-export const dayArbitrary = fc.noBias(
-  fc.record({
-    timingSeed: seedArbitrary,
-    steps: fc.array(stepArbitrary, { maxLength: MAX_STEP_COUNT, size: 'max' }),
-  })
-);
+export function createDayArbitrary(maxActionCount) {
+  return fc.noBias(
+    fc.record({
+      timingSeed: seedArbitrary,
+      turns: fc.array(turnArbitrary, {
+        maxLength: maxActionCount,
+        size: 'max',
+      }),
+    })
+  );
+}
