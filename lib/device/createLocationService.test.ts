@@ -1,7 +1,10 @@
+import { AppState } from 'react-native';
+
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
 import { NOW } from '@/test/builders';
+import { flushTasks } from '@/test/fakes/createFakeClock';
 
 import {
   LOCATION_TASK_NAME,
@@ -25,7 +28,10 @@ const GRANTED = { granted: true, status: 'granted' };
 const DENIED = { granted: false, status: 'denied' };
 const UNDETERMINED = { granted: false, status: 'undetermined' };
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  AppState.currentState = 'active';
+});
 
 describe('permissions', () => {
   it.each([
@@ -72,6 +78,20 @@ describe('permissions', () => {
       );
     }
   );
+
+  it('requests background access only after the first prompt is dismissed', async () => {
+    AppState.currentState = 'inactive';
+    Location.requestForegroundPermissionsAsync.mockResolvedValue(GRANTED);
+    const request = createLocationService().requestPermission();
+    await flushTasks();
+    expect(Location.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+
+    const [, emitChange] = AppState.addEventListener.mock.lastCall;
+    emitChange('active');
+    await request;
+
+    expect(Location.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('updates', () => {

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
@@ -41,6 +43,17 @@ async function getPermission(): Promise<LocationPermission> {
   return (await Location.getBackgroundPermissionsAsync()).status;
 }
 
+/** Resolves when the app is no longer `inactive`, as it is under an iOS prompt. */
+function waitForPromptDismissal(): Promise<void> {
+  if (AppState.currentState !== 'inactive') return Promise.resolve();
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', () => {
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 export function createLocationService(): LocationService {
   return {
     getPermission,
@@ -55,8 +68,11 @@ export function createLocationService(): LocationService {
     async requestPermission() {
       // Both platforms offer "always" only after "while using the app".
       const foreground = await Location.requestForegroundPermissionsAsync();
-      if (foreground.granted)
-        await Location.requestBackgroundPermissionsAsync();
+      if (!foreground.granted) return;
+      // expo-location detects the second prompt by the app becoming inactive.
+      // If it already is, the request resolves as denied after 1.5 s.
+      await waitForPromptDismissal();
+      await Location.requestBackgroundPermissionsAsync();
     },
 
     startUpdates: ({ title, body }) =>
