@@ -1,12 +1,7 @@
 import type { AppServices } from '@/lib/services/appServices';
 import { logError } from '@/lib/utils/logError';
 
-import type { Session, SessionState } from './types';
-
-async function sendPendingWork(session: Session): Promise<void> {
-  await session.outbox.sendPending();
-  await session.uploads.sendPending();
-}
+import type { SessionState } from './types';
 
 /** Routes the operating system's background events, which can arrive with no UI. */
 export function registerBackgroundHandlers(
@@ -15,7 +10,9 @@ export function registerBackgroundHandlers(
 ): void {
   backgroundTask.setHandler(async () => {
     const state = await waitForLaunch();
-    if (state.status === 'active') await sendPendingWork(state.session);
+    if (state.status !== 'active') return;
+    await state.session.outbox.sendPending();
+    await state.session.uploads.sendPending();
   });
 
   location.setFixHandler(async (fixes) => {
@@ -25,6 +22,8 @@ export function registerBackgroundHandlers(
 
     state.session.time.updateTime();
     await state.session.tracker.handleFixes(fixes);
-    sendPendingWork(state.session).catch(logError);
+    // After a headless start, Android ends JavaScript 2 s after this handler resolves.
+    await state.session.outbox.sendPending();
+    state.session.uploads.sendPending().catch(logError);
   });
 }

@@ -22,7 +22,7 @@ export function takeOverShift({ session }) {
 }
 
 /** Delivers the fixes of a drive. They can predate the shift or lie in the future. */
-export async function driveToStop(phone, chooser) {
+export function driveToStop(phone, chooser) {
   const { clock, location } = phone.services;
   const stop = chooser.chooseItem(listOwnStops(phone));
   const booking = phone.getData().bookings[stop?.booking_id];
@@ -36,5 +36,6 @@ export async function driveToStop(phone, chooser) {
     accuracy_m: 5,
     recorded_at: new Date(arrivalMs - index * FIX_INTERVAL_MS).toISOString(),
   }));
-  await location.deliverFixes(fixes);
+  // The driver does not wait for the location task.
+  location.deliverFixes(fixes).catch(phone.simulation.reportError);
 }
