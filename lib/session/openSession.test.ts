@@ -81,6 +81,22 @@ describe('the synced range', () => {
     });
   });
 
+  it("moves with the company's time zone", async () => {
+    const stop = buildAssignedStop({
+      date: '2027-07-08',
+      status: 'done',
+      completed_at: '2027-07-10T02:00:00.000Z',
+    });
+    const phone = await createSyncedPhone({ documents: { stops: [stop] } });
+
+    await phone.database.runTransaction(async (transaction) =>
+      transaction.update('companies', stop.company_id, { timezone: 'UTC' })
+    );
+    await phone.clock.advanceTime(PERSIST_DELAY_MS);
+
+    expect(phone.getData().stops).toEqual({ [stop.id]: stop });
+  });
+
   it('moves when the app resumes on a later day', async () => {
     const phone = await createSyncedPhone();
     await phone.setForeground(false);

@@ -41,6 +41,17 @@ it('sends one event while the driver stays at the stop', async () => {
   expect(phone.database.listDocuments('stop_events')).toHaveLength(1);
 });
 
+it('keeps the location task running while the arrival is being sent', async () => {
+  const { services } = await driveToStop([]);
+  const onTaskEnd = jest.fn();
+  services.server.setFault('stalled');
+
+  void services.location.deliverFixes([buildFix()]).then(onTaskEnd);
+  await flushTasks();
+
+  expect(onTaskEnd).not.toHaveBeenCalled();
+});
+
 it('marks the arrival offline, and sends it after reconnecting', async () => {
   const phone = await driveToStop([]);
   await phone.setConnected(false);
