@@ -114,8 +114,7 @@ export function BookingsScreen(): ReactElement {
           isSearch={false}
           result={{ upcoming, active, past }[segment]}
           emptyState={
-            <>
-              <SetupGuide />
+            <SetupGuide>
               <EmptyState
                 title={t(`bookings.empty.${segment}.title`)}
                 message={t(`bookings.empty.${segment}.message`)}
@@ -129,7 +128,7 @@ export function BookingsScreen(): ReactElement {
                     : undefined
                 }
               />
-            </>
+            </SetupGuide>
           }
         />
       )}

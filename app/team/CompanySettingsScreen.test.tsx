@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
-import { typeIntoField } from '@/test/typeIntoField';
 
 async function renderCompanySettings(options = {}) {
   const app = await renderApp({ userId: 'owner-1', ...options });
@@ -13,8 +13,8 @@ async function renderCompanySettings(options = {}) {
 it('saves the name and a geocoded yard', async () => {
   const { phone } = await renderCompanySettings();
 
-  await typeIntoField('Company name', 'Island Carts');
-  await typeIntoField(/^Yard address/, '1 Bay Street, Southport');
+  await enterText('Company name', 'Island Carts');
+  await enterText(/^Yard address/, '1 Bay Street, Southport');
   await pressByRole('button', 'Save');
 
   expect(phone.getData().company).toMatchObject({
@@ -26,7 +26,7 @@ it('saves the name and a geocoded yard', async () => {
 it('warns when the yard cannot be geocoded', async () => {
   await renderCompanySettings();
 
-  await typeIntoField(/^Yard address/, 'Behind the marina');
+  await enterText(/^Yard address/, 'Behind the marina');
   await pressByRole('button', 'Save');
 
   expect(screen.getByText(/The yard isn’t on the map/)).toBeOnTheScreen();

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
-import { typeIntoField } from '@/test/typeIntoField';
 
 async function fillProfile() {
   const app = await renderApp();
   await pressByRole('button', 'Settings');
   await pressByRole('button', 'Edit profile');
-  await typeIntoField('Full name', 'Marc Reed');
-  await typeIntoField('Phone (optional)', '910.555.0142');
+  await enterText('Full name', 'Marc Reed');
+  await enterText('Phone (optional)', '910.555.0142');
   return app;
 }
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop, buildUser } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { typeIntoField } from '@/test/typeIntoField';
 
 const OWNER = buildUser({
   id: 'owner-1',
@@ -24,8 +24,8 @@ async function renderForm(documents = {}, memberId = undefined) {
 }
 
 async function submitNewMember(email = 'theo@example.com') {
-  await typeIntoField('Full name', 'Theo Banks');
-  await typeIntoField('Email', email);
+  await enterText('Full name', 'Theo Banks');
+  await enterText('Email', email);
   await pressByRole('button', 'Add and send email');
 }
 
@@ -52,7 +52,7 @@ describe('adding', () => {
   it('shows an error under each invalid field', async () => {
     await renderForm();
 
-    await typeIntoField('Phone (optional)', '555');
+    await enterText('Phone (optional)', '555');
     await pressByRole('button', 'Add and send email');
 
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
@@ -112,7 +112,7 @@ describe('adding', () => {
 
   it('asks before discarding typed text', async () => {
     await renderForm();
-    await typeIntoField('Full name', 'Theo');
+    await enterText('Full name', 'Theo');
 
     await pressByRole('button', 'Back');
 
@@ -131,7 +131,7 @@ describe('adding', () => {
 describe('editing', () => {
   it("keeps another owner's role change when saving a name", async () => {
     const { database } = await renderForm({}, 'driver-1');
-    await typeIntoField('Full name', 'Marc Reed');
+    await enterText('Full name', 'Marc Reed');
     await runInAct(() =>
       database.runTransaction(async (transaction) =>
         transaction.update('users', 'driver-1', { role: 'office' })

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/bookingForm';
 import { buildShift, buildUser, buildVideo } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
-import { typeIntoField } from '@/test/typeIntoField';
 
 async function renderTeam(options = {}) {
   const app = await renderApp({ userId: 'owner-1', ...options });
@@ -42,7 +42,7 @@ it('lists a deactivated member separately and does not count them', async () => 
 it('filters members by the search text', async () => {
   await renderTeam();
 
-  await typeIntoField('Search', ' TRAN ');
+  await enterText('Search', ' TRAN ');
 
   expect(screen.getByText('Kim Tran')).toBeOnTheScreen();
   expect(screen.queryByText('Marcus Reed')).toBeNull();
@@ -51,7 +51,7 @@ it('filters members by the search text', async () => {
 it('says when no member matches', async () => {
   await renderTeam();
 
-  await typeIntoField('Search', 'Quentin');
+  await enterText('Search', 'Quentin');
 
   expect(screen.getByText('No matches')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { enterText } from '@/test/bookingForm';
 import { buildBooking, buildUser } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';
-import { typeIntoField } from '@/test/typeIntoField';
 
 const GUIDE_TITLE = 'Set up your company';
 const OWNER = buildUser({ id: 'owner-1', role: 'owner' });
@@ -44,7 +44,7 @@ it('marks a step as done after its form is saved', async () => {
   await renderEmptyCompany();
 
   await pressByRole('button', /Add your carts/);
-  await typeIntoField('Cart numbers', '101-103');
+  await enterText('Cart numbers', '101-103');
   await pressByRole('button', 'Add 3 carts');
 
   expect(

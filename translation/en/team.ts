@@ -25,7 +25,7 @@ export const team = {
   roleHints: {
     driver: 'Route, videos and time clock',
     office: 'Bookings, dispatch, timesheets',
-    owner: 'Office work, team and settings',
+    owner: 'Everything, including the team',
   },
   detail: {
     title: 'Team member',

@@ -52,7 +52,10 @@ const listScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'empty',
-    company: 'empty',
+    replaceDocuments: ({ bookings }) => ({
+      stops: [],
+      bookings: bookings.filter(({ status }) => status !== 'booked'),
+    }),
     prepareScreen: (page) => waitForText(page, 'No upcoming bookings'),
   },
   {
