@@ -94,6 +94,8 @@ export async function notifyOpenStops(
   request: Pick<NotificationRequest, 'stops' | 'town'> & {
     /** The user whose action opened the stops. */
     excludedUserId: string;
+    /** Users who get another notification about the same action. */
+    notifiedUserIds?: string[];
   }
 ): Promise<void> {
   const [stop] = request.stops;
@@ -105,7 +107,11 @@ export async function notifyOpenStops(
   const userIds = activeUsers
     .filter((user) => user.role === 'driver' || user.notifications_enabled)
     .map((user) => user.id)
-    .filter((userId) => userId !== request.excludedUserId);
+    .filter(
+      (userId) =>
+        userId !== request.excludedUserId &&
+        !request.notifiedUserIds?.includes(userId)
+    );
   await writeNotifications(services, transaction, {
     ...request,
     kind: 'open_stop',
