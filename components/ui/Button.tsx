@@ -18,6 +18,7 @@ import { Touchable } from './Touchable';
 const VARIANT_COLORS = {
   primary: tones.accent,
   secondary: tones.neutral,
+  tinted: tones.selected,
   onDark: tones.onDark,
   onFill: { text: 'textHeading', fill: 'background' },
   danger: tones.danger,
