@@ -51,6 +51,14 @@ describe('map', () => {
     });
   });
 
+  it('shows the number of carts on a shared pin', async () => {
+    await renderFleet();
+
+    expect(
+      screen.getByRole('button', { name: '2 carts here' })
+    ).toHaveTextContent('2');
+  });
+
   it('selects one of the carts that share a position', async () => {
     await renderFleet();
     await pressByRole('button', '2 carts here');

@@ -27,6 +27,7 @@ import type {
   FleetMarker,
 } from '@/lib/services/fleetMap';
 
+import { CartCountPin } from './CartCountPin';
 import { CartList } from './CartList';
 import { MapAttribution } from './MapAttribution';
 import { MapCartCard } from './MapCartCard';
@@ -78,17 +79,26 @@ export function FleetMapView({
     ...group
   }: CartGroup): FleetMarker {
     const markerStatus = status ?? getMostCommonStatus(groupCarts);
-    return {
-      ...group,
-      color: colors[CART_STATUS_STYLES[markerStatus].markerColor],
-      label:
-        groupCarts.length > 1
-          ? t('fleet.map.group', { count: groupCarts.length })
-          : t('fleet.map.marker', {
-              number: groupCarts[0].number,
-              status: t(`fleet.status.${markerStatus}`),
-            }),
-    };
+    const color = colors[CART_STATUS_STYLES[markerStatus].markerColor];
+    const count = groupCarts.length;
+    if (count > 1) {
+      return {
+        ...group,
+        color,
+        label: t('fleet.map.group', { count }),
+        customPin: (
+          <CartCountPin
+            cartCount={count}
+            color={color}
+          />
+        ),
+      };
+    }
+    const label = t('fleet.map.marker', {
+      number: groupCarts[0].number,
+      status: t(`fleet.status.${markerStatus}`),
+    });
+    return { ...group, color, label };
   }
 
   function selectMarker(markerId: string): void {

@@ -13,8 +13,7 @@ const MAP_COLORS = {
   dark: { land: '#202825', water: '#152B3A', road: '#374140' },
 };
 
-function getRankPercent(value: number, values: number[]): number {
-  const distinctValues = [...new Set(values)];
+function getRankPercent(value: number, distinctValues: number[]): number {
   const rank = distinctValues.filter((other) => other < value).length;
   return (100 * (rank + 0.5)) / distinctValues.length;
 }
@@ -35,8 +34,8 @@ export function StandInFleetMap({
 }: FleetMapProps): ReactElement {
   const [fittedPositions, setFittedPositions] = useState(initialPositions);
   const { land, water, road } = MAP_COLORS[scheme];
-  const lats = fittedPositions.map(({ lat }) => lat);
-  const lngs = fittedPositions.map(({ lng }) => lng);
+  const lats = [...new Set(fittedPositions.map(({ lat }) => lat))];
+  const lngs = [...new Set(fittedPositions.map(({ lng }) => lng))];
 
   useImperativeHandle(ref, () => ({
     fitToPositions(positions) {
@@ -93,24 +92,26 @@ export function StandInFleetMap({
                 zIndex: Number(isSelected),
               }}
             >
-              <Svg
-                width={pinSize}
-                height={pinSize}
-                viewBox="0 0 32 32"
-              >
-                <Path
-                  d="M16 31C9 23 5 18 5 12a11 11 0 0 1 22 0c0 6-4 11-11 19z"
-                  fill={marker.color}
-                  stroke="white"
-                  strokeWidth={1.5}
-                />
-                <Circle
-                  cx={16}
-                  cy={12}
-                  r={4}
-                  fill="white"
-                />
-              </Svg>
+              {marker.customPin ?? (
+                <Svg
+                  width={pinSize}
+                  height={pinSize}
+                  viewBox="0 0 32 32"
+                >
+                  <Path
+                    d="M16 31C9 23 5 18 5 12a11 11 0 0 1 22 0c0 6-4 11-11 19z"
+                    fill={marker.color}
+                    stroke="white"
+                    strokeWidth={1.5}
+                  />
+                  <Circle
+                    cx={16}
+                    cy={12}
+                    r={4}
+                    fill="white"
+                  />
+                </Svg>
+              )}
             </Pressable>
           );
         })}

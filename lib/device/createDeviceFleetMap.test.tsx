@@ -1,6 +1,6 @@
 import { createRef } from 'react';
 
-import { Platform } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
@@ -26,7 +26,7 @@ const MARKER = {
   label: 'Cart 42',
 };
 
-function renderMap(scheme = 'light') {
+function renderMap(scheme = 'light', marker = MARKER) {
   const FleetMap = createDeviceFleetMap(CONFIG);
   const props = {
     ref: createRef(),
@@ -36,7 +36,7 @@ function renderMap(scheme = 'light') {
   const animateToRegion = jest.fn();
   render(
     <FleetMap
-      markers={[MARKER]}
+      markers={[marker]}
       initialPositions={[MARKER]}
       insets={{ top: 0, bottom: 0 }}
       scheme={scheme}
@@ -72,6 +72,12 @@ describe('createDeviceFleetMap', () => {
       urlTemplate: CONFIG.darkTileUrl,
       shouldReplaceMapContent: true,
     });
+  });
+
+  it('renders a custom pin inside its marker', () => {
+    renderMap('light', { ...MARKER, customPin: <Text>41</Text> });
+
+    expect(screen.getByLabelText('Cart 42')).toHaveTextContent('41');
   });
 
   it('does not report a bubbled marker press as a map press', () => {

@@ -18,6 +18,7 @@ import type { FleetMapProps } from '@/lib/services/fleetMap';
 const MIN_SPAN_DEG = 0.01;
 /** Leaves a margin for the pins at the edges. */
 const SPAN_FACTOR = 1.3;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function getRegion(positions: readonly Coordinates[]): Region {
   const lats = positions.map(({ lat }) => lat);
@@ -87,15 +88,19 @@ export function createDeviceFleetMap({
           maximumZ={22}
           shouldReplaceMapContent
         />
-        {markers.map(({ id, lat, lng, color, label }) => (
+        {markers.map(({ id, lat, lng, color, label, customPin }) => (
           <Marker
-            key={id}
+            // Android draws a custom pin into a bitmap, so a changed pin needs a new marker.
+            key={`${id} ${color} ${label}`}
             identifier={id}
             coordinate={{ latitude: lat, longitude: lng }}
             pinColor={color}
             accessibilityLabel={label}
+            anchor={customPin && CENTER_ANCHOR}
             onPress={() => onMarkerPress(id)}
-          />
+          >
+            {customPin}
+          </Marker>
         ))}
       </MapView>
     );

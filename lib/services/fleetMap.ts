@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import type { ColorScheme } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geo/types';
@@ -8,6 +8,8 @@ export interface FleetMarker extends Coordinates {
   color: string;
   /** The accessible name. */
   label: string;
+  /** Replaces the platform's pin, and is centered on the position. */
+  customPin?: ReactElement;
 }
 
 export interface FleetMapHandle {
