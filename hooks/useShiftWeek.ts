@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import { toInstant } from '@/domain/time/companyTime';
 import type { CalendarDate } from '@/domain/time/types';
 
+import { combineLoadStates } from './combineLoadStates';
 import { useData } from './useData';
 import { useDataLoadState } from './useDataLoadState';
 import { useDocuments } from './useDocuments';
@@ -29,7 +30,7 @@ export function useShiftWeek(weekStart: CalendarDate): ShiftWeekResult {
   );
   const summaries = useShiftSummaries(documents);
   return {
-    ...(shiftsState.status === 'ready' ? usersState : shiftsState),
+    ...combineLoadStates(shiftsState, usersState),
     summaries,
   };
 }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { BookingForm } from '@/components/bookings/BookingForm';
+import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useSession } from '@/contexts/sessionContext';
 import { createIdQuery } from '@/domain/database/query';
@@ -22,8 +21,7 @@ export function BookingFormScreen({
   const { bookingId, step } = route.params ?? {};
   const {
     documents: [booking],
-    status,
-    retryLoad,
+    ...loadState
   } = useDocuments(
     bookingId ? createIdQuery('bookings', companyId, bookingId) : null
   );
@@ -40,14 +38,7 @@ export function BookingFormScreen({
 
   return (
     <StackScreen title={t('bookings.form.editTitle')}>
-      {status === 'loading' && <SkeletonList />}
-      {(status === 'offline' || status === 'error') && (
-        <ErrorState
-          variant={status}
-          onRetry={retryLoad}
-        />
-      )}
-      {status === 'ready' && (
+      <LoadGuard {...loadState}>
         <EmptyState
           icon={IconCalendarX}
           title={t('bookings.notFound.title')}
@@ -57,7 +48,7 @@ export function BookingFormScreen({
             onPress: () => navigation.goBack(),
           }}
         />
-      )}
+      </LoadGuard>
     </StackScreen>
   );
 }

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
-
 import { useNavigation } from '@react-navigation/native';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
@@ -12,13 +10,11 @@ import {
   type BookingSegment,
 } from '@/components/bookings/buildBookingRows';
 import { SetupGuide } from '@/components/setup/SetupGuide';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NoResultsState } from '@/components/ui/NoResultsState';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchToolbar } from '@/components/ui/SearchToolbar';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import {
   queryPastBookings,
@@ -68,21 +64,16 @@ export function BookingsScreen(): ReactElement {
       layout="fill"
       toolbar={
         <>
-          <View style={styles.searchRow}>
-            <SearchField
-              value={searchText}
-              onChangeText={setSearchText}
-              placeholder={t('bookings.searchPlaceholder')}
-              style={styles.searchField}
-            />
-            <Button
-              label={t('bookings.new')}
-              aria-label={t('bookings.newBooking')}
-              icon={IconPlus}
-              size="compact"
-              onPress={openNewBooking}
-            />
-          </View>
+          <SearchToolbar
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('bookings.searchPlaceholder')}
+            addAction={{
+              label: t('bookings.new'),
+              'aria-label': t('bookings.newBooking'),
+              onPress: openNewBooking,
+            }}
+          />
           {!isSearch && (
             <SegmentedControl
               aria-label={t('bookings.title')}
@@ -135,8 +126,3 @@ export function BookingsScreen(): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  searchField: { flex: 1 },
-});

@@ -7,14 +7,14 @@ import type { StackScreenProps } from '@/app/navigation/routes';
 import { DispatchList } from '@/components/dispatch/DispatchList';
 import { PendingVideoCard } from '@/components/dispatch/PendingVideoCard';
 import { SelectionActions } from '@/components/dispatch/SelectionActions';
-import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
 import {
   buildLateRows,
   buildOpenRows,
 } from '@/components/dispatch/buildDispatchRows';
 import { useStopSelection } from '@/components/dispatch/useStopSelection';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { AppText } from '@/components/ui/AppText';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
+import { Caption } from '@/components/ui/Caption';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemList } from '@/components/ui/ItemList';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -69,12 +69,7 @@ export function DispatchStopsScreen({
           renderItem={({ item }) => <PendingVideoCard video={item} />}
           ListHeaderComponent={
             day.pendingVideos.length > 0 ? (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-              >
-                {t('dispatch.lists.video_pending.hint')}
-              </AppText>
+              <Caption>{t('dispatch.lists.video_pending.hint')}</Caption>
             ) : null
           }
           ListEmptyComponent={emptyState}

@@ -4,10 +4,10 @@ import IconTruck from '@tabler/icons-react-native/IconTruck';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { InspectionCard } from '@/components/evidence/InspectionCard';
-import { ChipScroller } from '@/components/fleet/ChipScroller';
 import { LoadGuard } from '@/components/shell/LoadGuard';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { ItemList } from '@/components/ui/ItemList';

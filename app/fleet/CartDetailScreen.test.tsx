@@ -76,11 +76,26 @@ describe('CartDetail', () => {
     ).toBeOnTheScreen();
   });
 
-  it('retires and restores a cart', async () => {
+  it('retires a cart', async () => {
     await renderCart({});
+
     await pressByRole('button', 'Retire');
     await pressByRole('button', 'Retire cart');
+
     expect(screen.getByText('Retired')).toBeOnTheScreen();
+  });
+
+  it('refuses to retire a booked cart before asking for confirmation', async () => {
+    await renderCart(buildBookedRental());
+
+    await pressByRole('button', 'Retire');
+
+    expect(screen.getByText(/still has bookings/)).toBeOnTheScreen();
+    expect(screen.queryByText('Retire cart 42?')).toBeNull();
+  });
+
+  it('restores a retired cart', async () => {
+    await renderCart({ carts: [buildCart({ retired: true })] });
 
     await pressByRole('button', 'Restore');
 

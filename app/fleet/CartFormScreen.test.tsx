@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
+import { runInAct } from '@/test/renderApp';
 import { renderScreen } from '@/test/renderScreen';
 
 describe('CartForm', () => {
@@ -42,6 +43,25 @@ describe('CartForm', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^No signal/);
     expect(screen.getByLabelText('Cart numbers')).toHaveDisplayValue('7');
+  });
+
+  it('closes no other screen when a slow save finishes after the user left', async () => {
+    const app = await renderScreen('CartForm', { cartId: 'cart-42' });
+    let resolveCommand;
+    jest
+      .spyOn(app.phone.session.services.backend, 'executeCommand')
+      .mockReturnValue(
+        new Promise((resolve) => {
+          resolveCommand = resolve;
+        })
+      );
+    await pressByRole('button', 'Save');
+    await pressByRole('button', 'Back');
+    await app.openScreen('Trucks');
+
+    await runInAct(() => resolveCommand({ ok: true }));
+
+    expect(screen.getByText('No trucks yet')).toBeOnTheScreen();
   });
 
   it('edits a cart', async () => {

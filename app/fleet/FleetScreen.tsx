@@ -7,6 +7,7 @@ import { EmptyFleetState } from '@/components/fleet/EmptyFleetState';
 import { FleetListView } from '@/components/fleet/FleetListView';
 import { FleetMapView } from '@/components/fleet/FleetMapView';
 import { ManageFleetButton } from '@/components/fleet/ManageFleetButton';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SearchField } from '@/components/ui/SearchField';
@@ -21,6 +22,7 @@ import {
 } from '@/domain/fleet/fleetStatus';
 import { useData } from '@/hooks/useData';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
+import { useIsDataStale } from '@/hooks/useIsDataStale';
 
 const VIEWS = ['map', 'list'] as const;
 
@@ -29,6 +31,8 @@ export function FleetScreen(): ReactElement {
   const { FleetMap } = useSession().services.views;
   const hasOfficeRole = useHasOfficeRole();
   const carts = sortCarts(Object.values(useData((state) => state.carts)));
+  const companyName = useData((state) => state.company.name);
+  const isStale = useIsDataStale();
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     FleetMap ? 'map' : 'list'
   );
@@ -82,7 +86,7 @@ export function FleetScreen(): ReactElement {
       subtitle={
         hasCarts
           ? t('fleet.cartCount', { count: activeCarts.length })
-          : undefined
+          : companyName
       }
       actions={hasOfficeRole && <ManageFleetButton />}
       layout="fill"
@@ -108,6 +112,7 @@ export function FleetScreen(): ReactElement {
                 placeholder={t('fleet.searchPlaceholder')}
               />
             )}
+            {isStale && <StaleDataBanner />}
           </>
         )
       }

@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
 import { AlertCard } from '@/components/problems/AlertCard';
 import { AlertFixSheet } from '@/components/problems/AlertFixSheet';
 import { useAlertFixes } from '@/components/problems/useAlertFixes';
 import { LoadGuard } from '@/components/shell/LoadGuard';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemList } from '@/components/ui/ItemList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
-import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
 
 export function ProblemsScreen(): ReactElement {
   const { t } = useTranslation();
   const alerts = useUnresolvedAlerts();
   const loadState = useDataLoadState();
-  const isConnected = useIsConnected();
+  const isStale = useIsDataStale();
   const { pendingFixKinds, sheetProps, startFix } = useAlertFixes();
 
   return (
@@ -30,9 +30,7 @@ export function ProblemsScreen(): ReactElement {
           : undefined
       }
       layout="fill"
-      toolbar={
-        loadState.status === 'ready' && !isConnected && <StaleDataBanner />
-      }
+      toolbar={isStale && <StaleDataBanner />}
     >
       <ItemList
         data={alerts}

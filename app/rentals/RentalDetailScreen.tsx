@@ -5,13 +5,13 @@ import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { InspectionCard } from '@/components/evidence/InspectionCard';
 import { RecoverCartBanner } from '@/components/fleet/RecoverCartBanner';
 import { CartEvidenceCard } from '@/components/rentals/CartEvidenceCard';
 import { RentalSummary } from '@/components/rentals/RentalSummary';
 import { RentalTimeline } from '@/components/rentals/RentalTimeline';
 import { LoadGuard } from '@/components/shell/LoadGuard';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';

@@ -2,10 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { TodayRentalList } from '@/components/rentals/TodayRentalList';
 import { WeekCalendar } from '@/components/rentals/WeekCalendar';
 import { WeekNavigator } from '@/components/rentals/WeekNavigator';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -15,6 +16,7 @@ import { getWeekStart } from '@/domain/time/calendarDates';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useWeekVisits } from '@/hooks/useWeekVisits';
 
 const VIEWS = ['today', 'week'] as const;
@@ -24,6 +26,7 @@ export function RentalsScreen(): ReactElement {
   const today = useData((state) => state.today);
   const bookings = useData((state) => state.bookings);
   const stops = useData((state) => state.stops);
+  const isStale = useIsDataStale();
   const [view, setView] = useState<(typeof VIEWS)[number]>('today');
   const [searchText, setSearchText] = useState('');
   const [selectedWeekStart, setSelectedWeekStart] =
@@ -76,11 +79,13 @@ export function RentalsScreen(): ReactElement {
               onChange={setSelectedWeekStart}
             />
           )}
-          {view === 'week' && (
+          {view === 'week' && weekResult.status !== 'ready' ? (
             <PartialDataBanner
               loadState={weekResult}
               message={t('rentals.week.partial')}
             />
+          ) : (
+            isStale && <StaleDataBanner />
           )}
         </>
       }

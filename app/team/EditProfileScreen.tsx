@@ -4,14 +4,13 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { StackScreenProps } from '@/app/navigation/routes';
 import { ProfileFields } from '@/components/team/ProfileFields';
 import { SignInEmailCard } from '@/components/team/SignInEmailCard';
 import { SubmitFooter } from '@/components/team/SubmitFooter';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import {
   type ProfileDetails,
@@ -20,9 +19,7 @@ import {
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 
-export function EditProfileScreen({
-  navigation,
-}: StackScreenProps<'EditProfile'>): ReactElement {
+export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useData((state) => state.user);
   const { execute } = useCommand('saveOwnProfile');
@@ -31,7 +28,7 @@ export function EditProfileScreen({
     defaultValues: { full_name: user.full_name, phone: formatE164(user.phone) },
   });
   const { formState, handleSubmit, setError } = form;
-  const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { dialogProps, closeForm } = useFormExit(formState.isDirty);
 
   async function saveProfile(profile: ProfileDetails): Promise<void> {
     const response = await execute(profile);
@@ -39,8 +36,7 @@ export function EditProfileScreen({
       return setError('root', { message: t(`failures.${response.code}`) });
 
     showToast({ title: t('team.form.saved') });
-    allowLeaving();
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -7,16 +7,16 @@ import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
-import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { DriverDayCard } from '@/components/team/DriverDayCard';
 import { MemberAccountActions } from '@/components/team/MemberAccountActions';
 import { MemberSummary } from '@/components/team/MemberSummary';
 import { MissingMember } from '@/components/team/MissingMember';
 import { ReactivateButton } from '@/components/team/ReactivateButton';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { isActiveDriver } from '@/domain/dispatch/assignment';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
@@ -40,12 +40,9 @@ export function MemberDetailScreen({
       title={t('team.detail.title')}
       trailing={
         isOwner && (
-          <Button
-            variant="secondary"
-            size="compact"
+          <IconButton
             icon={IconPencil}
-            label={t('common.edit')}
-            aria-label={t('team.detail.edit')}
+            label={t('team.detail.edit')}
             onPress={() => navigation.navigate('MemberForm', { userId })}
           />
         )

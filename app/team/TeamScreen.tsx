@@ -1,26 +1,21 @@
 import { type ReactElement, useState } from 'react';
 
-import { StyleSheet, View } from 'react-native';
-
 import { useNavigation } from '@react-navigation/native';
-import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import { useTranslation } from 'react-i18next';
 
-import { StaleDataBanner } from '@/components/dispatch/StaleDataBanner';
 import { SetupGuide } from '@/components/setup/SetupGuide';
 import { LoadGuard } from '@/components/shell/LoadGuard';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { MemberCard } from '@/components/team/MemberCard';
 import { TimesheetsLinkCard } from '@/components/team/TimesheetsLinkCard';
 import { buildTeamRows } from '@/components/team/buildTeamRows';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemList } from '@/components/ui/ItemList';
 import { NoResultsState } from '@/components/ui/NoResultsState';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchToolbar } from '@/components/ui/SearchToolbar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { spacing } from '@/constants/theme';
 import { findOpenShift } from '@/domain/shifts/shiftTimes';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
@@ -53,23 +48,20 @@ export function TeamScreen(): ReactElement {
       subtitle={isLoaded && hasDriver ? summary : companyName}
       layout="fill"
       toolbar={
-        <View style={styles.toolbar}>
-          <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t('team.searchPlaceholder')}
-            style={styles.searchField}
-          />
-          {isOwner && (
-            <Button
-              label={t('common.add')}
-              aria-label={t('team.addMember')}
-              icon={IconPlus}
-              size="compact"
-              onPress={() => navigation.navigate('MemberForm')}
-            />
-          )}
-        </View>
+        <SearchToolbar
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('team.searchPlaceholder')}
+          addAction={
+            isOwner
+              ? {
+                  label: t('common.add'),
+                  'aria-label': t('team.addMember'),
+                  onPress: () => navigation.navigate('MemberForm'),
+                }
+              : undefined
+          }
+        />
       }
     >
       <ItemList
@@ -117,8 +109,3 @@ export function TeamScreen(): ReactElement {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  searchField: { flex: 1 },
-});

@@ -7,9 +7,10 @@ import { WaiverBadge } from '@/components/stops/WaiverBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
-import { formatBookingAddress } from '@/domain/bookings/bookingDetails';
+import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import type { Booking } from '@/domain/bookings/types';
 import { useData } from '@/hooks/useData';
 
@@ -53,12 +54,7 @@ export function BookingCard({
             {formatBookingDates(booking, today)}
           </AppText>
         </View>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >
-          {formatBookingAddress(booking)}
-        </AppText>
+        <Caption>{formatFullAddress(booking)}</Caption>
       </View>
       <BadgeRow>
         {badges}

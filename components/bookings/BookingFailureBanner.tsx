@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { useData } from '@/hooks/useData';
 import type { CommandResponse } from '@/lib/session/sendCommand';
 
@@ -39,30 +37,15 @@ export function BookingFailureBanner({
       );
     case 'offline':
     case 'unreachable':
-      return (
-        <Banner
-          tone="danger"
-          icon={IconCloudOff}
-          message={t(`failures.${failure.code}`)}
-        />
-      );
     case 'server_error':
     case 'forbidden':
     case 'invalid_input':
     case 'not_found':
-      return (
-        <Banner
-          tone="danger"
-          icon={IconAlertTriangle}
-          message={t(`failures.${failure.code}`)}
-        />
-      );
+      return <FailureBanner message={t(`failures.${failure.code}`)} />;
     default: {
       const cart = 'cart_id' in failure ? carts[failure.cart_id] : undefined;
       return (
-        <Banner
-          tone="danger"
-          icon={IconAlertTriangle}
+        <FailureBanner
           message={t(`bookings.refusals.${failure.code}`, {
             number: cart?.number ?? '',
           })}

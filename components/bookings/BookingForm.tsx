@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
-import { useNavigation } from '@react-navigation/native';
 import type { FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +10,7 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import { GUEST_FIELDS } from '@/domain/bookings/bookingDetails';
 import type { BookingInput } from '@/domain/bookings/bookingSchema';
 import type { Booking } from '@/domain/bookings/types';
@@ -44,24 +43,17 @@ export function BookingForm({
   initialStep,
 }: BookingFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { form, values, errors, isDirty, getRemoteChanges, rebaseForm } =
     useBookingForm(booking);
   const { step, nextStep, openStep, goBack } = useFormSteps(
     booking ? ['summary', ...(initialStep ? [initialStep] : [])] : ['guest']
   );
-  const { dialogProps, allowLeaving } = useDiscardGuard(isDirty);
+  const { dialogProps, closeForm } = useFormExit(isDirty);
   const { execute, isPending } = useCommand('saveBooking');
   const [failure, setFailure] = useState<BookingFailure | null>(null);
   const [newerBooking, setNewerBooking] = useState<Booking | null>(null);
   if (failure && step !== 'summary') setFailure(null);
   const stepNumber = FORM_STEPS.indexOf(step) + 1;
-
-  function closeForm(): void {
-    allowLeaving();
-    // The user can leave the screen while a slow command is pending.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function saveBooking(
     input: BookingInput,

@@ -3,17 +3,19 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { LoadGuard } from '@/components/shell/LoadGuard';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { Button } from '@/components/ui/Button';
-import { ErrorState } from '@/components/ui/ErrorState';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useData } from '@/hooks/useData';
 import type { DocumentsResult } from '@/hooks/useDocuments';
+import { useIsDataStale } from '@/hooks/useIsDataStale';
 import type { PagedDocumentsResult } from '@/hooks/usePagedDocuments';
 
 import { BookingCard } from './BookingCard';
-import { PartialDataBanner } from './PartialDataBanner';
 import { buildBookingRows } from './buildBookingRows';
 
 interface BookingListProps {
@@ -32,23 +34,22 @@ export function BookingList({
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const { documents, status, hasNextPage, loadNextPage, retryLoad } = result;
-  const hasFailed = status === 'offline' || status === 'error';
+  const isStale = useIsDataStale();
   const hasBookings = documents.length > 0;
 
-  function renderEmptyState(): ReactElement | null {
-    if (hasFailed)
-      return (
-        <ErrorState
-          variant={status}
-          onRetry={retryLoad}
-        />
-      );
-    return status === 'ready' && !hasNextPage ? emptyState : null;
+  function renderHeader(): ReactElement | null {
+    if (status === 'ready') return isStale ? <StaleDataBanner /> : null;
+    return status !== 'loading' && hasBookings ? (
+      <PartialDataBanner
+        loadState={result}
+        message={t('bookings.partial.list')}
+      />
+    ) : null;
   }
 
   function renderFooter(): ReactElement | null {
     if (status === 'loading')
-      return <SkeletonList rowCount={hasBookings ? 1 : undefined} />;
+      return hasBookings ? <SkeletonList rowCount={1} /> : null;
     // A page of search results can hold too few matches to scroll.
     return isSearch && hasNextPage && loadNextPage ? (
       <Button
@@ -77,15 +78,15 @@ export function BookingList({
         )
       }
       onEndReached={loadNextPage}
-      ListHeaderComponent={
-        hasFailed && hasBookings ? (
-          <PartialDataBanner
-            loadState={result}
-            message={t('bookings.partial.list')}
-          />
-        ) : null
+      ListHeaderComponent={renderHeader()}
+      ListEmptyComponent={
+        <LoadGuard
+          status={status}
+          retryLoad={retryLoad}
+        >
+          {!hasNextPage && emptyState}
+        </LoadGuard>
       }
-      ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
     />
   );

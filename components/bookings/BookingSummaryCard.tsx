@@ -11,12 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import {
-  formatBookingAddress,
-  pickBookingDetails,
-} from '@/domain/bookings/bookingDetails';
+import { pickBookingDetails } from '@/domain/bookings/bookingDetails';
 import { getStopSchedule } from '@/domain/bookings/bookingSchedule';
 import type { BookingDetails } from '@/domain/bookings/bookingSchema';
+import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
 
@@ -56,13 +54,13 @@ export function BookingSummaryCard({
       <DetailRow
         icon={IconUser}
         label={t('bookings.form.guest')}
-        value={`${details.guest_name} · ${formatE164(details.guest_phone)}`}
+        value={`${details.guest_name}\n${formatE164(details.guest_phone)}`}
         onPress={onEditGuest}
       />
       <DetailRow
         icon={IconMapPin}
         label={t('bookings.fields.address')}
-        value={formatBookingAddress(details)}
+        value={formatFullAddress(details)}
         onPress={onEditGuest}
       />
       <DetailRow
@@ -82,7 +80,7 @@ export function BookingSummaryCard({
         label={t('bookings.fields.cart_ids')}
         value={
           details.cart_ids.length > 0
-            ? `${formatCartList(details.cart_ids, carts)} · ${t('bookings.picker.seats', { count: seatCount })}`
+            ? `${formatCartList(details.cart_ids, carts)} · ${t('common.seats', { count: seatCount })}`
             : t('bookings.form.none')
         }
         onPress={onEditSchedule}

@@ -4,8 +4,8 @@ import IconLock from '@tabler/icons-react-native/IconLock';
 import IconTool from '@tabler/icons-react-native/IconTool';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
+import { Caption } from '@/components/ui/Caption';
 import { OptionRow } from '@/components/ui/OptionRow';
 import type { CartOption } from '@/domain/bookings/listCartOptions';
 import { formatCalendarDate, formatDateRange } from '@/domain/time/formatDates';
@@ -36,14 +36,7 @@ export function CartOptionRow({
       );
     switch (availability.kind) {
       case 'free':
-        return (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >
-            {t('bookings.picker.seats', { count: cart.seats })}
-          </AppText>
-        );
+        return <Caption>{t('common.seats', { count: cart.seats })}</Caption>;
       case 'maintenance':
         return (
           <Badge

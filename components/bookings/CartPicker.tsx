@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import { useTranslation } from 'react-i18next';
 
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ItemList } from '@/components/ui/ItemList';
@@ -19,7 +20,6 @@ import { useCartOptions } from '@/hooks/useCartOptions';
 
 import { CartOptionRow } from './CartOptionRow';
 import { NoCartsState } from './NoCartsState';
-import { PartialDataBanner } from './PartialDataBanner';
 
 interface CartPickerProps {
   subject: ConflictSubject;
@@ -104,7 +104,7 @@ export function CartPicker({
               { value: null, label: t('common.all') },
               ...seatCounts.map((count) => ({
                 value: count,
-                label: t('bookings.picker.seats', { count }),
+                label: t('common.seats', { count }),
               })),
             ]}
             value={seatCount}

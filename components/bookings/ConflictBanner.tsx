@@ -34,6 +34,7 @@ export function ConflictBanner({
     .slice(0, MAX_DESCRIBED_CONFLICT_COUNT)
     .map((conflict) =>
       t('bookings.conflict.holder', {
+        count: cartNumbers.length,
         guest: conflict.guest_name,
         number: conflict.cart_number,
         dates: formatDateRange(conflict.start_date, conflict.end_date),

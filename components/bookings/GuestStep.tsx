@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { ScrollView, StyleSheet } from 'react-native';
-
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
 import IconSignature from '@tabler/icons-react-native/IconSignature';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { spacing } from '@/constants/theme';
 import type { BookingInput } from '@/domain/bookings/bookingSchema';
 import { suggestTowns } from '@/domain/bookings/suggestTowns';
 import { useData } from '@/hooks/useData';
@@ -78,13 +76,7 @@ export function GuestStep({
         submitBehavior="blurAndSubmit"
       />
       {towns.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.towns}
-          contentContainerStyle={styles.townsContent}
-        >
+        <ChipScroller>
           {towns.map((town) => (
             <FilterChip
               key={town}
@@ -92,7 +84,7 @@ export function GuestStep({
               onPress={() => setValue('town', town, { shouldValidate: true })}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       <SectionHeader title={t('bookings.form.arrival')} />
       <SwitchRow
@@ -125,12 +117,3 @@ export function GuestStep({
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  towns: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.gutter,
-    marginTop: -spacing.xs,
-  },
-  townsContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

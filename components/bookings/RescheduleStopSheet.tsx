@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { showToast } from '@/components/ui/showToast';
 import { definesBookingDate } from '@/domain/bookings/bookingProgress';
 import {
@@ -100,14 +100,7 @@ export function RescheduleStopSheet({
           setSchedule(nextSchedule);
         }}
       />
-      {consequences.length > 0 && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >
-          {consequences.join(' ')}
-        </AppText>
-      )}
+      {consequences.length > 0 && <Caption>{consequences.join(' ')}</Caption>}
     </BottomSheet>
   );
 }

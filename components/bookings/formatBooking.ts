@@ -5,9 +5,8 @@ import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
 import type { Cart } from '@/domain/fleet/types';
 import {
   formatDateFromToday,
-  getCalendarYear,
+  formatDateRangeFromToday,
 } from '@/domain/time/formatDateFromToday';
-import { formatDateRange } from '@/domain/time/formatDates';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
 import { translator } from '@/translation';
@@ -33,14 +32,11 @@ export function formatCartList(
     : carts;
 }
 
-/** Returns "Jul 10–17", with the year when it is not that of `today`. */
 export function formatBookingDates(
   booking: Booking,
   today: CalendarDate
 ): string {
-  const dates = formatDateRange(booking.start_date, booking.end_date);
-  const year = getCalendarYear(booking.end_date);
-  return year === getCalendarYear(today) ? dates : `${dates}, ${year}`;
+  return formatDateRangeFromToday(booking.start_date, booking.end_date, today);
 }
 
 /** Returns the text for an error `message` of the booking schema. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type CompanySettings,
   companySettingsSchema,
@@ -25,7 +24,6 @@ import { TimeZoneField } from './TimeZoneField';
 
 export function CompanyForm(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { name, timezone, yard_address, yard_lat } = useData(
     (state) => state.company
   );
@@ -35,7 +33,7 @@ export function CompanyForm(): ReactElement {
     defaultValues: { name, timezone, yard_address },
   });
   const { control, formState, handleSubmit, setError, setFocus } = form;
-  const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { dialogProps, closeForm } = useFormExit(formState.isDirty);
   const yardText = useWatch({ control, name: 'yard_address' });
   const isYardUnlocated =
     yardText !== '' && yardText === yard_address && yard_lat === null;
@@ -51,8 +49,7 @@ export function CompanyForm(): ReactElement {
         ? { title, tone: 'warning', message: t('company.yardNotFound') }
         : { title }
     );
-    allowLeaving();
-    navigation.goBack();
+    closeForm();
   }
 
   return (

@@ -3,13 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { showToast } from '@/components/ui/showToast';
 import {
   changesAssignment,
@@ -85,15 +84,7 @@ export function AssignSheet({
       subtitle={
         workloads.length > 0 ? t('dispatch.assign.subtitle') : undefined
       }
-      toolbar={
-        failureText && (
-          <Banner
-            tone="danger"
-            icon={IconAlertTriangle}
-            message={failureText}
-          />
-        )
-      }
+      toolbar={failureText && <FailureBanner message={failureText} />}
       onClose={onClose}
     >
       <View>

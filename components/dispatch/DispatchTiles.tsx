@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StatTile } from '@/components/ui/StatTile';
 import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
 
 /** The screen width that fits all four labels at the default text size. */
@@ -21,7 +22,7 @@ interface DispatchTilesProps {
 export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
   const alerts = useUnresolvedAlerts();
   const tiles = [
     { name: 'open', count: day.openStops.length, tone: 'warning' },
@@ -29,10 +30,7 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
     { name: 'problems', count: alerts.length, tone: 'danger' },
     { name: 'video_pending', count: day.pendingVideos.length, tone: 'neutral' },
   ] as const;
-  const rows =
-    width / fontScale >= MIN_SINGLE_ROW_WIDTH
-      ? [tiles]
-      : [tiles.slice(0, 2), tiles.slice(2)];
+  const rows = isNarrow ? [tiles.slice(0, 2), tiles.slice(2)] : [tiles];
 
   return (
     <View style={styles.grid}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { Avatar } from '@/components/ui/Avatar';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type {
@@ -21,6 +22,7 @@ interface DriverCardProps {
 export function DriverCard({ workload, day }: DriverCardProps): ReactElement {
   const navigation = useNavigation();
   const { driver, doneStops, stopCount } = workload;
+  const clockStatus = formatClockStatus(workload, day);
 
   return (
     <Card
@@ -35,8 +37,12 @@ export function DriverCard({ workload, day }: DriverCardProps): ReactElement {
         leading={<Avatar name={driver.full_name} />}
         title={driver.full_name}
         subtitle={formatDriverActivity(workload, day)}
-        value={`${doneStops.length}/${stopCount}`}
-        valueCaption={formatClockStatus(workload, day)}
+        {...(stopCount > 0
+          ? {
+              value: `${doneStops.length}/${stopCount}`,
+              valueCaption: clockStatus,
+            }
+          : { trailing: <Caption>{clockStatus}</Caption> })}
       />
       <WorkloadProgress workload={workload} />
     </Card>

@@ -5,12 +5,12 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
 import { useTranslation } from 'react-i18next';
 
+import { useEventFormatters } from '@/components/evidence/useEventFormatters';
+import { useInspectionSubject } from '@/components/evidence/useInspectionSubject';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Video } from '@/domain/videos/types';
-import { useData } from '@/hooks/useData';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
 
 interface PendingVideoCardProps {
   video: Video;
@@ -21,19 +21,8 @@ export function PendingVideoCard({
 }: PendingVideoCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cart, truck, driver, createdAtText } = useData((data) => ({
-    cart: video.cart_id ? data.carts[video.cart_id] : undefined,
-    truck: video.truck_id ? data.trucks[video.truck_id] : undefined,
-    driver: data.users[video.user_id],
-    createdAtText: formatRelativeInstant(
-      video.created_at,
-      data.today,
-      data.company.timezone
-    ),
-  }));
-  const subject = cart
-    ? t('common.cartNumber', { number: cart.number })
-    : truck?.name;
+  const subject = useInspectionSubject(video);
+  const { formatInstant, formatUser } = useEventFormatters();
 
   return (
     <Card
@@ -45,12 +34,8 @@ export function PendingVideoCard({
     >
       <ListRow
         icon={IconCloudUpload}
-        title={[subject, t(`inspections.kind.${video.kind}`)]
-          .filter(Boolean)
-          .join(' · ')}
-        subtitle={[driver?.full_name, createdAtText]
-          .filter(Boolean)
-          .join(' · ')}
+        title={`${t(`inspections.kind.${video.kind}`)} · ${subject}`}
+        subtitle={`${formatInstant(video.created_at)} · ${formatUser(video.user_id, 'driver')}`}
         trailing={
           <Icon
             source={IconChevronRight}

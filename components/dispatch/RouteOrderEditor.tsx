@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
@@ -98,12 +98,7 @@ export function RouteOrderEditor({
         />
       }
     >
-      <AppText
-        variant="caption"
-        color="textSecondary"
-      >
-        {t('dispatch.reorder.hint')}
-      </AppText>
+      <Caption>{t('dispatch.reorder.hint')}</Caption>
       <View style={styles.rows}>
         {orderedStops.map((stop, index) => (
           <RouteOrderRow

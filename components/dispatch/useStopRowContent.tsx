@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { useWindowDimensions } from 'react-native';
-
 import { useTranslation } from 'react-i18next';
 
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { StopBadges } from './StopBadges';
 import { formatStopAddress } from './formatDispatchText';
 import { useStopCaption } from './useStopCaption';
-
-/** Below this width, at the default text size, the type badge would crowd the address. */
-const MIN_TYPE_BADGE_WIDTH = 350;
 
 export interface StopRowProps {
   stop: Stop;
@@ -27,9 +23,9 @@ export function useStopRowContent({ stop, day, detail }: StopRowProps): {
   trailing: ReactElement;
 } {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const caption = useStopCaption(stop, day.date);
-  const hasTypeBadge = width / fontScale >= MIN_TYPE_BADGE_WIDTH;
+  // In a narrow window, the type badge would crowd the address.
+  const hasTypeBadge = !useIsNarrowWindow();
   const secondLine = [
     !hasTypeBadge && t(`common.stopType.${stop.type}`),
     detail,

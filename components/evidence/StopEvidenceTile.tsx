@@ -62,6 +62,10 @@ export function StopEvidenceTile({
     );
   }
 
+  const scheduleText = `${formatRelativeDate(stop.date, today)}, ${formatWindow(stop.window_start, stop.window_end, 'compact')}`;
+  const driverText = stop.driver_id
+    ? formatUser(stop.driver_id, 'driver')
+    : t('evidence.unassigned');
   return (
     <EvidenceTile
       type={type}
@@ -72,7 +76,7 @@ export function StopEvidenceTile({
         <Caption numberOfLines={3}>{stop.close_reason}</Caption>
       ) : (
         <>
-          <Caption>{`${formatRelativeDate(stop.date, today)}, ${formatWindow(stop.window_start, stop.window_end, 'compact')}\n${stop.driver_id ? formatUser(stop.driver_id, 'driver') : t('evidence.unassigned')}`}</Caption>
+          <Caption>{`${scheduleText}\n${driverText}`}</Caption>
           <BadgeRow>
             <StopStatusBadge stop={stop} />
           </BadgeRow>

@@ -7,7 +7,7 @@ import { useData } from '@/hooks/useData';
 export function useInspectionSubject({
   cart_id: cartId,
   truck_id: truckId,
-}: Inspection): string {
+}: Pick<Inspection, 'cart_id' | 'truck_id'>): string {
   const { t } = useTranslation();
   const cart = useData((state) => (cartId ? state.carts[cartId] : undefined));
   const truck = useData((state) =>

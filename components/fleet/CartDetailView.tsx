@@ -4,8 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BookingCard } from '@/components/bookings/BookingCard';
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { CartActionsButton } from '@/components/rentals/CartActionsButton';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { Caption } from '@/components/ui/Caption';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -80,7 +80,12 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
         ListHeaderComponent={
           <>
             <CartSummaryRow cart={cart} />
-            {hasOfficeRole && <CartOfficeActions cart={cart} />}
+            {hasOfficeRole && (
+              <CartOfficeActions
+                cart={cart}
+                hasBookings={holders.length > 0}
+              />
+            )}
             <PartialDataBanner
               loadState={combineLoadStates(holdersResult, history)}
               message={t('fleet.detail.partial')}

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import IconListNumbers from '@tabler/icons-react-native/IconListNumbers';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
 import {
   parseCartNumbers,
@@ -24,9 +24,8 @@ import { useCommand } from '@/hooks/useCommand';
 import {
   type CartFormValues,
   createCartFormSchema,
-  formatCartNumbers,
-  formatTakenNumbers,
-} from './cartFormRules';
+} from './createCartFormSchema';
+import { formatCartNumbers, formatTakenNumbers } from './formatCartNumbers';
 
 const DEFAULT_SEAT_COUNT = 4;
 
@@ -37,7 +36,6 @@ interface CartFormProps {
 
 export function CartForm({ cart }: CartFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { createId } = useSession().services;
   const [requestId] = useState(createId);
   const addCarts = useCommand('addCarts');
@@ -51,7 +49,7 @@ export function CartForm({ cart }: CartFormProps): ReactElement {
     },
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const { dialogProps, allowLeaving } = useDiscardGuard(isDirty);
+  const { dialogProps, closeForm } = useFormExit(isDirty);
   const parsed = parseNumbers(useWatch({ control, name: 'numbers' }));
   const numbers = parsed.ok ? parsed.numbers : [];
 
@@ -66,8 +64,7 @@ export function CartForm({ cart }: CartFormProps): ReactElement {
           ? t('fleet.form.saved')
           : t('fleet.form.added', { count: numbers.length }),
       });
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     } else if (response.code === 'cart_number_taken') {
       setError('numbers', { message: formatTakenNumbers(response) });
     } else {
@@ -94,12 +91,7 @@ export function CartForm({ cart }: CartFormProps): ReactElement {
         />
       }
     >
-      {errors.root && (
-        <Banner
-          tone="danger"
-          message={errors.root.message}
-        />
-      )}
+      <FailureBanner message={errors.root?.message} />
       <FormTextField
         control={control}
         name="numbers"

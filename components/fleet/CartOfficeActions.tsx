@@ -20,10 +20,12 @@ import { MaintenanceSheet } from './MaintenanceSheet';
 
 interface CartOfficeActionsProps {
   cart: Cart;
+  hasBookings: boolean;
 }
 
 export function CartOfficeActions({
   cart,
+  hasBookings,
 }: CartOfficeActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,6 +35,12 @@ export function CartOfficeActions({
 
   function closeOverlay(): void {
     setOverlay(null);
+  }
+
+  function confirmRetirement(): void {
+    if (hasBookings)
+      showToast({ title: t('fleet.retire.inUse'), tone: 'warning' });
+    else setOverlay('retire');
   }
 
   async function saveRetired(retired: boolean): Promise<void> {
@@ -81,7 +89,7 @@ export function CartOfficeActions({
         <RoundAction
           icon={IconArchive}
           label={t('fleet.retire.short')}
-          onPress={() => setOverlay('retire')}
+          onPress={confirmRetirement}
         />
       )}
       {overlay === 'maintenance' && (

@@ -30,7 +30,7 @@ export function CartSummaryRow({
   return (
     <ListRow
       leading={<CartTile number={cart.number} />}
-      title={t('fleet.seats', { count: cart.seats })}
+      title={t('common.seats', { count: cart.seats })}
       subtitle={subtitle ?? lastSeenText}
       trailing={<CartStatusBadge cart={cart} />}
       onPress={onPress}

@@ -3,16 +3,17 @@ import { type ReactElement, useState } from 'react';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useTranslation } from 'react-i18next';
 
-import { PartialDataBanner } from '@/components/bookings/PartialDataBanner';
 import { ReplaceCartSheet } from '@/components/bookings/ReplaceCartSheet';
 import { formatBookingDates } from '@/components/bookings/formatBooking';
-import { AppText } from '@/components/ui/AppText';
+import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -93,12 +94,7 @@ export function MaintenanceSheet({
       onClose={onClose}
       footer={
         <>
-          {failureText !== null && (
-            <Banner
-              tone="danger"
-              message={failureText}
-            />
-          )}
+          <FailureBanner message={failureText} />
           <Button
             label={t(`fleet.maintenance.${action}`)}
             loading={isPending}
@@ -149,12 +145,7 @@ export function MaintenanceSheet({
         </Card>
       ))}
       {holders.length > 0 && action === 'set' && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >
-          {t('fleet.maintenance.affectedHint')}
-        </AppText>
+        <Caption>{t('fleet.maintenance.affectedHint')}</Caption>
       )}
       {holdersResult.status === 'loading' && <SkeletonList rowCount={1} />}
       {holdersResult.status === 'ready' && holders.length === 0 && (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { ChipScroller } from '@/components/ui/ChipScroller';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { type FleetStatus, filterCarts } from '@/domain/fleet/fleetStatus';
 import { CART_STATUSES, type Cart } from '@/domain/fleet/types';
 
-import { ChipScroller } from './ChipScroller';
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
 export interface StatusFilterProps {

@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
@@ -89,12 +89,7 @@ export function TruckSheet({ truck, onClose }: TruckSheetProps): ReactElement {
         </>
       }
     >
-      {errors.root && (
-        <Banner
-          tone="danger"
-          message={errors.root.message}
-        />
-      )}
+      <FailureBanner message={errors.root?.message} />
       <FormTextField
         control={control}
         name="name"

@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { IconSource } from '@/components/ui/Icon';
@@ -83,12 +84,9 @@ export function AlertCard({
           >
             {title}
           </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >
+          <Caption>
             {formatRelativeInstant(alert.created_at, today, timeZone)}
-          </AppText>
+          </Caption>
         </View>
       </View>
       <AppText variant="callout">{message}</AppText>
@@ -122,7 +120,7 @@ export function AlertCard({
           <Button
             key={fix.kind}
             label={t(`problems.fixes.${fix.kind}`)}
-            variant={index === 0 ? 'primary' : 'secondary'}
+            variant={index === 0 ? 'tinted' : 'secondary'}
             size="compact"
             loading={fix.kind === pendingFixKind}
             onPress={() => onFix(fix)}

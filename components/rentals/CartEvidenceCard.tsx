@@ -50,7 +50,7 @@ export function CartEvidenceCard({
           <View style={styles.cart}>
             <ListRow
               leading={<CartTile number={cart.number} />}
-              title={t('fleet.seats', { count: cart.seats })}
+              title={t('common.seats', { count: cart.seats })}
               subtitle={getSubtitle()}
               onPress={() => navigation.navigate('CartDetail', { cartId })}
             />

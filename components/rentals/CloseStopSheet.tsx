@@ -13,6 +13,7 @@ import {
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/showToast';
 import { closeReasonSchema } from '@/domain/commands/closeStop';
@@ -80,12 +81,7 @@ export function CloseStopSheet({
         />
       }
     >
-      {errors.root && (
-        <Banner
-          tone="danger"
-          message={errors.root.message}
-        />
-      )}
+      <FailureBanner message={errors.root?.message} />
       <FormTextField
         control={control}
         name="reason"

@@ -4,11 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { BookingCard } from '@/components/bookings/BookingCard';
-import { StopStatusBadge } from '@/components/route/StopStatusBadge';
 import { SetupGuide } from '@/components/setup/SetupGuide';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { StopTypeBadge } from '@/components/stops/StopTypeBadge';
-import { Badge } from '@/components/ui/Badge';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemList } from '@/components/ui/ItemList';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -18,12 +15,11 @@ import {
   type TodayRental,
   type TodaySection,
 } from '@/domain/rentals/listTodayRentals';
-import type { RentalVisit } from '@/domain/rentals/rentalVisits';
 import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
-import { isStopUnfinished } from '@/domain/stops/stopStatus';
-import { formatWindow } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+
+import { VisitBadges } from './VisitBadges';
 
 interface HeaderRow {
   key: TodaySection;
@@ -37,24 +33,6 @@ function buildRows(rentals: TodayRental[]): (HeaderRow | TodayRental)[] {
       ? [{ key, rentalCount: sectionRentals.length }, ...sectionRentals]
       : [];
   });
-}
-
-function VisitBadges({ visit }: { visit: RentalVisit }): ReactElement {
-  const today = useData((state) => state.today);
-  const stop = visit.stops.find(isStopUnfinished) ?? visit.stops[0];
-
-  return (
-    <>
-      {visit.date !== today && <StopTypeBadge type={visit.type} />}
-      {stop?.status !== 'done' && (
-        <Badge
-          label={formatWindow(visit.window_start, visit.window_end, 'compact')}
-          tone="neutral"
-        />
-      )}
-      {stop && <StopStatusBadge stop={stop} />}
-    </>
-  );
 }
 
 interface TodayRentalListProps {

@@ -5,6 +5,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { Skeleton } from '@/components/ui/Skeleton';
 import {
   MAX_COMPACT_FONT_SCALE,
@@ -72,16 +73,13 @@ export function WeekDayRow({
         />
       );
     return (
-      <AppText
-        variant="caption"
-        color="textSecondary"
-      >
+      <Caption>
         {t(
           status === 'ready'
             ? 'rentals.week.emptyDay'
             : 'rentals.week.unknownDay'
         )}
-      </AppText>
+      </Caption>
     );
   }
 

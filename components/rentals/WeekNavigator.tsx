@@ -15,8 +15,7 @@ import {
   addCalendarDays,
   getWeekStart,
 } from '@/domain/time/calendarDates';
-import { getCalendarYear } from '@/domain/time/formatDateFromToday';
-import { formatDateRange } from '@/domain/time/formatDates';
+import { formatDateRangeFromToday } from '@/domain/time/formatDateFromToday';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 
@@ -33,7 +32,6 @@ export function WeekNavigator({
   const { t } = useTranslation();
   const today = useData((state) => state.today);
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
-  const year = getCalendarYear(weekEnd);
   const title = (
     <AppText
       role="heading"
@@ -42,9 +40,7 @@ export function WeekNavigator({
       color="textHeading"
       align="center"
     >
-      {year === getCalendarYear(today)
-        ? formatDateRange(weekStart, weekEnd, 'monthDay')
-        : `${formatDateRange(weekStart, weekEnd)}, ${year}`}
+      {formatDateRangeFromToday(weekStart, weekEnd, today, 'monthDay')}
     </AppText>
   );
 

@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type MemberDetails,
   memberDetailsSchema,
@@ -42,7 +42,9 @@ export function AddMemberForm(): ReactElement {
     defaultValues: EMPTY_DETAILS,
   });
   const { control, formState, handleSubmit, setError, setFocus } = form;
-  const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { dialogProps, allowLeaving, closeForm } = useFormExit(
+    formState.isDirty
+  );
   const emailText = useWatch({ control, name: 'email' });
   const [conflict, setConflict] = useState<{
     emailText: string;
@@ -54,7 +56,8 @@ export function AddMemberForm(): ReactElement {
 
   function openMemberDetail(userId: string): void {
     allowLeaving();
-    navigation.dispatch(StackActions.replace('MemberDetail', { userId }));
+    if (navigation.isFocused())
+      navigation.dispatch(StackActions.replace('MemberDetail', { userId }));
   }
 
   async function inviteMember(
@@ -65,8 +68,7 @@ export function AddMemberForm(): ReactElement {
     const title = t('team.form.added', { name });
     if (ok) {
       showToast({ title, message });
-      allowLeaving();
-      navigation.goBack();
+      closeForm();
     } else {
       showToast({
         tone: 'warning',

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { User } from '@/domain/users/types';
@@ -67,12 +68,7 @@ export function DeactivateMemberDialog({
         />
       )}
       {member.role === 'driver' && <DriverRemovalEffects driver={member} />}
-      {failureText !== null && (
-        <Banner
-          tone="danger"
-          message={failureText}
-        />
-      )}
+      <FailureBanner message={failureText} />
     </ConfirmDialog>
   );
 }

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
 import { isActiveDriver } from '@/domain/dispatch/assignment';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
@@ -37,7 +36,6 @@ interface EditMemberFormProps {
 
 export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOwnAccount = useSession().userId === member.id;
   const users = useData((state) => state.users);
   const { execute } = useCommand('updateMember');
@@ -52,7 +50,9 @@ export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
     },
   });
   const { formState, handleSubmit, setError } = form;
-  const { dialogProps, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { dialogProps, allowLeaving, closeForm } = useFormExit(
+    formState.isDirty
+  );
 
   async function saveMember({ role, ...profile }: MemberEdit): Promise<void> {
     setUnconfirmedRole(null);
@@ -66,9 +66,9 @@ export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
       return setError('root', { message: formatMemberFailure(response) });
 
     showToast({ title: t('team.form.saved') });
-    allowLeaving();
     // A change of the signed-in user's role replaces the navigator.
-    if (!(isOwnAccount && newRole)) navigation.goBack();
+    if (isOwnAccount && newRole) return allowLeaving();
+    closeForm();
   }
 
   async function submitEdit(edit: MemberEdit): Promise<void> {

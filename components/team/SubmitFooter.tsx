@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useFormState } from 'react-hook-form';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 
 interface SubmitFooterProps {
   label: string;
@@ -19,12 +19,7 @@ export function SubmitFooter({
 
   return (
     <>
-      {errors.root && (
-        <Banner
-          tone="danger"
-          message={errors.root.message}
-        />
-      )}
+      <FailureBanner message={errors.root?.message} />
       <Button
         label={label}
         loading={isSubmitting}

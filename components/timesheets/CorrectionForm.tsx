@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
-import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
 import { useController, useForm } from 'react-hook-form';
@@ -17,11 +15,12 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
-import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
+import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type CorrectionFormValues,
   correctionFormSchema,
@@ -43,7 +42,6 @@ interface CorrectionFormProps {
 
 export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
   const { shift } = summary;
   const { today, timeZone, driverName } = useData((state) => ({
@@ -69,7 +67,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
   const { field: startTime } = useController({ control, name: 'start_time' });
   const { field: endTime } = useController({ control, name: 'end_time' });
   const { field: endDate } = useController({ control, name: 'end_date' });
-  const { dialogProps, allowLeaving } = useDiscardGuard(isDirty);
+  const { dialogProps, closeForm } = useFormExit(isDirty);
 
   const times = getCorrectedTimes(
     {
@@ -104,8 +102,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
       return;
     }
     showToast({ title: t('timesheets.correction.saved') });
-    allowLeaving();
-    navigation.goBack();
+    closeForm();
   }
 
   return (
@@ -154,11 +151,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
         maximumDate={today < summary.date ? summary.date : today}
       />
       {timesError ? (
-        <Banner
-          tone="danger"
-          icon={IconAlertTriangle}
-          message={t(`timesheets.errors.${timesError}`)}
-        />
+        <FailureBanner message={t(`timesheets.errors.${timesError}`)} />
       ) : (
         <Banner
           tone="selected"

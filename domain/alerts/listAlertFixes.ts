@@ -1,4 +1,5 @@
 import type { Booking } from '@/domain/bookings/types';
+import { isCartReplaceable } from '@/domain/fleet/cartRentals';
 import type { Cart } from '@/domain/fleet/types';
 import { findUnfinishedPickup } from '@/domain/stops/findUnfinishedPickup';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
@@ -35,13 +36,7 @@ function listMaintenanceFixes({ cart }: AlertSubjects): AlertFix[] {
 }
 
 function listReplacementFixes({ booking, cart }: AlertSubjects): AlertFix[] {
-  if (!booking || !cart) return [];
-  const isReplaceable =
-    booking.status !== 'canceled' &&
-    booking.cart_ids.includes(cart.id) &&
-    booking.held_cart_ids.includes(cart.id) &&
-    !booking.uncollected_cart_ids.includes(cart.id);
-  return isReplaceable
+  return booking && cart && isCartReplaceable(booking, cart.id)
     ? [{ kind: 'replace_cart', booking, cartId: cart.id }]
     : [];
 }

@@ -5,10 +5,10 @@ import { idSchema } from '@/domain/database/idSchema';
 import {
   MAX_BOOKING_DAYS,
   MAX_CARTS_PER_BOOKING,
-  MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
 } from '@/domain/limits';
 import { toE164 } from '@/domain/phone/phoneNumbers';
+import { shortTextSchema } from '@/domain/shortTextSchema';
 import { countDaysBetween, toLocalDate } from '@/domain/time/calendarDates';
 
 /** The schema's messages are these codes, which the form translates. */
@@ -26,12 +26,6 @@ export const BOOKING_ERROR_CODES = [
   'carts_required',
   'too_many_carts',
 ] as const;
-
-const shortTextSchema = string()
-  .transform((value: unknown) =>
-    typeof value === 'string' ? value.replace(/\s+/g, ' ').trim() : value
-  )
-  .max(MAX_NAME_LENGTH, 'text_too_long');
 
 const guestPhoneSchema = string()
   .transform((value: unknown) =>

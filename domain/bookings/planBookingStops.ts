@@ -4,12 +4,12 @@ import type { Stop, StopType } from '@/domain/stops/types';
 import { getCompanyDate } from '@/domain/time/companyTime';
 import type { CalendarDate, Instant } from '@/domain/time/types';
 
-import { formatBookingAddress } from './bookingDetails';
 import {
   type StopSchedule,
   getStopSchedule,
   isSameStopSchedule,
 } from './bookingSchedule';
+import { formatFullAddress } from './formatFullAddress';
 import type { Rental } from './loadRental';
 import type { Booking } from './types';
 
@@ -105,7 +105,7 @@ function applyEditToStop(
   const movedStop = isCartBooked
     ? moveStop(stop, getEditedStopSchedule(stop, before, after), now)
     : stop;
-  return formatBookingAddress(before) === formatBookingAddress(after)
+  return formatFullAddress(before) === formatFullAddress(after)
     ? movedStop
     : resetStopProgress(movedStop, now);
 }

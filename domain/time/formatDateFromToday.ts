@@ -1,4 +1,4 @@
-import { formatCalendarDate } from './formatDates';
+import { formatCalendarDate, formatDateRange } from './formatDates';
 import type { CalendarDate } from './types';
 
 export function getCalendarYear(date: CalendarDate): string {
@@ -12,4 +12,17 @@ export function formatDateFromToday(
 ): string {
   const isCurrentYear = getCalendarYear(date) === getCalendarYear(today);
   return formatCalendarDate(date, isCurrentYear ? 'medium' : 'withYear');
+}
+
+/** Returns "Jul 10–17", or "Jul 10–17, 2028" when it ends outside the year of `today`. */
+export function formatDateRangeFromToday(
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+  today: CalendarDate,
+  currentYearStyle?: 'monthDay'
+): string {
+  const year = getCalendarYear(endDate);
+  return year === getCalendarYear(today)
+    ? formatDateRange(startDate, endDate, currentYearStyle)
+    : `${formatDateRange(startDate, endDate)}, ${year}`;
 }

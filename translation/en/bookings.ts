@@ -42,8 +42,6 @@ export const bookings = {
     },
   },
   partial: {
-    offline: 'No signal.',
-    error: 'Can’t reach the server.',
     list: 'Showing the bookings saved on this phone.',
     carts: 'Some of these carts may be booked.',
   },
@@ -117,8 +115,6 @@ export const bookings = {
     freeCount: '{{count}} free on these dates',
     checking: 'Checking these dates…',
     seatFilter: 'Seats',
-    seats_one: '{{count}} seat',
-    seats_other: '{{count}} seats',
     search: 'Find a cart',
     searchPlaceholder: 'Cart number',
     booked: 'Booked {{dates}}',
@@ -135,7 +131,8 @@ export const bookings = {
   conflict: {
     title_one: 'Cart {{numbers}} is already booked.',
     title_other: 'Carts {{numbers}} are already booked.',
-    holder: '{{guest}} has cart {{number}} for {{dates}}.',
+    holder_one: '{{guest}} has it for {{dates}}.',
+    holder_other: '{{guest}} has cart {{number}} for {{dates}}.',
     turnoverAllowed: 'The pickup comes before the next drop-off that day.',
     turnoverBlocked:
       'To turn it over the same day, the pickup window must end by the time the drop-off window starts.',

@@ -7,7 +7,6 @@ export const common = {
   change: 'Change',
   close: 'Close',
   continue: 'Continue',
-  delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',
@@ -26,6 +25,8 @@ export const common = {
   roles: { driver: 'Driver', office: 'Office', owner: 'Owner' },
   cart: 'Cart',
   cartNumber: 'Cart {{number}}',
+  seats_one: '{{count}} seat',
+  seats_other: '{{count}} seats',
   stopType: { dropoff: 'Drop-off', pickup: 'Pickup' },
   gatePass: 'Gate pass',
   gateCode: 'Gate {{code}}',
@@ -38,6 +39,11 @@ export const common = {
   offline: {
     title: 'No signal',
     message: 'This needs a connection. Try again when you’re back in range.',
+  },
+  connection: {
+    offline: 'No signal.',
+    error: 'Can’t reach the server.',
+    stale: 'This may be out of date.',
   },
   noResults: {
     title: 'No matches',

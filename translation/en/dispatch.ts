@@ -17,7 +17,6 @@ export const dispatch = {
     problems: 'Problems',
     video_pending: 'Video pending',
   },
-  offline: 'This may be out of date.',
   openStops: 'Open stops',
   allAssigned: 'Every stop has a driver',
   overdueOnRoutes: 'Overdue on routes',
@@ -77,9 +76,9 @@ export const dispatch = {
     title_one: 'Publish this stop as open?',
     title_other: 'Publish {{count}} stops as open?',
     message_one:
-      'It comes off its route, and every driver is told they can take it.',
+      'It comes off its route, and the other drivers are told they can take it.',
     message_other:
-      'They come off their routes, and every driver is told they can take them.',
+      'They come off their routes, and the other drivers are told they can take them.',
     confirm: 'Publish',
     done_one: '{{count}} stop is open',
     done_other: '{{count}} stops are open',

@@ -2,8 +2,6 @@ export const fleet = {
   title: 'Fleet',
   cartCount_one: '{{count}} cart',
   cartCount_other: '{{count}} carts',
-  seats_one: '{{count}} seat',
-  seats_other: '{{count}} seats',
   views: { map: 'Map', list: 'List' },
   status: {
     rented: 'Rented',
@@ -107,7 +105,7 @@ export const fleet = {
   form: {
     editTitle: 'Edit cart {{number}}',
     numbers: 'Cart numbers',
-    numbersHint: 'One number, a list or a range: 7, 12, 101-140',
+    numbersHint: 'A number, list or range: 7, 12, 101-140',
     number: 'Cart number',
     seats: 'Seats',
     add_one: 'Add cart',

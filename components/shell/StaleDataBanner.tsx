@@ -13,8 +13,8 @@ export function StaleDataBanner(): ReactElement {
     <Banner
       tone="warning"
       icon={IconCloudOff}
-      title={t('bookings.partial.offline')}
-      message={t('dispatch.offline')}
+      title={t('common.connection.offline')}
+      message={t('common.connection.stale')}
     />
   );
 }

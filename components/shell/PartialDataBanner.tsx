@@ -23,7 +23,7 @@ export function PartialDataBanner({
     <Banner
       tone="warning"
       icon={IconCloudOff}
-      title={t(`bookings.partial.${status}`)}
+      title={t(`common.connection.${status}`)}
       message={message}
       action={
         status === 'error'
