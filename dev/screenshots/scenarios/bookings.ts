@@ -5,20 +5,16 @@ import {
   fillBookingForm,
   fillGuestStep,
 } from '@/dev/browser/bookCart';
+import { openScreen } from '@/dev/browser/openScreen';
 import { pickDate, tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { waitForText } from '../routeSteps';
+import { buildScreenLoadScenarios, tapTabs } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 const DANA_BOOKING_ID = 'sample-214-sandpiper-lane';
-
-async function waitForText(page: Page, text: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
-async function tapTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name, exact: true }).tap();
-}
 
 async function searchBookings(page: Page, text: string): Promise<void> {
   await page.getByRole('searchbox').fill(text);
@@ -43,8 +39,8 @@ const listScenarios: ScreenshotScenario[] = [
     hasSmallVariant: true,
     prepareScreen: (page) => waitForText(page, 'Today'),
   },
-  { name: 'active', prepareScreen: (page) => tapTab(page, 'Active') },
-  { name: 'past', prepareScreen: (page) => tapTab(page, 'Past') },
+  { name: 'active', prepareScreen: (page) => tapTabs(page, 'Active') },
+  { name: 'past', prepareScreen: (page) => tapTabs(page, 'Past') },
   { name: 'search', prepareScreen: (page) => searchBookings(page, '#42') },
   {
     name: 'no-results',
@@ -58,27 +54,13 @@ const listScenarios: ScreenshotScenario[] = [
     }),
     prepareScreen: (page) => waitForText(page, 'No upcoming bookings'),
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: (page) => page.getByRole('progressbar').waitFor(),
-  },
-  {
-    name: 'error',
-    hasFakeTimers: true,
-    fault: 'stalled',
-    async prepareScreen(page) {
-      await page.getByRole('progressbar').waitFor();
-      await page.clock.fastForward('00:20');
-      await waitForText(page, 'Retry');
-    },
-  },
+  ...buildLoadScenarios((page) => tapTabs(page, 'Bookings')),
   {
     name: 'offline',
     async prepareScreen(page) {
       await waitForText(page, 'Today');
       await setSignal(page, false);
-      await tapTab(page, 'Past');
+      await tapTabs(page, 'Past');
     },
   },
 ];
@@ -102,7 +84,7 @@ const newBookingScenarios: ScreenshotScenario[] = [
     async prepareScreen(page) {
       await fillGuestStep(page);
       await pickDate(page, /^Drop-off date/, '2027-07-17');
-      await tapTab(page, '6 seats');
+      await tapTabs(page, '6 seats');
       await page.getByRole('checkbox', { name: 'Cart 51' }).tap();
     },
   },
@@ -232,6 +214,16 @@ const editScenarios: ScreenshotScenario[] = [
       );
       await tapButton(page, 'Save changes');
       await waitForText(page, 'This booking just changed');
+    },
+  },
+  ...buildScreenLoadScenarios('edit', 'BookingForm', {
+    bookingId: DANA_BOOKING_ID,
+  }),
+  {
+    name: 'edit-missing',
+    async prepareScreen(page) {
+      await openScreen(page, 'BookingForm', { bookingId: 'unknown' });
+      await waitForText(page, 'This booking is gone');
     },
   },
 ];

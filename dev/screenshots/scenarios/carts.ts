@@ -1,9 +1,12 @@
+import { openScreen } from '@/dev/browser/openScreen';
 import { tapButton } from '@/dev/browser/pickDateTime';
+import { setSignal } from '@/dev/browser/setSignal';
 
-import { createScreenStep } from '../fleetSteps';
 import { waitForText } from '../routeSteps';
+import { buildScreenLoadScenarios, createScreenStep } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
+const AVAILABLE_CART = { cartId: 'sample-cart-2' };
 const RENTED_CART = { cartId: 'sample-cart-17' };
 const openCartForm = createScreenStep('CartForm', undefined, 'Cart numbers');
 
@@ -16,22 +19,14 @@ const ownerScenarios: ScreenshotScenario[] = [
   {
     name: 'detail-driver',
     user: 'driver',
-    prepareScreen: createScreenStep(
-      'CartDetail',
-      { cartId: 'sample-cart-2' },
-      'Damage'
-    ),
+    prepareScreen: createScreenStep('CartDetail', AVAILABLE_CART, 'Damage'),
   },
   {
     name: 'detail-retired',
     replaceDocuments: ({ carts }) => ({
       carts: carts.map((cart) => ({ ...cart, retired: cart.number === '2' })),
     }),
-    prepareScreen: createScreenStep(
-      'CartDetail',
-      { cartId: 'sample-cart-2' },
-      'History'
-    ),
+    prepareScreen: createScreenStep('CartDetail', AVAILABLE_CART, 'History'),
   },
   {
     name: 'maintenance',
@@ -47,8 +42,8 @@ const ownerScenarios: ScreenshotScenario[] = [
     name: 'retire',
     prepareScreen: createScreenStep(
       'CartDetail',
-      RENTED_CART,
-      'Retire cart 17?',
+      AVAILABLE_CART,
+      'Retire cart 2?',
       'Retire'
     ),
   },
@@ -91,6 +86,38 @@ const ownerScenarios: ScreenshotScenario[] = [
       'Retire truck',
       'Edit Truck 2'
     ),
+  },
+  ...buildScreenLoadScenarios('trucks', 'Trucks'),
+  ...buildScreenLoadScenarios('detail', 'CartDetail', RENTED_CART),
+  {
+    name: 'detail-offline',
+    async prepareScreen(page) {
+      await waitForText(page, 'Dana Whitfield');
+      await setSignal(page, false);
+      await openScreen(page, 'CartDetail', RENTED_CART);
+    },
+  },
+  {
+    name: 'detail-empty',
+    replaceDocuments: () => ({ bookings: [], stops: [] }),
+    prepareScreen: createScreenStep('CartDetail', AVAILABLE_CART, 'History'),
+  },
+  {
+    name: 'detail-missing',
+    prepareScreen: createScreenStep(
+      'CartDetail',
+      { cartId: 'unknown' },
+      'This cart is gone'
+    ),
+  },
+  {
+    name: 'add-offline',
+    async prepareScreen(page) {
+      await openCartForm(page);
+      await setSignal(page, false);
+      await page.getByLabel('Cart numbers').fill('300');
+      await tapButton(page, 'Add cart');
+    },
   },
 ];
 

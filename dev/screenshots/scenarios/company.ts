@@ -56,9 +56,14 @@ const ownerScenarios: ScreenshotScenario[] = [
     replaceDocuments: ({ carts, trucks }) => ({ carts, trucks }),
     prepareScreen: (page) => page.getByText('2 of 4 done').waitFor(),
   },
+  {
+    name: 'settings-denied',
+    user: 'office',
+    prepareScreen: openCompanySettings,
+  },
 ];
 
 export const scenarios = ownerScenarios.map((scenario): ScreenshotScenario => ({
-  ...scenario,
   user: 'owner',
+  ...scenario,
 }));

@@ -6,6 +6,8 @@ import { setSignal } from '@/dev/browser/setSignal';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 
 import { addDispatchExceptions, unassignStops } from '../addDispatchExceptions';
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { buildScreenLoadScenarios, tapTabs } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 function waitForTiles(page: Page): Promise<void> {
@@ -94,17 +96,6 @@ const officeScenarios: ScreenshotScenario[] = [
     prepareScreen: waitForTiles,
   },
   {
-    name: 'new-company',
-    user: 'owner',
-    company: 'empty',
-    prepareScreen: (page) => page.getByRole('tab', { name: 'Dispatch' }).tap(),
-  },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: (page) => page.getByRole('progressbar').waitFor(),
-  },
-  {
     name: 'offline',
     async prepareScreen(page) {
       await waitForTiles(page);
@@ -126,6 +117,7 @@ const officeScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'late-list',
+    hasSmallVariant: true,
     replaceDocuments: addDispatchExceptions,
     prepareScreen: (page) => tapButtons(page, '3 Late'),
   },
@@ -135,6 +127,7 @@ const officeScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'video-list',
+    hasSmallVariant: true,
     replaceDocuments: addDispatchExceptions,
     prepareScreen: (page) => tapButtons(page, 'Video pending'),
   },
@@ -186,6 +179,15 @@ const officeScenarios: ScreenshotScenario[] = [
         stopId: 'sample-88-heron-point-drive-pickup-1',
       }),
   },
+  ...buildLoadScenarios((page) => tapTabs(page, 'Dispatch')),
+  ...buildScreenLoadScenarios('open-list', 'DispatchStops', {
+    date: '2027-07-10',
+    filter: 'open',
+  }),
+  ...buildScreenLoadScenarios('route', 'DriverRoute', {
+    date: '2027-07-10',
+    userId: SAMPLE_USER_IDS.driver,
+  }),
 ];
 
 export const scenarios = officeScenarios.map(

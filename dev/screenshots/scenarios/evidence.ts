@@ -1,8 +1,8 @@
 import { setSignal } from '@/dev/browser/setSignal';
 import type { Video } from '@/domain/videos/types';
 
-import { createScreenStep } from '../fleetSteps';
 import { PICKUP_STOP_ID, changeStops, waitForText } from '../routeSteps';
+import { buildScreenLoadScenarios, createScreenStep } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 const ACTIVE_RENTAL = { bookingId: 'sample-88-heron-point-drive' };
@@ -113,11 +113,6 @@ const ownerScenarios: ScreenshotScenario[] = [
     },
   },
   {
-    name: 'rental-loading',
-    fault: 'stalled',
-    prepareScreen: createScreenStep('RentalDetail', ACTIVE_RENTAL, 'Rental'),
-  },
-  {
     name: 'rental-missing',
     prepareScreen: createScreenStep(
       'RentalDetail',
@@ -195,6 +190,17 @@ const ownerScenarios: ScreenshotScenario[] = [
       'TruckChecks',
       undefined,
       'No truck checks yet'
+    ),
+  },
+  ...buildScreenLoadScenarios('truck-checks', 'TruckChecks'),
+  ...buildScreenLoadScenarios('rental', 'RentalDetail', ACTIVE_RENTAL),
+  ...buildScreenLoadScenarios('inspection', 'InspectionDetail', CHECK_OUT),
+  {
+    name: 'inspection-missing',
+    prepareScreen: createScreenStep(
+      'InspectionDetail',
+      { inspectionId: 'unknown' },
+      'This video isn’t here'
     ),
   },
 ];

@@ -1,6 +1,8 @@
+import { setSignal } from '@/dev/browser/setSignal';
 import type { Cart } from '@/domain/fleet/types';
 
-import { createTabStep } from '../fleetSteps';
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { createTabStep, tapTabs } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 function removePosition(cart: Cart): Cart {
@@ -58,14 +60,19 @@ export const scenarios: ScreenshotScenario[] = [
     company: 'empty',
     prepareScreen: createTabStep(['Fleet'], 'No carts yet'),
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: createTabStep(['Fleet'], 'Fleet'),
-  },
+  ...buildLoadScenarios((page) => tapTabs(page, 'Fleet')),
   {
     name: 'offline',
-    isConnected: false,
-    prepareScreen: createTabStep(['Fleet'], 'No signal'),
+    async prepareScreen(page) {
+      await createTabStep(['Fleet'], '60 carts')(page);
+      await setSignal(page, false);
+    },
+  },
+  {
+    name: 'no-results',
+    async prepareScreen(page) {
+      await tapTabs(page, 'Fleet', 'List');
+      await page.getByRole('searchbox').fill('cart 900');
+    },
   },
 ];

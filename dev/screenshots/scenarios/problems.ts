@@ -13,6 +13,7 @@ import {
 } from '@/lib/demo/sample/sampleIds';
 
 import { BLOCKED_STOP_ID } from '../addDispatchExceptions';
+import { buildLoadScenarios } from '../buildLoadScenarios';
 import type { ScreenshotScenario } from '../types';
 
 const ALERT_SOURCE = {
@@ -126,7 +127,6 @@ const officeScenarios: ScreenshotScenario[] = [
     replaceDocuments: replaceAlerts(),
     prepareScreen: openProblems,
   },
-  { name: 'loading', fault: 'stalled', prepareScreen: openProblems },
   {
     name: 'offline',
     async prepareScreen(page) {
@@ -134,6 +134,7 @@ const officeScenarios: ScreenshotScenario[] = [
       await setSignal(page, false);
     },
   },
+  ...buildLoadScenarios(openProblems),
 ];
 
 export const scenarios = officeScenarios.map(

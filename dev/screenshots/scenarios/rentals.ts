@@ -1,4 +1,8 @@
-import { createTabStep } from '../fleetSteps';
+import { setSignal } from '@/dev/browser/setSignal';
+
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { waitForText } from '../routeSteps';
+import { createTabStep, tapTabs } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 const WEEK_TABS = ['Rentals', 'Week'];
@@ -26,16 +30,6 @@ export const scenarios: ScreenshotScenario[] = [
     user: 'office',
     company: 'empty',
     prepareScreen: createTabStep(['Rentals'], 'No rentals today'),
-  },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: createTabStep(['Rentals'], 'Week'),
-  },
-  {
-    name: 'offline',
-    isConnected: false,
-    prepareScreen: createTabStep(['Rentals'], 'No signal'),
   },
   {
     name: 'week',
@@ -71,5 +65,28 @@ export const scenarios: ScreenshotScenario[] = [
     name: 'week-offline',
     isConnected: false,
     prepareScreen: createTabStep(WEEK_TABS, 'Nothing saved'),
+  },
+  ...buildLoadScenarios((page) => tapTabs(page, 'Rentals')),
+  {
+    name: 'offline',
+    async prepareScreen(page) {
+      await openToday(page);
+      await setSignal(page, false);
+    },
+  },
+  {
+    name: 'week-error',
+    fault: 'stalled',
+    hasFakeTimers: true,
+    async prepareScreen(page) {
+      await createTabStep(WEEK_TABS, 'July 4')(page);
+      await page.clock.fastForward('00:20');
+      await waitForText(page, 'Retry');
+    },
+  },
+  {
+    name: 'week-empty',
+    company: 'empty',
+    prepareScreen: createTabStep(WEEK_TABS, 'Nothing scheduled'),
   },
 ];

@@ -6,6 +6,8 @@ import { setSignal } from '@/dev/browser/setSignal';
 import { submitMemberForm } from '@/dev/browser/submitMemberForm';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { buildScreenLoadScenarios } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 const deactivateIdleDriver: ScreenshotScenario['replaceDocuments'] = ({
@@ -20,13 +22,11 @@ const deactivateIdleDriver: ScreenshotScenario['replaceDocuments'] = ({
 const addPendingVideos: ScreenshotScenario['replaceDocuments'] = ({
   videos,
 }) => ({
-  videos: videos
-    .slice(0, 2)
-    .map((video) => ({
-      ...video,
-      user_id: SAMPLE_USER_IDS.driver,
-      state: 'queued',
-    })),
+  videos: videos.slice(0, 2).map((video) => ({
+    ...video,
+    user_id: SAMPLE_USER_IDS.driver,
+    state: 'queued',
+  })),
 });
 
 /** Opens the Team tab, then taps the button with each of `buttonNames`. */
@@ -53,25 +53,12 @@ const ownerScenarios: ScreenshotScenario[] = [
         .evaluate((element) => element.scrollIntoView());
     },
   },
-  { name: 'loading', fault: 'stalled', prepareScreen: openTeam },
-  { name: 'offline-unloaded', isConnected: false, prepareScreen: openTeam },
   {
     name: 'offline',
     async prepareScreen(page) {
       await openTeam(page);
       await page.getByText('Kim Tran').waitFor();
       await setSignal(page, false);
-    },
-  },
-  {
-    name: 'error',
-    fault: 'stalled',
-    hasFakeTimers: true,
-    async prepareScreen(page) {
-      await openTeam(page);
-      await page.getByPlaceholder('Name or role').waitFor();
-      await page.clock.fastForward('00:20');
-      await page.getByRole('button', { name: 'Retry' }).waitFor();
     },
   },
   {
@@ -173,9 +160,14 @@ const ownerScenarios: ScreenshotScenario[] = [
   },
   {
     name: 'edit-profile',
+    hasSmallVariant: true,
     user: 'driver',
     prepareScreen: (page) => openScreen(page, 'EditProfile'),
   },
+  ...buildLoadScenarios(openTeam),
+  ...buildScreenLoadScenarios('member', 'MemberDetail', {
+    userId: SAMPLE_USER_IDS.driver,
+  }),
 ];
 
 export const scenarios = ownerScenarios.map((scenario): ScreenshotScenario => ({

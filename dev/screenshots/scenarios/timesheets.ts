@@ -1,9 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { openScreen } from '@/dev/browser/openScreen';
 import { pickTime } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
+import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 
 import { addShiftExceptions } from '../addShiftExceptions';
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { buildScreenLoadScenarios } from '../screenSteps';
 import type { ScreenshotScenario } from '../types';
 
 const SHIFT_STEPS = [/Marcus Reed/, /^Friday, July 9/];
@@ -43,16 +47,6 @@ const ownerScenarios: ScreenshotScenario[] = [
     },
   },
   {
-    name: 'loading',
-    async prepareScreen(page) {
-      await openTimesheets(page);
-      await page.evaluate(() =>
-        window.cartside.scenario?.connection.setFault('stalled')
-      );
-      await page.getByRole('button', { name: 'Previous week' }).tap();
-    },
-  },
-  {
     name: 'driver',
     hasSmallVariant: true,
     replaceDocuments: addShiftExceptions,
@@ -75,6 +69,17 @@ const ownerScenarios: ScreenshotScenario[] = [
       await pickTime(page, /^Clock out,/, '06:00');
     },
   },
+  ...buildLoadScenarios((page) => openScreen(page, 'Timesheets')),
+  ...buildScreenLoadScenarios('driver', 'DriverTimesheet', {
+    userId: SAMPLE_USER_IDS.driver,
+  }),
+  {
+    name: 'driver-empty',
+    prepareScreen: (page) => openTimesheets(page, [/Sam Ortiz/]),
+  },
+  ...buildScreenLoadScenarios('correction', 'ShiftCorrection', {
+    shiftId: 'unknown',
+  }),
 ];
 
 export const scenarios = ownerScenarios.map((scenario): ScreenshotScenario => ({

@@ -4,10 +4,11 @@ import type { StackParamList } from '@/app/navigation/routes';
 import { openScreen } from '@/dev/browser/openScreen';
 import { tapButton } from '@/dev/browser/pickDateTime';
 
+import { buildLoadScenarios } from './buildLoadScenarios';
 import { waitForText } from './routeSteps';
 import type { ScreenshotScenario } from './types';
 
-async function tapTabs(page: Page, ...names: string[]): Promise<void> {
+export async function tapTabs(page: Page, ...names: string[]): Promise<void> {
   for (const name of names) await page.getByRole('tab', { name }).last().tap();
 }
 
@@ -38,4 +39,15 @@ export function createTabStep(
       await page.getByRole('button', { name }).last().dispatchEvent('click');
     await waitForText(page, expectedText);
   };
+}
+
+/** Returns the load states of a stack screen, named `<namePrefix>-<state>`. */
+export function buildScreenLoadScenarios<Name extends keyof StackParamList>(
+  namePrefix: string,
+  name: Name,
+  params?: StackParamList[Name]
+): ScreenshotScenario[] {
+  return buildLoadScenarios((page) => openScreen(page, name, params)).map(
+    (scenario) => ({ ...scenario, name: `${namePrefix}-${scenario.name}` })
+  );
 }
