@@ -4,7 +4,7 @@ import { CART_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
 
 import { buildAssignedStop, buildCart, buildPickupStop } from './builders';
 import { pressByRole } from './pressByRole';
-import { renderApp, runInAct } from './renderApp';
+import { renderApp } from './renderApp';
 
 /** Renders the app with carts 42 and 17, and opens the Check In of `stop-1`. */
 export async function renderCheckIn(options = {}) {
@@ -39,13 +39,4 @@ export function submitInspection() {
 
 export function listDrafts(app) {
   return app.phone.session.drafts.store.getState().drafts;
-}
-
-/** Changes `stop-1` on the server, as the office would. */
-export function updateServerStop(app, fields) {
-  return runInAct(() =>
-    app.database.runTransaction(async (transaction) =>
-      transaction.update('stops', 'stop-1', fields)
-    )
-  );
 }

@@ -8,10 +8,10 @@ import {
   pressCheckboxes,
   renderCheckIn,
   submitInspection,
-  updateServerStop,
 } from '@/test/inspectionActions';
 import { pressByRole } from '@/test/pressByRole';
 import { runInAct } from '@/test/renderApp';
+import { updateStop } from '@/test/routeActions';
 
 jest.mock('@/lib/utils/logError');
 
@@ -77,7 +77,7 @@ describe('a draft', () => {
       const app = await renderCheckIn();
       await fillInspection();
       await pressByRole('button', 'Back');
-      await updateServerStop(app, fields);
+      await updateStop(app, 'stop-1', fields);
 
       await pressByRole('button', 'Resume Cart 42 · Check In');
       expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('a draft', () => {
     const app = await renderCheckIn();
     await fillInspection();
     await pressByRole('button', 'Back');
-    await updateServerStop(app, { date: '2027-07-15' });
+    await updateStop(app, 'stop-1', { date: '2027-07-15' });
     await app.setConnected(false);
 
     await pressByRole('button', 'Resume Cart 42 · Check In');
@@ -107,7 +107,7 @@ describe('a draft', () => {
     const app = await renderCheckIn();
     await fillInspection();
 
-    await updateServerStop(app, { cart_id: 'cart-17' });
+    await updateStop(app, 'stop-1', { cart_id: 'cart-17' });
     expect(getSubmitButton()).toBeDisabled();
     await pressByRole('button', 'Keep cart 42');
 

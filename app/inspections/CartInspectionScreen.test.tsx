@@ -1,8 +1,9 @@
 import { notificationAsync } from 'expo-haptics';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { CART_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
+import { enterText } from '@/test/bookingForm';
 import {
   NOW,
   TODAY,
@@ -20,18 +21,12 @@ import {
   submitInspection,
 } from '@/test/inspectionActions';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
-
-function typeNote(note) {
-  return runInAct(() =>
-    fireEvent.changeText(screen.getByLabelText('Note'), note)
-  );
-}
 
 describe('Check In', () => {
   it('takes seven taps from Route to submitted', async () => {
@@ -60,8 +55,8 @@ describe('Check In', () => {
     ]);
   });
 
-  it('confirms a submit with a haptic and a toast, and returns to Route', async () => {
-    const app = await renderCheckIn();
+  it('confirms a submit with a haptic and a toast', async () => {
+    await renderCheckIn();
     await fillInspection();
     notificationAsync.mockClear();
 
@@ -69,6 +64,14 @@ describe('Check In', () => {
 
     expect(notificationAsync.mock.calls).toEqual([['success']]);
     expect(screen.getByText('Check In done')).toBeOnTheScreen();
+  });
+
+  it('returns to Route with no draft after a submit', async () => {
+    const app = await renderCheckIn();
+    await fillInspection();
+
+    await submitInspection();
+
     expect(screen.getByText(/1 of 1 done/)).toBeOnTheScreen();
     expect(listDrafts(app)).toEqual([]);
   });
@@ -149,7 +152,7 @@ describe('Report a problem', () => {
     await fillInspection();
     await pressByRole('button', /Report a problem/);
     await pressCheckboxes(['Damage', 'Missing key']);
-    await typeNote(' Cracked fender ');
+    await enterText('Note', ' Cracked fender ');
     await pressByRole('button', 'Done');
 
     await submitInspection();
@@ -170,7 +173,7 @@ describe('Report a problem', () => {
     await fillInspection();
     await pressByRole('button', /Report a problem/);
 
-    await typeNote('x'.repeat(2001));
+    await enterText('Note', 'x'.repeat(2001));
     expect(screen.getByText(/2,000 characters or fewer/)).toBeOnTheScreen();
     await pressByRole('button', 'Done');
 

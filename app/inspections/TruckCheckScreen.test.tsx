@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TRUCK_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
+import { enterText } from '@/test/bookingForm';
 import { buildTruck } from '@/test/builders';
 import {
   fillInspection,
@@ -9,7 +10,7 @@ import {
   submitInspection,
 } from '@/test/inspectionActions';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 const TWO_TRUCKS = [
   buildTruck(),
@@ -67,7 +68,7 @@ describe('Truck Check', () => {
     await app.openScreen('TruckCheck', { kind: 'truck_eod' });
 
     expect(screen.getByText('Truck 2')).toBeOnTheScreen();
-    expect(screen.getByText('The truck you used last')).toBeOnTheScreen();
+    expect(screen.getByText('Used last time')).toBeOnTheScreen();
   });
 
   it('accepts a failed item only with a note, and tells the office', async () => {
@@ -76,9 +77,7 @@ describe('Truck Check', () => {
     expect(getSubmitButton()).toBeDisabled();
 
     await pressByRole('button', /Report a problem/);
-    await runInAct(() =>
-      fireEvent.changeText(screen.getByLabelText('Note'), 'Bent hinge')
-    );
+    await enterText('Note', 'Bent hinge');
     await pressByRole('button', 'Done');
     await submitInspection();
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import { useTranslation } from 'react-i18next';
 
 import { NoNotificationsState } from '@/components/notifications/NoNotificationsState';
@@ -14,7 +13,7 @@ import {
 } from '@/components/notifications/buildNotificationRows';
 import { useNotificationActions } from '@/components/notifications/useNotificationActions';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { Banner } from '@/components/ui/Banner';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { Button } from '@/components/ui/Button';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -83,12 +82,7 @@ export function NotificationsScreen(): ReactElement {
         ListHeaderComponent={
           <>
             {!isConnected && loadState.status === 'ready' && (
-              <Banner
-                tone="warning"
-                icon={IconCloudOff}
-                title={t('notifications.offline.title')}
-                message={t('notifications.offline.message')}
-              />
+              <StaleDataBanner />
             )}
             <PermissionBanner />
           </>

@@ -18,7 +18,7 @@ import {
   buildOwnRows,
 } from '@/components/route/buildRouteRows';
 import { useStopOwnership } from '@/components/route/useStopOwnership';
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -26,6 +26,7 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 import { useDriverRoute } from '@/hooks/useDriverRoute';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLoadState } from '@/hooks/useLoadState';
 import { useNextAction } from '@/hooks/useNextAction';
 
@@ -35,18 +36,6 @@ const SECTION_TITLE_KEYS = {
   tomorrow: 'common.tomorrow',
 } as const;
 
-function ListHint({ text }: { text: string }): ReactElement {
-  return (
-    <AppText
-      variant="caption"
-      color="textSecondary"
-      align="center"
-    >
-      {text}
-    </AppText>
-  );
-}
-
 export function RouteScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useData((data) => data.today);
@@ -55,13 +44,14 @@ export function RouteScreen(): ReactElement {
   const route = useDriverRoute();
   const { nextAction, skipTruckCheck } = useNextAction(route);
   const ownership = useStopOwnership();
+  const isNarrow = useIsNarrowWindow();
   const [segment, setSegment] = useState<RouteSegment>('own');
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
 
   const { dueStops, upcomingStops, doneStops, openStops } = route;
   const doneCount = doneStops.length;
   const stopCount = doneCount + dueStops.length;
-  const dateText = formatCalendarDate(today, 'long');
+  const dateText = formatCalendarDate(today, isNarrow ? 'medium' : 'long');
   const nextStopId = nextAction?.kind === 'stop' ? nextAction.stop.id : null;
   const rows =
     segment === 'own'
@@ -83,7 +73,7 @@ export function RouteScreen(): ReactElement {
       case 'header':
         return <SectionHeader title={t(SECTION_TITLE_KEYS[row.key])} />;
       case 'last_stop':
-        return <ListHint text={t('route.lastStop')} />;
+        return <Caption align="center">{t('route.lastStop')}</Caption>;
       case 'done_toggle':
         return (
           <DoneStopsToggle
@@ -137,7 +127,7 @@ export function RouteScreen(): ReactElement {
         />
       )}
       {segment === 'open' && !isEmpty && (
-        <ListHint text={t('route.swipeToTake')} />
+        <Caption align="center">{t('route.swipeToTake')}</Caption>
       )}
     </>
   );

@@ -4,10 +4,9 @@ import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { LoadGuard } from '@/components/shell/LoadGuard';
 import { StopDetailView } from '@/components/stopDetail/StopDetailView';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useStopDetail } from '@/hooks/useStopDetail';
 
@@ -16,9 +15,7 @@ export function StopDetailScreen({
   route,
 }: StackScreenProps<'StopDetail'>): ReactElement {
   const { t } = useTranslation();
-  const { stop, booking, status, retryLoad } = useStopDetail(
-    route.params.stopId
-  );
+  const { stop, booking, ...loadState } = useStopDetail(route.params.stopId);
 
   // A notification can change `stopId` while a sheet for the previous stop is open.
   if (stop && booking)
@@ -32,14 +29,7 @@ export function StopDetailScreen({
 
   return (
     <StackScreen title={t('stopDetail.title')}>
-      {status === 'loading' && <SkeletonList />}
-      {(status === 'offline' || status === 'error') && (
-        <ErrorState
-          variant={status}
-          onRetry={retryLoad}
-        />
-      )}
-      {status === 'ready' && (
+      <LoadGuard {...loadState}>
         <EmptyState
           icon={IconMapPinOff}
           title={t('stopDetail.missing.title')}
@@ -49,7 +39,7 @@ export function StopDetailScreen({
             onPress: navigation.goBack,
           }}
         />
-      )}
+      </LoadGuard>
     </StackScreen>
   );
 }

@@ -12,22 +12,22 @@ import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutDialog } from '@/components/settings/SignOutDialog';
 import { ThemeSelector } from '@/components/settings/ThemeSelector';
 import { useDemo } from '@/components/shell/useDemo';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
-import { useData } from '@/hooks/useData';
+import { useIsOwner } from '@/hooks/useIsOwner';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { appVersion, isDemo } = useSession().services;
   const { exitDemo } = useDemo();
-  const isOwner = useData((state) => state.user.role === 'owner');
+  const isOwner = useIsOwner();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -53,13 +53,9 @@ export function SettingsScreen(): ReactElement {
           label={t(isDemo ? 'shell.demo.exit' : 'settings.signOut.action')}
           onPress={isDemo ? exitDemo : () => setIsConfirmingSignOut(true)}
         />
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-        >
+        <Caption align="center">
           {t('settings.version', { version: appVersion })}
-        </AppText>
+        </Caption>
       </View>
       {isConfirmingSignOut && (
         <SignOutDialog onClose={() => setIsConfirmingSignOut(false)} />

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@/dev/logins';
 import { AUTH_TIMEOUT_MS } from '@/lib/session/authenticateUser';
+import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
 
@@ -11,8 +12,8 @@ async function submitCredentials(
   email = DRIVER_EMAIL,
   password = TEST_PASSWORD
 ) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await enterText('Email', email);
+  await enterText('Password', password);
   await pressByRole('button', 'Sign in');
 }
 
@@ -95,7 +96,7 @@ describe('without server configuration', () => {
 
 describe('password reset', () => {
   async function requestResetLink() {
-    fireEvent.changeText(screen.getByLabelText('Email'), DRIVER_EMAIL);
+    await enterText('Email', DRIVER_EMAIL);
     await pressByRole('button', 'Forgot password?');
     await pressByRole('button', 'Send reset link');
   }

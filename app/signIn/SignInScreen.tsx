@@ -8,9 +8,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDemo } from '@/components/shell/useDemo';
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { FooterLayout } from '@/components/ui/FooterLayout';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
@@ -114,13 +114,7 @@ export function SignInScreen({
           disabled={isSubmitting}
           onPress={() => openDemo('driver')}
         />
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          align="center"
-        >
-          {t('signIn.accountNote')}
-        </AppText>
+        <Caption align="center">{t('signIn.accountNote')}</Caption>
       </FooterLayout>
       {resetEmail !== null && (
         <PasswordResetSheet

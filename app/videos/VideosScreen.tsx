@@ -1,16 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
-import { useNavigation } from '@react-navigation/native';
-import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useTranslation } from 'react-i18next';
 
 import { RefusedRecordList } from '@/components/outbox/RefusedRecordList';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadGuard } from '@/components/shell/LoadGuard';
 import { ItemList } from '@/components/ui/ItemList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { NoVideosState } from '@/components/videos/NoVideosState';
 import { UploadCard } from '@/components/videos/UploadCard';
 import { UploadNotice } from '@/components/videos/UploadNotice';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
@@ -23,44 +20,11 @@ type VideoFilter = 'attention' | 'all';
 
 export function VideosScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const items = useUploadItems();
   const { attentionCount } = useUploadCounts();
   const { refusedCount } = useUnsentCounts();
-  const { status, retryLoad } = useDataLoadState();
+  const loadState = useDataLoadState();
   const [filter, setFilter] = useState<VideoFilter>('all');
-
-  function renderEmptyList(): ReactElement | null {
-    if (refusedCount > 0) return null;
-    if (status === 'loading') return <SkeletonList />;
-    if (status !== 'ready')
-      return (
-        <ErrorState
-          variant={status}
-          onRetry={retryLoad}
-        />
-      );
-    return filter === 'attention' ? (
-      <EmptyState
-        icon={IconCircleCheck}
-        title={t('videos.emptyAttention.title')}
-        message={t('videos.emptyAttention.message')}
-        action={{
-          label: t('videos.emptyAttention.action'),
-          onPress: () => setFilter('all'),
-        }}
-      />
-    ) : (
-      <EmptyState
-        title={t('videos.empty.title')}
-        message={t('videos.empty.message')}
-        action={{
-          label: t('videos.empty.action'),
-          onPress: () => navigation.navigate('Tabs', { screen: 'Route' }),
-        }}
-      />
-    );
-  }
 
   return (
     <TabScreen
@@ -92,7 +56,16 @@ export function VideosScreen(): ReactElement {
         keyExtractor={(item) => item.video.id}
         renderItem={({ item }) => <UploadCard item={item} />}
         ListHeaderComponent={refusedCount > 0 ? <RefusedRecordList /> : null}
-        ListEmptyComponent={renderEmptyList()}
+        ListEmptyComponent={
+          refusedCount > 0 ? null : (
+            <LoadGuard {...loadState}>
+              <NoVideosState
+                isFiltered={filter === 'attention'}
+                onClearFilter={() => setFilter('all')}
+              />
+            </LoadGuard>
+          )
+        }
       />
     </TabScreen>
   );

@@ -4,11 +4,11 @@ import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import { useTranslation } from 'react-i18next';
 
 import { CartTile } from '@/components/stops/CartTile';
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Cart } from '@/domain/fleet/types';
 
@@ -41,7 +41,7 @@ export function CartSection({
     >
       <ListRow
         leading={<CartTile number={cart.number} />}
-        title={t('inspections.cart.seats', { count: cart.seats })}
+        title={t('common.seats', { count: cart.seats })}
         trailing={
           <Button
             label={t('common.change')}
@@ -53,13 +53,9 @@ export function CartSection({
         }
       >
         {isPlannedCart && guestName ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={2}
-          >
+          <Caption numberOfLines={2}>
             {t('inspections.cart.bookedFor', { guest: guestName })}
-          </AppText>
+          </Caption>
         ) : null}
         {!isPlannedCart && editor.progress.subject && (
           <BadgeRow>

@@ -51,11 +51,11 @@ export function InspectedCartSheet({
       <OptionRow
         role="radio"
         label={t('common.cartNumber', { number: cart.number })}
-        hint={`${t('inspections.cart.seats', { count: cart.seats })} · ${t(`inspections.cart.status.${cart.status}`)}`}
+        hint={`${t('common.seats', { count: cart.seats })} · ${t(`fleet.status.${cart.status}`)}`}
         trailing={
           isPlanned && (
             <Badge
-              tone="success"
+              tone="accent"
               label={t('inspections.cart.booked')}
             />
           )

@@ -7,9 +7,9 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
@@ -76,14 +76,13 @@ export function InspectionForm({
       footer={
         <>
           {missingInput ? (
-            <AppText
+            <Caption
               aria-live="polite"
-              variant="caption"
-              color="textSecondary"
+
               align="center"
             >
               {missingInput}
-            </AppText>
+            </Caption>
           ) : null}
           <Button
             label={t(`inspections.submit.${draft.kind}`)}

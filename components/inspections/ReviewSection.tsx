@@ -4,7 +4,7 @@ import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -50,15 +50,7 @@ export function ReviewSection({
             subtitle={note ? undefined : t('inspections.review.reportSubtitle')}
             onPress={() => setIsReporting(true)}
           >
-            {note ? (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={3}
-              >
-                {note}
-              </AppText>
-            ) : null}
+            {note ? <Caption numberOfLines={3}>{note}</Caption> : null}
           </ListRow>
         ) : (
           <ListRow

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { Caption } from '@/components/ui/Caption';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { spacing } from '@/constants/theme';
@@ -40,14 +40,7 @@ export function StepSection({
         }
       />
       <View style={styles.content}>
-        {hint ? (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >
-            {hint}
-          </AppText>
-        ) : null}
+        <Caption>{hint}</Caption>
         {children}
       </View>
     </View>

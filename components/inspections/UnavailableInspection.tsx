@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import type { IconSource } from '@/components/ui/Icon';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { LoadState } from '@/hooks/useLoadState';
 
 interface UnavailableInspectionProps {
@@ -18,28 +17,22 @@ interface UnavailableInspectionProps {
 }
 
 export function UnavailableInspection({
-  loadState: { status, retryLoad },
+  loadState,
   ...emptyStateProps
 }: UnavailableInspectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  if (status === 'loading') return <SkeletonList />;
-  if (status !== 'ready')
-    return (
-      <ErrorState
-        variant={status}
-        onRetry={retryLoad}
-      />
-    );
   return (
-    <EmptyState
-      {...emptyStateProps}
-      action={{
-        label: t('inspections.unavailable.action'),
-        onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Route' }, { pop: true }),
-      }}
-    />
+    <LoadGuard {...loadState}>
+      <EmptyState
+        {...emptyStateProps}
+        action={{
+          label: t('inspections.unavailable.action'),
+          onPress: () =>
+            navigation.navigate('Tabs', { screen: 'Route' }, { pop: true }),
+        }}
+      />
+    </LoadGuard>
   );
 }

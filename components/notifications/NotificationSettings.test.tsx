@@ -4,7 +4,7 @@ import { pressByRole } from '@/test/pressByRole';
 import { createTokenIssuingPush } from '@/test/pushBuilders';
 import { renderApp } from '@/test/renderApp';
 
-const SWITCH_NAME = 'Stop notifications';
+const SWITCH_NAME = 'Notify me';
 const BANNER_TITLE = 'Notifications are blocked.';
 
 /** The user refuses the prompt. A later check finds the permission granted. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 interface NextActionHeadingProps {
   caption: string;
@@ -18,38 +19,47 @@ export function NextActionHeading({
   subtitle,
   trailing,
 }: NextActionHeadingProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
+  const captionText = (
+    <AppText
+      variant="captionStrong"
+      color="accent"
+    >
+      {caption}
+    </AppText>
+  );
+
   return (
-    <View style={styles.row}>
-      <View style={styles.text}>
-        <AppText
-          variant="captionStrong"
-          color="accent"
-        >
-          {caption}
-        </AppText>
-        <AppText
-          variant="cardTitle"
-          color="onEmphasis"
-          numberOfLines={3}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
+    <View style={styles.heading}>
+      {isNarrow && captionText}
+      <View style={styles.row}>
+        <View style={styles.text}>
+          {!isNarrow && captionText}
           <AppText
-            variant="caption"
-            color="onEmphasisSecondary"
+            variant="cardTitle"
+            color="onEmphasis"
             numberOfLines={3}
           >
-            {subtitle}
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText
+              variant="caption"
+              color="onEmphasisSecondary"
+              numberOfLines={2}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { gap: spacing.xxs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1, gap: spacing.xxs },
 });

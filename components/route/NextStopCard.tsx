@@ -3,25 +3,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import { useTranslation } from 'react-i18next';
 
-import { useLinks } from '@/components/links/useLinks';
 import { CartTile } from '@/components/stops/CartTile';
 import { GateBadge } from '@/components/stops/GateBadge';
 import { WaiverBadge } from '@/components/stops/WaiverBadge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
-import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { useData } from '@/hooks/useData';
 
 import { AwaitingPickupBadge } from './AwaitingPickupBadge';
 import { NextActionHeading } from './NextActionHeading';
-import { StartInspectionButton } from './StartInspectionButton';
+import { NextStopActions } from './NextStopActions';
 import { StopStatusBadge } from './StopStatusBadge';
 import type { SwipeableStopProps } from './StopSwipeRow';
 import { formatStopSchedule } from './formatStopSchedule';
@@ -33,7 +28,6 @@ export function NextStopCard({
 }: SwipeableStopProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { openDirections } = useLinks();
   const booking = useData((data) => data.bookings[stop.booking_id]);
   const cart = useData((data) => data.carts[stop.cart_id]);
   const today = useData((data) => data.today);
@@ -81,22 +75,11 @@ export function NextStopCard({
           <AwaitingPickupBadge stop={stop} />
         </BadgeRow>
       </Touchable>
-      <ButtonRow>
-        {booking && (
-          <Button
-            label={t('route.directions')}
-            icon={IconNavigation}
-            variant="onDark"
-            size="compact"
-            onPress={() => openDirections(formatFullAddress(booking))}
-          />
-        )}
-        <StartInspectionButton
-          stop={stop}
-          size="compact"
-          loading={isPending}
-        />
-      </ButtonRow>
+      <NextStopActions
+        stop={stop}
+        booking={booking}
+        isPending={isPending}
+      />
     </Card>
   );
 }

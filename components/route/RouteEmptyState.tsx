@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import { useTranslation } from 'react-i18next';
 
+import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { DriverRoute } from '@/domain/stops/buildDriverRoute';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
@@ -29,46 +28,41 @@ export function RouteEmptyState({
 }: RouteEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const syncedDate = useData((data) => data.syncedDate);
-  const { status, retryLoad } = loadState;
-
-  if (status === 'loading') return <SkeletonList />;
-  if (status !== 'ready') {
-    const message = syncedDate
-      ? t('route.stale.message', {
-          date: formatCalendarDate(syncedDate, 'long'),
-        })
-      : t('route.stale.neverSyncedMessage');
-    return (
-      <ErrorState
-        variant={status}
-        onRetry={retryLoad}
-        title={t('route.stale.title')}
-        message={message}
-      />
-    );
-  }
-  if (segment === 'open') {
-    return (
-      <EmptyState
-        icon={IconCircleCheck}
-        title={t('route.noOpenStops.title')}
-        message={t('route.noOpenStops.message')}
-      />
-    );
-  }
-
   const openCount = route.openStops.length;
-  const textKey = route.doneStops.length > 0 ? 'route.allDone' : 'route.empty';
+  const hasDoneStops = route.doneStops.length > 0;
+  const textKey = hasDoneStops ? 'route.allDone' : 'route.empty';
   const openStopsAction = {
     label: t('route.empty.seeOpen', { count: openCount }),
     onPress: onShowOpenStops,
   };
+  const errorText = {
+    title: t('route.stale.title'),
+    message: syncedDate
+      ? t('route.stale.message', {
+          date: formatCalendarDate(syncedDate, 'long'),
+        })
+      : t('common.loadError.message'),
+  };
+
   return (
-    <EmptyState
-      icon={route.doneStops.length > 0 ? IconCircleCheck : undefined}
-      title={t(`${textKey}.title`)}
-      message={t(`${textKey}.message`)}
-      action={openCount > 0 ? openStopsAction : undefined}
-    />
+    <LoadGuard
+      {...loadState}
+      errorText={errorText}
+    >
+      {segment === 'open' ? (
+        <EmptyState
+          icon={IconCircleCheck}
+          title={t('route.noOpenStops.title')}
+          message={t('route.noOpenStops.message')}
+        />
+      ) : (
+        <EmptyState
+          icon={hasDoneStops ? IconCircleCheck : undefined}
+          title={t(`${textKey}.title`)}
+          message={t(`${textKey}.message`)}
+          action={openCount > 0 ? openStopsAction : undefined}
+        />
+      )}
+    </LoadGuard>
   );
 }

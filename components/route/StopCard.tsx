@@ -15,6 +15,7 @@ import { WaiverBadge } from '@/components/stops/WaiverBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
@@ -55,13 +56,9 @@ export function StopCard({
             {booking?.address ?? t('route.missingBooking')}
           </AppText>
           {booking && (
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={3}
-            >
+            <Caption numberOfLines={3}>
               {`${booking.guest_name} · ${booking.town}`}
-            </AppText>
+            </Caption>
           )}
           <AppText variant="captionStrong">
             {formatStopSchedule(stop, today)}

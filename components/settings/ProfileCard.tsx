@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { spacing } from '@/constants/theme';
@@ -37,11 +38,9 @@ export function ProfileCard(): ReactElement {
           >
             {user.full_name}
           </AppText>
-          <AppText
-            variant="caption"
+          <Caption
             numberOfLines={2}
-            color="textSecondary"
-          >{`${t(`common.roles.${user.role}`)} · ${companyName}`}</AppText>
+          >{`${t(`common.roles.${user.role}`)} · ${companyName}`}</Caption>
         </View>
       </View>
       <DetailRow

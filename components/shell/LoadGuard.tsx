@@ -5,6 +5,8 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { LoadState } from '@/hooks/useLoadState';
 
 interface LoadGuardProps extends LoadState {
+  /** Replaces the text of the offline and error states. */
+  errorText?: { title: string; message: string };
   children: ReactNode;
 }
 
@@ -12,6 +14,7 @@ interface LoadGuardProps extends LoadState {
 export function LoadGuard({
   status,
   retryLoad,
+  errorText,
   children,
 }: LoadGuardProps): ReactNode {
   if (status === 'ready') return children;
@@ -20,6 +23,7 @@ export function LoadGuard({
     <ErrorState
       variant={status}
       onRetry={retryLoad}
+      {...errorText}
     />
   );
 }

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 async function openSheet() {
   const app = await renderApp({ documents: { stops: [buildAssignedStop()] } });
@@ -13,9 +14,7 @@ async function openSheet() {
 }
 
 function enterNote(note) {
-  return runInAct(() =>
-    fireEvent.changeText(screen.getByLabelText(/^Note for the office/), note)
-  );
+  return enterText(/^Note for the office/, note);
 }
 
 async function submitReport(reason, note) {
@@ -47,7 +46,10 @@ it('requires a reason', async () => {
 
 it.each([
   ['Say what happened.', ' '],
-  ['Keep the note to 2000 characters.', 'x'.repeat(MAX_NOTE_LENGTH + 1)],
+  [
+    'Keep the note to 2,000 characters or fewer.',
+    'x'.repeat(MAX_NOTE_LENGTH + 1),
+  ],
 ])('rejects a note with "%s"', async (message, note) => {
   const app = await openSheet();
 

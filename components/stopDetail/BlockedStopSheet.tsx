@@ -20,7 +20,6 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { spacing } from '@/constants/theme';
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import {
   type BlockedReport,
   blockedReportSchema,
@@ -62,7 +61,7 @@ export function BlockedStopSheet({
   });
   const noteError =
     errors.note?.type === 'max'
-      ? t('stopDetail.blocked.noteTooLong', { limit: MAX_NOTE_LENGTH })
+      ? t('inspections.review.noteTooLong')
       : t('stopDetail.blocked.noteRequired');
 
   function confirmReport(): void {

@@ -15,6 +15,7 @@ import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useDriverRoute } from '@/hooks/useDriverRoute';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { DriverStopActions } from './DriverStopActions';
 import { StopFactsCard } from './StopFactsCard';
@@ -35,6 +36,8 @@ export function StopDetailView({
   const user = useData((data) => data.user);
   const companyName = useData((data) => data.company.name);
   const route = useDriverRoute();
+  const isNarrow = useIsNarrowWindow();
+  const statusBadge = <StopStatusBadge stop={stop} />;
 
   function getTitle(): string {
     if (stop.status === 'open') return t('stopDetail.openTitle');
@@ -89,12 +92,13 @@ export function StopDetailView({
   return (
     <StackScreen
       title={getTitle()}
-      trailing={<StopStatusBadge stop={stop} />}
+      trailing={!isNarrow && statusBadge}
       footer={renderFooter()}
     >
       <StopSummary
         stop={stop}
         booking={booking}
+        statusBadge={isNarrow && statusBadge}
       />
       <StopNotices stop={stop} />
       <GuestActions

@@ -63,7 +63,7 @@ export function StopFactsCard({
         label={t('stopDetail.rental')}
         value={
           cart
-            ? `${dateRange} · ${t('stopDetail.seats', { count: cart.seats })}`
+            ? `${dateRange} · ${t('common.seats', { count: cart.seats })}`
             : dateRange
         }
         onPress={booking.deleted ? undefined : openRental}

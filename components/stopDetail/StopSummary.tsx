@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -9,19 +9,28 @@ import { StopTypeBadge } from '@/components/stops/StopTypeBadge';
 import { WaiverBadge } from '@/components/stops/WaiverBadge';
 import { AppText } from '@/components/ui/AppText';
 import { BadgeRow } from '@/components/ui/BadgeRow';
+import { Caption } from '@/components/ui/Caption';
 import { spacing } from '@/constants/theme';
 import type { Booking } from '@/domain/bookings/types';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 interface StopSummaryProps {
   stop: Stop;
   booking: Booking;
+  /** Shown first among the badges, when the header has no room for it. */
+  statusBadge: ReactNode;
 }
 
-export function StopSummary({ stop, booking }: StopSummaryProps): ReactElement {
+export function StopSummary({
+  stop,
+  booking,
+  statusBadge,
+}: StopSummaryProps): ReactElement {
   const cart = useData((data) => data.carts[stop.cart_id]);
   const today = useData((data) => data.today);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <>
@@ -29,20 +38,18 @@ export function StopSummary({ stop, booking }: StopSummaryProps): ReactElement {
         <View style={styles.text}>
           <AppText
             role="heading"
-            variant="title"
+            variant={isNarrow ? 'cardTitle' : 'title'}
             color="textHeading"
             selectable
           >
             {booking.address}
           </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >{`${booking.town} · ${formatStopSchedule(stop, today)}`}</AppText>
+          <Caption>{`${booking.town} · ${formatStopSchedule(stop, today)}`}</Caption>
         </View>
         {cart && <CartTile number={cart.number} />}
       </View>
       <BadgeRow>
+        {statusBadge}
         <StopTypeBadge type={stop.type} />
         <GateBadge hasGatePass={booking.gate_pass} />
         <WaiverBadge isSigned={booking.waiver_signed} />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useVideoCapture } from '@/components/inspections/useVideoCapture';
 import { useLinks } from '@/components/links/useLinks';
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Caption } from '@/components/ui/Caption';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
@@ -37,12 +37,7 @@ export function ReplaceVideoActions({
   if (sources.length === 0) {
     return (
       <>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >
-          {t('videos.sourcesDenied')}
-        </AppText>
+        <Caption>{t('videos.sourcesDenied')}</Caption>
         <Button
           label={t('common.openSettings')}
           variant="secondary"

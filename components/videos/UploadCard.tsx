@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
@@ -18,6 +18,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { UploadItem } from '@/lib/uploads/types';
 import {
   UPLOAD_PHASES,
@@ -40,8 +41,7 @@ export function UploadCard({ item }: UploadCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { uploads } = useSession();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
   const { uploadId, video, title, status } = item;
   const sentBytes = useStore(uploads.progress, (state) => state[uploadId] ?? 0);
   const percent = getSentPercent(item, sentBytes);

@@ -62,19 +62,12 @@ export const inspections = {
     shorterNote: 'Shorten the note to finish',
   },
   cart: {
-    seats_one: '{{count}} seat',
-    seats_other: '{{count}} seats',
     bookedFor: 'Booked for {{guest}}',
     insteadOf: 'Instead of cart {{number}}',
     change: 'Change cart',
     pickerTitle: 'Which cart is it?',
     searchPlaceholder: 'Cart number',
     booked: 'This stop',
-    status: {
-      available: 'Available',
-      rented: 'Rented',
-      maintenance: 'Maintenance',
-    },
     confirmTitle: 'Use cart {{number}} instead?',
     confirmMessage: {
       dropoff:
@@ -83,13 +76,13 @@ export const inspections = {
         'This stop is for cart {{plannedNumber}}. The Check Out will show that you picked up cart {{number}}.',
     },
     confirm: 'Use cart {{number}}',
-    planChanged: 'This stop was changed to cart {{number}}.',
+    planChanged: 'This stop is now for cart {{number}}.',
     keep: 'Keep cart {{number}}',
   },
   truck: {
     kindLabel: 'Time of day',
     kind: { truck_morning: 'Morning', truck_eod: 'End of day' },
-    lastUsed: 'The truck you used last',
+    lastUsed: 'Used last time',
     change: 'Change truck',
     choose: 'Choose a truck',
     pickerTitle: 'Which truck is it?',

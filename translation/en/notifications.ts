@@ -26,10 +26,7 @@ export const notifications = {
   },
   unread: 'Unread',
   markAllRead: 'Mark all read',
-  offline: {
-    title: 'No signal.',
-    message: 'New ones will show up when you’re back in range.',
-  },
+
   empty: {
     title: 'Nothing new',
     driver:
@@ -42,9 +39,9 @@ export const notifications = {
     action: 'Turn on notifications',
   },
   settings: {
-    label: 'Stop notifications',
+    label: 'Notify me',
     hint: {
-      driver: 'New, open, changed and canceled stops',
+      driver: 'When a stop is added, opened or changed',
       office: 'When a stop needs a driver',
     },
   },

@@ -1,6 +1,6 @@
 export const route = {
   title: 'Route',
-  progress: '{{date}} · {{doneCount}} of {{stopCount}} done',
+  progress: '{{date}} · {{doneCount}}\u00a0of\u00a0{{stopCount}}\u00a0done',
   segments: 'Stops',
   myStops: 'My stops {{count}}',
   openStops: 'Open {{count}}',
@@ -92,8 +92,7 @@ export const route = {
   stale: {
     title: 'Stops haven’t loaded',
     message:
-      'This phone was last updated on {{date}}. You may have stops that it can’t show until it has signal.',
-    neverSyncedMessage: 'Check your signal and try again.',
+      'Last updated {{date}}. Any new stops will show once you have signal.',
     bannerTitle: 'Last updated {{date}}.',
     bannerMessage: 'Your stops may have changed.',
   },

@@ -8,7 +8,7 @@ export const unsent = {
   needsAttention: 'Needs attention',
   waiting: 'Waiting to send',
   refusedMessage:
-    'This wasn’t accepted. It’s still on this phone. Retry, and call the office if it keeps happening.',
+    'This wasn’t accepted, but it’s safe on this phone. Retry, or call the office.',
   retryRecord: 'Retry {{title}}',
   discardRecord: 'Discard {{title}}',
   retrying: 'Trying again',
