@@ -10,6 +10,7 @@ import {
 import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
 import { parseSearchText } from '@/domain/search/parseSearchText';
 
+import { combineLoadStates } from './combineLoadStates';
 import { useData } from './useData';
 import {
   type PagedDocumentsResult,
@@ -30,7 +31,9 @@ export function useBookingSearch(
     services: { clock },
   } = useSession();
   const carts = useData((state) => state.carts);
-  const syncedBookings = useData((state) => state.bookings);
+  const syncedBookings = useData((state) =>
+    searchText.trim() ? state.bookings : null
+  );
   const [debouncedText, setDebouncedText] = useState(searchText);
 
   useEffect(
@@ -57,16 +60,15 @@ export function useBookingSearch(
     ...indexById(results.flatMap((result) => result.documents)),
   });
   const matchesSearch = createRentalMatcher(searchText, carts);
-  const serverStatus =
-    byToken.status === 'ready' ? byCart.status : byToken.status;
+  const { status, retryLoad } = combineLoadStates(...results);
 
   return {
     documents: candidates.filter(
       (booking) => !booking.deleted && matchesSearch(booking)
     ),
-    status: debouncedText === searchText ? serverStatus : 'loading',
+    status: debouncedText === searchText ? status : 'loading',
     hasNextPage: results.some((result) => result.hasNextPage),
     loadNextPage: () => results.forEach((result) => result.loadNextPage()),
-    retryLoad: () => results.forEach((result) => result.retryLoad()),
+    retryLoad,
   };
 }

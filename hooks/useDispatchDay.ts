@@ -1,5 +1,5 @@
 import { useSession } from '@/contexts/sessionContext';
-import { indexById } from '@/domain/database/mergeDocuments';
+import { addDocuments, indexById } from '@/domain/database/mergeDocuments';
 import {
   type DispatchDay,
   buildDispatchDay,
@@ -13,6 +13,7 @@ import {
 import { addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 
+import { combineLoadStates } from './combineLoadStates';
 import { useData } from './useData';
 import { useDataLoadState } from './useDataLoadState';
 import { useDocuments } from './useDocuments';
@@ -49,23 +50,23 @@ export function useDispatchDay(date: CalendarDate): {
   const endingBookings = useDocuments(
     isSynced ? null : queryBookingsByEndDate(companyId, date, date)
   );
-  const pendingStates = [
+  const loadState = combineLoadStates(
     syncState,
     stops,
     startingBookings,
-    endingBookings,
-  ].filter(({ status }) => status !== 'ready');
-  const bookings = {
-    ...synced.bookings,
-    ...indexById([...startingBookings.documents, ...endingBookings.documents]),
-  };
+    endingBookings
+  );
+  const bookings = addDocuments(synced.bookings, [
+    ...startingBookings.documents,
+    ...endingBookings.documents,
+  ]);
 
   // A cart exchange or a reopened pickup is on neither of its booking's dates.
   const missingBookingIds = [
     ...new Set(stops.documents.map((stop) => stop.booking_id)),
   ].filter((id) => !bookings[id]);
   const otherBookings = useDocuments(
-    pendingStates.length === 0 && missingBookingIds.length > 0
+    loadState.status === 'ready' && missingBookingIds.length > 0
       ? queryBookingsById(
           companyId,
           missingBookingIds.slice(0, MAX_IN_FILTER_VALUES)
@@ -76,13 +77,10 @@ export function useDispatchDay(date: CalendarDate): {
   const documents = {
     ...synced,
     stops: isSynced ? synced.stops : indexById(stops.documents),
-    bookings: { ...bookings, ...indexById(otherBookings.documents) },
+    bookings: addDocuments(bookings, otherBookings.documents),
   };
   return {
     day: buildDispatchDay(documents, date, now, timeZone),
-    loadState: {
-      status: pendingStates[0]?.status ?? 'ready',
-      retryLoad: () => pendingStates.forEach((state) => state.retryLoad()),
-    },
+    loadState,
   };
 }

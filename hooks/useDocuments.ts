@@ -35,10 +35,10 @@ export function useDocuments<C extends CollectionName>(
   const [failedQueryKey, setFailedQueryKey] = useState<string | null>(null);
   const queryKey = JSON.stringify(query);
   const hasFailed = failedQueryKey === queryKey;
+  // React Compiler skips a function with two optional chains in one ternary test.
+  const filtersKey = JSON.stringify(query?.filters);
   const serverDocuments =
-    result?.filtersKey === JSON.stringify(query?.filters)
-      ? result?.documents
-      : undefined;
+    result && result.filtersKey === filtersKey ? result.documents : undefined;
 
   const localDocuments = useData<Record<string, Documents[C]> | null>(
     (state) =>

@@ -1,10 +1,24 @@
+import { groupByKeys } from '@/domain/groupByKeys';
 import { isAwaitingPickup } from '@/domain/stops/isAwaitingPickup';
 import type { Stop } from '@/domain/stops/types';
 
 import { useData } from './useData';
 
+type StopsById = Record<string, Stop>;
+
+// Every visible stop runs its selector on each store update, so they share an index.
+const cartIndexes = new WeakMap<StopsById, Map<string, Stop[]>>();
+
+function listCartStops(stops: StopsById, cartId: string): Stop[] {
+  const stopsByCartId =
+    cartIndexes.get(stops) ??
+    groupByKeys(Object.values(stops), (stop) => [stop.cart_id]);
+  cartIndexes.set(stops, stopsByCartId);
+  return stopsByCartId.get(cartId) ?? [];
+}
+
 export function useIsAwaitingPickup(stop: Stop): boolean {
   return useData((data) =>
-    isAwaitingPickup(stop, Object.values(data.stops), data.today)
+    isAwaitingPickup(stop, listCartStops(data.stops, stop.cart_id), data.today)
   );
 }

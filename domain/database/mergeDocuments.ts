@@ -13,6 +13,16 @@ export function indexById<T extends CompanyDocument>(
   );
 }
 
+/** Returns `documentsById` with `documents` added. It is copied only when there are some. */
+export function addDocuments<T extends CompanyDocument>(
+  documentsById: Record<string, T>,
+  documents: readonly T[]
+): Record<string, T> {
+  return documents.length > 0
+    ? { ...documentsById, ...indexById(documents) }
+    : documentsById;
+}
+
 /** Returns `maps` with `changes` added. Unchanged collections keep their identity. */
 export function mergeDocuments(
   maps: DocumentMaps,

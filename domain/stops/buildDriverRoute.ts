@@ -22,7 +22,9 @@ export function buildDriverRoute(
   today: CalendarDate,
   timeZone: string
 ): DriverRoute {
-  const sortedStops = [...stops].sort(compareStopsBySequence);
+  const sortedStops = stops
+    .filter((stop) => stop.driver_id === driverId || stop.status === 'open')
+    .sort(compareStopsBySequence);
   const ownStops = sortedStops.filter((stop) => stop.driver_id === driverId);
   const unfinishedStops = ownStops.filter(isStopUnfinished);
 

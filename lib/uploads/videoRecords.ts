@@ -1,3 +1,4 @@
+import { compareText } from '@/domain/compareText';
 import type { Video } from '@/domain/videos/types';
 import type { SessionCore } from '@/lib/session/types';
 import type { OutboxRecord, OutboxStatus } from '@/lib/sync/outboxTypes';
@@ -11,10 +12,7 @@ export function getUploadId(video: Video): string {
 export function getOwnVideos({ data, userId }: SessionCore): Video[] {
   return Object.values(data.getState().videos)
     .filter((video) => video.user_id === userId)
-    .sort(
-      (left, right) =>
-        Date.parse(left.created_at) - Date.parse(right.created_at)
-    );
+    .sort((left, right) => compareText(left.created_at, right.created_at));
 }
 
 export function getUnsentVideos(core: SessionCore): Video[] {
