@@ -1,9 +1,14 @@
 import { useSession } from '@/contexts/sessionContext';
-import type { CollectionName, Documents } from '@/domain/database/collections';
+import {
+  type CollectionName,
+  type Documents,
+  getCollection,
+} from '@/domain/database/collections';
 import { createIdQuery } from '@/domain/database/query';
 
+import { useData } from './useData';
+import { useDocuments } from './useDocuments';
 import type { LoadState } from './useLoadState';
-import { useMergedDocuments } from './useMergedDocuments';
 
 export interface DocumentResult<C extends CollectionName> extends LoadState {
   document: Documents[C] | undefined;
@@ -15,8 +20,11 @@ export function useMergedDocument<C extends CollectionName>(
   id: string | undefined
 ): DocumentResult<C> {
   const { companyId } = useSession();
-  const { documents, ...loadState } = useMergedDocuments(
+  const { documents, ...loadState } = useDocuments(
     id === undefined ? null : createIdQuery(collection, companyId, id)
   );
-  return { ...loadState, document: documents[0] };
+  const localDocument = useData((state) =>
+    id === undefined ? undefined : getCollection(state, collection)[id]
+  );
+  return { ...loadState, document: localDocument ?? documents[0] };
 }

@@ -4,7 +4,6 @@ import {
   getCollection,
 } from '@/domain/database/collections';
 import { evaluateQuery } from '@/domain/database/evaluateQuery';
-import { indexById } from '@/domain/database/mergeDocuments';
 import type { Query } from '@/domain/database/query';
 
 import { useData } from './useData';
@@ -18,11 +17,16 @@ export function useMergedDocuments<C extends CollectionName>(
   const localDocuments = useData<Record<string, Documents[C]> | null>(
     (state) => query && getCollection(state, query.collection)
   );
-  if (!query) return result;
+  if (!query || !localDocuments) return result;
 
-  const documentsById = { ...indexById(result.documents), ...localDocuments };
+  const unsyncedDocuments = result.documents.filter(
+    ({ id }) => !localDocuments[id]
+  );
   return {
     ...result,
-    documents: evaluateQuery(Object.values(documentsById), query),
+    documents: evaluateQuery(
+      [...unsyncedDocuments, ...Object.values(localDocuments)],
+      query
+    ),
   };
 }

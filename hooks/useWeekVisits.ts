@@ -1,5 +1,5 @@
 import { useSession } from '@/contexts/sessionContext';
-import { indexById } from '@/domain/database/mergeDocuments';
+import { addDocuments } from '@/domain/database/mergeDocuments';
 import {
   queryBookingsByEndDate,
   queryBookingsByStartDate,
@@ -31,15 +31,18 @@ export function useWeekVisits(weekStart: CalendarDate): WeekVisitsResult {
   );
   const syncedBookings = useData((state) => state.bookings);
   const stops = useData((state) => state.stops);
-  const bookings = {
-    ...indexById([...starting.documents, ...ending.documents]),
-    ...syncedBookings,
-  };
+  const unsyncedBookings = [...starting.documents, ...ending.documents].filter(
+    ({ id }) => !syncedBookings[id]
+  );
+  const bookings = addDocuments(syncedBookings, unsyncedBookings);
 
   return {
     ...combineLoadStates(starting, ending),
-    visits: listRentalVisits(bookings, Object.values(stops)).filter(
-      ({ date }) => date >= weekStart && date <= weekEnd
-    ),
+    visits: listRentalVisits(
+      bookings,
+      Object.values(stops),
+      weekStart,
+      weekEnd
+    ).filter(({ date }) => date >= weekStart && date <= weekEnd),
   };
 }

@@ -20,10 +20,16 @@ function getSegment({ status }: Booking): BookingSegment {
   return status === 'active' ? 'active' : 'past';
 }
 
+function getListedDate(booking: Booking): CalendarDate {
+  return booking.status === 'booked' ? booking.start_date : booking.end_date;
+}
+
 function getSortKey(booking: Booking): string {
-  return booking.status === 'booked'
-    ? `${booking.start_date} ${booking.dropoff_window_start} ${booking.id}`
-    : `${booking.end_date} ${booking.pickup_window_start} ${booking.id}`;
+  const windowStart =
+    booking.status === 'booked'
+      ? booking.dropoff_window_start
+      : booking.pickup_window_start;
+  return `${getListedDate(booking)} ${windowStart} ${booking.id}`;
 }
 
 function getDateTitle(booking: Booking, today: CalendarDate): string {
@@ -52,17 +58,31 @@ export function buildBookingRows(
   const sortedBookings = SEARCH_SEGMENT_ORDER.flatMap((segment) => {
     const ascending = bookings
       .filter((booking) => getSegment(booking) === segment)
-      .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+      .map((booking) => ({ booking, sortKey: getSortKey(booking) }))
+      .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
+      .map(({ booking }) => booking);
     return segment === 'past' ? ascending.reverse() : ascending;
   });
+
+  // A title is slow to format, and hundreds of bookings can share one.
+  const titlesByKey = new Map<string, string>();
+
+  function getTitle(booking: Booking): string {
+    const segment = getSegment(booking);
+    const key = `${segment} ${getListedDate(booking)}`;
+    const title =
+      titlesByKey.get(key) ??
+      (groupBy === 'date'
+        ? getDateTitle(booking, today)
+        : translator.t(`bookings.segments.${segment}`));
+    titlesByKey.set(key, title);
+    return title;
+  }
 
   const rows: BookingRow[] = [];
   let previousTitle: string | null = null;
   for (const booking of sortedBookings) {
-    const title =
-      groupBy === 'date'
-        ? getDateTitle(booking, today)
-        : translator.t(`bookings.segments.${getSegment(booking)}`);
+    const title = getTitle(booking);
     if (title !== previousTitle)
       rows.push({ kind: 'header', key: `header-${booking.id}`, title });
     rows.push({ kind: 'booking', key: booking.id, booking });

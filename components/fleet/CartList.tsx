@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
 import { Card } from '@/components/ui/Card';
 import { ItemList } from '@/components/ui/ItemList';
+import { groupByHeldCart } from '@/domain/bookings/groupByHeldCart';
 import { findCurrentRental } from '@/domain/fleet/cartRentals';
 import type { Cart } from '@/domain/fleet/types';
 import { useData } from '@/hooks/useData';
@@ -27,11 +28,12 @@ export function CartList({
 }: CartListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useEventFormatters();
-  const bookings = Object.values(useData((state) => state.bookings));
+  const bookings = useData((state) => state.bookings);
   const today = useData((state) => state.today);
+  const holdersByCartId = groupByHeldCart(Object.values(bookings));
 
   function getSubtitle(cart: Cart): string | undefined {
-    const rental = findCurrentRental(cart, bookings);
+    const rental = findCurrentRental(cart, holdersByCartId.get(cart.id) ?? []);
     if (rental) return `${rental.town} · ${formatRentalEnd(rental, today)}`;
     return cart.last_seen_at
       ? t('fleet.lastSeen', { time: formatDate(cart.last_seen_at) })

@@ -7,6 +7,7 @@ import {
   allowsTurnover,
   hasDateConflict,
 } from './cartConflicts';
+import { groupByHeldCart } from './groupByHeldCart';
 import type { Booking } from './types';
 
 export type CartAvailability =
@@ -26,27 +27,22 @@ const AVAILABILITY_ORDER: CartAvailability['kind'][] = [
   'maintenance',
 ];
 
+/** `conflicting` and `overdue` are bookings that hold `cart`. */
 function getAvailability(
   cart: Cart,
   subject: ConflictSubject,
-  conflicting: Booking[],
-  overdue: Booking[]
+  conflicting: Booking[] = [],
+  overdue: Booking[] = []
 ): CartAvailability {
-  function holdsCart(booking: Booking): boolean {
-    return booking.held_cart_ids.includes(cart.id);
-  }
-
-  const overdueBooking = overdue.find(holdsCart);
-  if (overdueBooking) return { kind: 'overdue', booking: overdueBooking };
+  if (overdue[0]) return { kind: 'overdue', booking: overdue[0] };
   if (cart.status === 'maintenance') return { kind: 'maintenance' };
 
-  const holders = conflicting.filter(holdsCart);
-  const blockingBooking = holders.find(
+  const blockingBooking = conflicting.find(
     (booking) => !allowsTurnover(subject, booking)
   );
   if (blockingBooking) return { kind: 'booked', booking: blockingBooking };
-  return holders[0]
-    ? { kind: 'turnover', booking: holders[0] }
+  return conflicting[0]
+    ? { kind: 'turnover', booking: conflicting[0] }
     : { kind: 'free' };
 }
 
@@ -57,19 +53,26 @@ export function listCartOptions(
   bookings: readonly Booking[],
   today: CalendarDate
 ): CartOption[] {
-  const conflicting = bookings.filter((other) =>
-    hasDateConflict(subject, other)
+  const conflicting = groupByHeldCart(
+    bookings.filter((other) => hasDateConflict(subject, other))
   );
-  const overdue = bookings.filter(
-    (other) =>
-      other.id !== subject.id &&
-      other.status !== 'booked' &&
-      other.end_date < today
+  const overdue = groupByHeldCart(
+    bookings.filter(
+      (other) =>
+        other.id !== subject.id &&
+        other.status !== 'booked' &&
+        other.end_date < today
+    )
   );
   return carts
     .map((cart) => ({
       cart,
-      availability: getAvailability(cart, subject, conflicting, overdue),
+      availability: getAvailability(
+        cart,
+        subject,
+        conflicting.get(cart.id),
+        overdue.get(cart.id)
+      ),
     }))
     .sort(
       (left, right) =>

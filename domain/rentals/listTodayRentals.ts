@@ -1,4 +1,5 @@
 import type { Booking } from '@/domain/bookings/types';
+import { compareText } from '@/domain/compareText';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
@@ -31,7 +32,7 @@ export function listTodayRentals(
   stops: readonly Stop[],
   today: CalendarDate
 ): TodayRental[] {
-  const dueRentals = listRentalVisits(bookingsById, stops)
+  const dueRentals = listRentalVisits(bookingsById, stops, today, today)
     .filter(
       (visit) =>
         visit.date === today ||
@@ -54,9 +55,7 @@ export function listTodayRentals(
         booking.held_cart_ids.length > 0 &&
         !dueBookingIds.has(booking.id)
     )
-    .sort(
-      (left, right) => Date.parse(left.end_date) - Date.parse(right.end_date)
-    )
+    .sort((left, right) => compareText(left.end_date, right.end_date))
     .map((booking): TodayRental => ({
       key: booking.id,
       section: booking.end_date < today ? 'overdue' : 'withGuest',

@@ -3,8 +3,10 @@ import {
   getStopSchedule,
 } from '@/domain/bookings/bookingSchedule';
 import type { Booking } from '@/domain/bookings/types';
+import { compareText } from '@/domain/compareText';
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import type { Stop, StopType } from '@/domain/stops/types';
+import type { CalendarDate } from '@/domain/time/types';
 
 /** A booking's drop-offs, or its pickups, on one date. */
 export interface RentalVisit extends StopSchedule {
@@ -21,19 +23,22 @@ export interface TownVisits {
 }
 
 function compareVisits(left: RentalVisit, right: RentalVisit): number {
-  return left.date + left.window_start + left.key <
-    right.date + right.window_start + right.key
-    ? -1
-    : 1;
+  return (
+    compareText(left.date, right.date) ||
+    compareText(left.window_start, right.window_start) ||
+    compareText(left.key, right.key)
+  );
 }
 
 /**
- * Returns the visits on each booking's start and end date, in time order, and
- * those that only `stops` reveal, such as the exchange of a broken cart.
+ * Returns, in time order, the visits on the start and end dates from `firstDate`
+ * to `lastDate`, and those of `stops`, such as the exchange of a broken cart.
  */
 export function listRentalVisits(
   bookingsById: Record<string, Booking>,
-  stops: readonly Stop[]
+  stops: readonly Stop[],
+  firstDate: CalendarDate,
+  lastDate: CalendarDate
 ): RentalVisit[] {
   const visitsByKey = new Map<string, RentalVisit>();
 
@@ -63,8 +68,10 @@ export function listRentalVisits(
   }
   for (const booking of Object.values(bookingsById)) {
     if (booking.status === 'canceled') continue;
-    addVisit(booking, 'dropoff', getStopSchedule(booking, 'dropoff'));
-    addVisit(booking, 'pickup', getStopSchedule(booking, 'pickup'));
+    if (booking.start_date >= firstDate && booking.start_date <= lastDate)
+      addVisit(booking, 'dropoff', getStopSchedule(booking, 'dropoff'));
+    if (booking.end_date >= firstDate && booking.end_date <= lastDate)
+      addVisit(booking, 'pickup', getStopSchedule(booking, 'pickup'));
   }
   return [...visitsByKey.values()].sort(compareVisits);
 }
