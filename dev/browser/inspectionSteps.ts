@@ -33,3 +33,8 @@ export async function recordVideo(page: Page): Promise<void> {
   await tapButtons(page, 'Record video');
   await page.getByRole('button', { name: 'Retake' }).waitFor();
 }
+
+export async function typeProblemNote(page: Page, note: string): Promise<void> {
+  await tapButtons(page, 'Report a problem');
+  await page.getByRole('textbox', { name: 'Note' }).pressSequentially(note);
+}

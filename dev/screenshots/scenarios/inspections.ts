@@ -2,19 +2,27 @@ import type { Page } from '@playwright/test';
 
 import {
   CART_ITEM_LABELS,
-  TRUCK_ITEM_LABELS,
   recordVideo,
   tapButtons,
   tapCheckboxes,
+  typeProblemNote,
 } from '@/dev/browser/inspectionSteps';
+import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { Stop } from '@/domain/stops/types';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { NEXT_STOP_ID } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 async function openCheckIn(page: Page): Promise<void> {
   await tapButtons(page, 'Start Check In');
   await page.getByText('Drop-off · Check In').waitFor();
+}
+
+async function showPermissionBanner(page: Page): Promise<void> {
+  await openCheckIn(page);
+  await page.getByText('Review', { exact: true }).scrollIntoViewIfNeeded();
 }
 
 async function fillCheckIn(
@@ -31,22 +39,12 @@ async function openCheckOut(page: Page): Promise<void> {
   await tapCheckboxes(page, CART_ITEM_LABELS.slice(0, 1));
 }
 
-async function openTruckCheck(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Clock' }).tap();
-  await tapButtons(page, 'End of day');
-  await page
-    .getByRole('heading', { name: 'Truck Check', exact: true })
-    .waitFor();
-}
-
-async function writeNote(page: Page, note: string): Promise<void> {
-  await tapButtons(page, 'Report a problem');
-  await page.getByRole('textbox', { name: 'Note' }).pressSequentially(note);
-}
-
 async function reportDamage(page: Page): Promise<void> {
   await fillCheckIn(page);
-  await writeNote(page, 'The rear fender is cracked on the driver’s side.');
+  await typeProblemNote(
+    page,
+    'The rear fender is cracked on the driver’s side.'
+  );
   await tapCheckboxes(page, ['Damage']);
 }
 
@@ -162,17 +160,17 @@ export const scenarios: ScreenshotScenario[] = [
   {
     name: 'camera-denied',
     permissions: { camera: 'denied' },
-    prepareScreen: openCheckIn,
+    prepareScreen: showPermissionBanner,
   },
   {
     name: 'library-denied',
     permissions: { library: 'denied' },
-    prepareScreen: openCheckIn,
+    prepareScreen: showPermissionBanner,
   },
   {
     name: 'both-denied',
     permissions: { camera: 'denied', library: 'denied' },
-    prepareScreen: openCheckIn,
+    prepareScreen: showPermissionBanner,
   },
   { name: 'check-out', prepareScreen: openCheckOut },
   {
@@ -186,45 +184,17 @@ export const scenarios: ScreenshotScenario[] = [
     }),
     prepareScreen: openCheckOut,
   },
-  { name: 'truck-check', hasSmallVariant: true, prepareScreen: openTruckCheck },
   {
-    name: 'truck-not-chosen',
-    user: 'idleDriver',
-    prepareScreen: openTruckCheck,
-  },
-  {
-    name: 'truck-picker',
+    name: 'already-done',
     async prepareScreen(page) {
-      await openTruckCheck(page);
-      await tapButtons(page, 'Change truck');
+      await openScreen(page, 'CartInspection', {
+        stopId: 'sample-12-yaupon-way-pickup-1',
+      });
+      await page.getByText('This stop is already done').waitFor();
     },
   },
-  {
-    name: 'truck-failed-item',
-    async prepareScreen(page) {
-      await openTruckCheck(page);
-      await tapCheckboxes(page, TRUCK_ITEM_LABELS.slice(0, 4));
-      await writeNote(page, 'The ramp’s left hinge is bent.');
-    },
-  },
-  {
-    name: 'no-trucks',
-    async prepareScreen(page) {
-      await openTruckCheck(page);
-      await page.evaluate(() =>
-        window.cartside.scenario?.server.database.runTransaction(
-          async (transaction) => {
-            const trucks = await transaction.query({
-              collection: 'trucks',
-              filters: [],
-            });
-            trucks.forEach(({ id }) =>
-              transaction.update('trucks', id, { retired: true })
-            );
-          }
-        )
-      );
-      await page.getByRole('button', { name: 'Back to Route' }).waitFor();
-    },
-  },
+  ...buildLoadScenarios(async (page) => {
+    await openScreen(page, 'CartInspection', { stopId: NEXT_STOP_ID });
+    await page.getByRole('heading', { name: 'Stop', exact: true }).waitFor();
+  }),
 ];

@@ -4,8 +4,8 @@ import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { NotificationKind } from '@/domain/notifications/types';
-import { MINUTE_MS } from '@/domain/time/durations';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
 import type { ScreenshotScenario } from '../types';
 
 const KINDS: NotificationKind[] = [
@@ -73,26 +73,7 @@ export const scenarios: ScreenshotScenario[] = [
     user: 'owner',
     prepareScreen: createListStep('Notifications are off'),
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: createListStep('Notifications'),
-  },
-  {
-    name: 'error',
-    fault: 'stalled',
-    hasFakeTimers: true,
-    async prepareScreen(page) {
-      await createListStep('Notifications')(page);
-      await page.clock.fastForward(MINUTE_MS);
-      await page.getByRole('button', { name: 'Retry' }).waitFor();
-    },
-  },
-  {
-    name: 'offline-empty',
-    isConnected: false,
-    prepareScreen: createListStep('Retry'),
-  },
+  ...buildLoadScenarios(createListStep('Notifications')),
   {
     name: 'offline',
     async prepareScreen(page) {

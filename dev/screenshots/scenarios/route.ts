@@ -9,6 +9,7 @@ import { createBlankDraft } from '@/domain/inspections/drafts';
 import type { Stop } from '@/domain/stops/types';
 import { SAMPLE_USER_IDS, getSampleCartId } from '@/lib/demo/sample/sampleIds';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
 import {
   NEXT_STOP_ID,
   PICKUP_STOP_ID,
@@ -68,6 +69,7 @@ export const scenarios: ScreenshotScenario[] = [
   },
   {
     name: 'morning-check',
+    hasSmallVariant: true,
     replaceDocuments: (sample) => ({
       ...changeStops(
         (stop) =>
@@ -122,6 +124,12 @@ export const scenarios: ScreenshotScenario[] = [
       await swipeLeft(page.getByRole('button', { name: /Pelican Way/ }));
     },
   },
+  {
+    name: 'open-stops',
+    user: 'idleDriver',
+    hasSmallVariant: true,
+    prepareScreen: showOpenStops,
+  },
   { name: 'no-open-stops', company: 'empty', prepareScreen: showOpenStops },
   {
     name: 'empty',
@@ -155,19 +163,7 @@ export const scenarios: ScreenshotScenario[] = [
     user: 'idleDriver',
     prepareScreen: stayOfflineOvernight,
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: (page) => page.getByRole('progressbar').waitFor(),
-  },
-  {
-    name: 'error',
-    fault: 'stalled',
-    prepareScreen: (page) => waitForText(page, 'Retry'),
-  },
-  {
-    name: 'never-synced',
-    isConnected: false,
-    prepareScreen: (page) => waitForText(page, 'Retry'),
-  },
+  ...buildLoadScenarios((page) =>
+    page.getByRole('heading', { name: 'Route' }).waitFor()
+  ),
 ];

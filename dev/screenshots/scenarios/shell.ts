@@ -26,13 +26,13 @@ export const scenarios: ScreenshotScenario[] = [
   },
   {
     name: 'crash',
-    user: null,
+    beforeLaunch: ({ services }) => {
+      services.views.FleetMap = () => {
+        throw new Error('simulated render error');
+      };
+    },
     async prepareScreen(page) {
-      await page.getByLabel('Email').waitFor();
-      // An active state without a session throws during render.
-      await page.evaluate(() =>
-        window.cartside.sessionManager.store.setState({ status: 'active' })
-      );
+      await page.getByRole('tab', { name: 'Fleet' }).tap();
       await page.getByText('Something went wrong').waitFor();
     },
   },

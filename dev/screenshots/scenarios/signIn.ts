@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '@/dev/logins';
+import type { SignInFailure } from '@/lib/session/authenticateUser';
+import type { SignOutReason } from '@/lib/session/types';
 
 import type { ScreenshotScenario } from '../types';
 
@@ -17,6 +19,48 @@ async function openResetSheet(page: Page): Promise<void> {
   await page.getByLabel('Email').fill(UNKNOWN_EMAIL);
   await page.getByRole('button', { name: 'Forgot password?' }).tap();
   await page.getByRole('dialog').waitFor();
+}
+
+function buildSignOutScenario(
+  reason: SignOutReason,
+  expectedText: string
+): ScreenshotScenario {
+  return {
+    name: reason,
+    user: 'driver',
+    async prepareScreen(page) {
+      await page.getByRole('tab', { name: 'Route' }).waitFor();
+      await page.evaluate(
+        (signOutReason) =>
+          window.cartside.sessionManager.store.setState(
+            { status: 'signed_out', reason: signOutReason },
+            true
+          ),
+        reason
+      );
+      await page.getByText(expectedText).waitFor();
+    },
+  };
+}
+
+function buildFailureScenario(
+  code: SignInFailure['code'],
+  expectedText: string
+): ScreenshotScenario {
+  return {
+    name: code.replaceAll('_', '-'),
+    async prepareScreen(page) {
+      await page.getByLabel('Email').waitFor();
+      await page.evaluate((failureCode) => {
+        window.cartside.sessionManager.signIn = async () => ({
+          ok: false,
+          code: failureCode,
+        });
+      }, code);
+      await submitCredentials(page);
+      await page.getByText(expectedText).waitFor();
+    },
+  };
 }
 
 const signedOutScenarios: ScreenshotScenario[] = [
@@ -49,19 +93,13 @@ const signedOutScenarios: ScreenshotScenario[] = [
     },
   },
   {
-    name: 'deactivated',
-    user: 'driver',
-    async prepareScreen(page) {
-      await page.getByRole('tab', { name: 'Route' }).waitFor();
-      await page.evaluate(() =>
-        window.cartside.sessionManager.store.setState(
-          { status: 'signed_out', reason: 'deactivated' },
-          true
-        )
-      );
-      await page.getByText('deactivated').waitFor();
-    },
+    ...buildFailureScenario('no_role', 'isn’t on a team'),
+    hasSmallVariant: true,
   },
+  buildFailureScenario('too_many_attempts', 'Too many tries'),
+  buildFailureScenario('storage_error', 'Free up some space'),
+  buildSignOutScenario('deactivated', 'was deactivated'),
+  buildSignOutScenario('expired', 'You were signed out'),
   {
     name: 'not-configured',
     beforeLaunch: ({ services }) => {

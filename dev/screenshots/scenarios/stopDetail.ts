@@ -5,6 +5,7 @@ import { openScreen } from '@/dev/browser/openScreen';
 import { tapButton } from '@/dev/browser/pickDateTime';
 import type { Stop } from '@/domain/stops/types';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
 import {
   NEXT_STOP_ID,
   PICKUP_STOP_ID,
@@ -30,8 +31,9 @@ function buildChangedStopScenario(
   };
 }
 
-function openUnknownStop(page: Page): Promise<void> {
-  return openScreen(page, 'StopDetail', { stopId: 'unknown' });
+async function openUnknownStop(page: Page): Promise<void> {
+  await openScreen(page, 'StopDetail', { stopId: 'unknown' });
+  await page.getByRole('heading', { name: 'Stop', exact: true }).waitFor();
 }
 
 export const scenarios: ScreenshotScenario[] = [
@@ -84,6 +86,5 @@ export const scenarios: ScreenshotScenario[] = [
       await waitForText(page, 'This stop isn’t here');
     },
   },
-  { name: 'offline', isConnected: false, prepareScreen: openUnknownStop },
-  { name: 'loading', fault: 'stalled', prepareScreen: openUnknownStop },
+  ...buildLoadScenarios(openUnknownStop),
 ];

@@ -20,6 +20,7 @@ import type { Upload } from '@/lib/uploads/types';
 import { getUploadId } from '@/lib/uploads/videoRecords';
 import { buildInspection, buildVideo } from '@/test/builders';
 
+import { buildLoadScenarios } from '../buildLoadScenarios';
 import type { ScreenshotScenario } from '../types';
 
 const OWNER_FIELDS = {
@@ -194,14 +195,5 @@ export const scenarios: ScreenshotScenario[] = [
     user: 'idleDriver',
     prepareScreen: (page) => openVideos(page, 'No videos yet'),
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: (page) => openVideos(page, 'My Videos'),
-  },
-  {
-    name: 'never-synced',
-    isConnected: false,
-    prepareScreen: (page) => openVideos(page, 'My Videos'),
-  },
+  ...buildLoadScenarios((page) => openVideos(page, 'My Videos')),
 ];
