@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
-import { Bar } from 'react-native-progress';
+import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/contexts/themeContext';
