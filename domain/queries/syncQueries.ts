@@ -71,6 +71,19 @@ export function queryBookingsByEndDate(
   ]);
 }
 
+/** The part of `queryBookingsByEndDate` that `queryBookingsByStartDate` lacks. */
+export function queryCarriedOverBookings(
+  companyId: string,
+  firstDate: CalendarDate,
+  lastDate: CalendarDate
+): Query<'bookings'> {
+  return createCompanyQuery('bookings', companyId, [
+    ['end_date', '>=', firstDate],
+    ['end_date', '<=', lastDate],
+    ['start_date', '<', firstDate],
+  ]);
+}
+
 export function queryUnresolvedAlerts(companyId: string): Query<'alerts'> {
   return createCompanyQuery('alerts', companyId, [['resolved_at', '==', null]]);
 }
