@@ -262,3 +262,20 @@ it('does not send an older value over a newer one that was delivered', async () 
     { fields: { notifications_enabled: true } },
   ]);
 });
+
+it('delivers a dependent that is enqueued while its parent is being retried', async () => {
+  const { backend, outbox, enqueueRecords, getStatuses } =
+    await createOutboxFixture();
+  backend.writeDocuments
+    .mockRejectedValueOnce(REJECTED_ERROR)
+    .mockRejectedValueOnce(REJECTED_ERROR);
+  await enqueueRecords(ARRIVAL_RECORD, CLOCK_IN_RECORD);
+
+  await Promise.all([
+    outbox.enqueueRecord(POINTS_RECORD),
+    outbox.retryRefused(),
+  ]);
+  await flushTasks();
+
+  expect(getStatuses()).toEqual(['delivered', 'delivered', 'delivered']);
+});

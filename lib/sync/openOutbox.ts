@@ -69,10 +69,19 @@ export async function openOutbox({
     for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
       const status = await sendEntry(entry);
       if (status === 'pending' || isClosed) return false;
+      if (status === 'delivered') await retryDependents(entry);
       await setEntryStatus(entry.sequence, status);
       failureCount = 0;
     }
     return true;
+  }
+
+  /** A dependent can be refused just before the retry of `parent` takes effect. */
+  async function retryDependents(parent: OutboxEntry): Promise<void> {
+    for (const entry of getEntries('refused')) {
+      if (dependsOnEntry(entry, parent))
+        await setEntryStatus(entry.sequence, 'pending');
+    }
   }
 
   /** A retry, or a resend after a failed status write, can follow a newer value. */
