@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 const DEFAULT_COUNTRY = 'US';
 const DEFAULT_CALLING_CODE = '1';
