@@ -7,8 +7,8 @@ import {
 } from '@/domain/database/query';
 import {
   queryActiveBookings,
-  queryBookingsByEndDate,
   queryBookingsByStartDate,
+  queryCarriedOverBookings,
   queryOpenShifts,
   queryOverdueStops,
   queryPendingVideos,
@@ -51,7 +51,7 @@ export function getRangeQueries(
     queryStopsCompletedSince(company.id, todayStart),
     queryActiveBookings(company.id),
     queryBookingsByStartDate(company.id, weekStart, nextWeekEnd),
-    queryBookingsByEndDate(company.id, weekStart, nextWeekEnd),
+    queryCarriedOverBookings(company.id, weekStart, nextWeekEnd),
     createCompanyQuery('carts', company.id),
     createCompanyQuery('trucks', company.id),
     createIdQuery('companies', company.id, company.id),
