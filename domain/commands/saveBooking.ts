@@ -2,7 +2,6 @@ import type { InferType } from 'yup';
 
 import {
   SCHEDULE_FIELDS,
-  formatBookingAddress,
   getChangedFields,
   pickBookingDetails,
 } from '@/domain/bookings/bookingDetails';
@@ -19,6 +18,7 @@ import {
 import { buildSearchTokens } from '@/domain/bookings/buildSearchTokens';
 import type { CartRefusal } from '@/domain/bookings/checkCartAvailability';
 import { commitBookingEdit } from '@/domain/bookings/commitBookingEdit';
+import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { type Rental, loadRental } from '@/domain/bookings/loadRental';
 import type { Booking } from '@/domain/bookings/types';
 import {
@@ -49,11 +49,11 @@ async function locateBooking(
   details: BookingDetails,
   storedBooking: Booking | null
 ): Promise<Position> {
-  const address = formatBookingAddress(details);
+  const address = formatFullAddress(details);
   const isLocated =
     storedBooking &&
     storedBooking.lat !== null &&
-    formatBookingAddress(storedBooking) === address;
+    formatFullAddress(storedBooking) === address;
   const position = isLocated
     ? storedBooking
     : await context.geocoder.geocodeAddress(address);

@@ -1,9 +1,7 @@
+import { compareText } from '@/domain/compareText';
+
 import { createOpenStop, isStopUnfinished } from './stopStatus';
 import type { Stop } from './types';
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
 
 /** Orders by date and window, and keeps the stops of one booking adjacent. */
 export function compareStopsByWindow(left: Stop, right: Stop): number {
