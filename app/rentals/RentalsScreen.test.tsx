@@ -1,17 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/bookingForm';
-import { TODAY, buildBooking, buildCart } from '@/test/builders';
+import {
+  TODAY,
+  buildBooking,
+  buildCart,
+  buildPickupStop,
+} from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderScreen } from '@/test/renderScreen';
 
-function renderRentals(bookings) {
+function renderRentals(bookings, stops = []) {
   return renderScreen(
     'Tabs',
     { screen: 'Rentals' },
     {
       userId: 'driver-1',
-      documents: { bookings, carts: [buildCart(), buildCart({ number: '7' })] },
+      documents: {
+        bookings,
+        stops,
+        carts: [buildCart(), buildCart({ number: '7' })],
+      },
     }
   );
 }
@@ -43,6 +52,24 @@ describe('Today', () => {
       expect(screen.queryByText('Dana Whitfield')).toBeNull();
     }
   );
+
+  it('names the replaced cart on the row of its pickup', async () => {
+    await renderRentals(
+      [buildBooking({ status: 'active', start_date: '2027-07-08' })],
+      [buildPickupStop({ cart_id: 'cart-7', date: TODAY })]
+    );
+
+    expect(screen.getByText('Cart 7')).toBeOnTheScreen();
+    expect(screen.queryByText('Cart 42')).toBeNull();
+  });
+
+  it('shows a stale data notice while offline', async () => {
+    const app = await renderRentals([buildBooking()]);
+
+    await app.setConnected(false);
+
+    expect(screen.getByText('This may be out of date.')).toBeOnTheScreen();
+  });
 
   it('restores the list after a search with no matches', async () => {
     await renderRentals([buildBooking()]);

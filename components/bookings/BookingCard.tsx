@@ -24,12 +24,15 @@ interface BookingCardProps {
   onPress: () => void;
   /** Shown before the card's own badges. */
   badges?: ReactNode;
+  /** Defaults to all of the booking's carts. */
+  cartIds?: string[];
 }
 
 export function BookingCard({
   booking,
   onPress,
   badges,
+  cartIds = booking.cart_ids,
 }: BookingCardProps): ReactElement {
   const carts = useData((state) => state.carts);
   const today = useData((state) => state.today);
@@ -58,9 +61,7 @@ export function BookingCard({
       </View>
       <BadgeRow>
         {badges}
-        <Badge
-          label={formatCartList(booking.cart_ids, carts, MAX_LISTED_CART_COUNT)}
-        />
+        <Badge label={formatCartList(cartIds, carts, MAX_LISTED_CART_COUNT)} />
         {booking.status === 'canceled' && (
           <BookingStatusBadge status={booking.status} />
         )}

@@ -1,8 +1,8 @@
+import { groupByTown } from '@/domain/bookings/groupByTown';
 import type {
   DispatchDay,
   DriverWorkload,
 } from '@/domain/dispatch/buildDispatchDay';
-import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import type { Stop } from '@/domain/stops/types';
 import { translator } from '@/translation';
 
@@ -63,29 +63,21 @@ function buildSelectableRows(
   ].flatMap((group) => buildGroupRows(group, day));
 }
 
-/** Spellings that differ in case, accents or punctuation are one town. */
 function groupStopsByTown(
   stops: readonly Stop[],
   day: DispatchDay
 ): StopGroup[] {
-  const groups = new Map<string, StopGroup>();
-  for (const stop of stops) {
-    const title =
+  return groupByTown(
+    stops,
+    (stop) =>
       day.bookings[stop.booking_id]?.town ??
-      translator.t('route.missingBooking');
-    const key = `town/${normalizeSearchText(title)}`;
-    const group: StopGroup = groups.get(key) ?? {
-      key,
-      title,
-      stops: [],
-      isTown: true,
-    };
-    group.stops.push(stop);
-    groups.set(key, group);
-  }
-  return [...groups.values()].sort((left, right) =>
-    left.key.localeCompare(right.key)
-  );
+      translator.t('route.missingBooking')
+  ).map(({ town, items }) => ({
+    key: `town/${town}`,
+    title: town,
+    stops: items,
+    isTown: true,
+  }));
 }
 
 export function buildOpenRows(day: DispatchDay): DispatchRow[] {

@@ -15,6 +15,7 @@ import {
   type TodayRental,
   type TodaySection,
 } from '@/domain/rentals/listTodayRentals';
+import { listVisitCartIds } from '@/domain/rentals/rentalVisits';
 import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
@@ -63,6 +64,7 @@ export function TodayRentalList({
         'booking' in item ? (
           <BookingCard
             booking={item.booking}
+            cartIds={item.visit ? listVisitCartIds(item.visit) : undefined}
             badges={item.visit && <VisitBadges visit={item.visit} />}
             onPress={() =>
               navigation.navigate('RentalDetail', {

@@ -14,7 +14,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
-import { type TownVisits, countVisits } from '@/domain/rentals/rentalVisits';
+import type { TownItems } from '@/domain/bookings/groupByTown';
+import {
+  type RentalVisit,
+  countVisits,
+  listVisitCartIds,
+} from '@/domain/rentals/rentalVisits';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
@@ -23,13 +28,13 @@ import { useData } from '@/hooks/useData';
 import { VisitTag } from './VisitTag';
 
 interface TownGroupProps {
-  group: TownVisits;
+  group: TownItems<RentalVisit>;
   date: CalendarDate;
 }
 
 /** A town's In and Out counts on a busy day. It expands to the rentals. */
 export function TownGroup({
-  group: { town, visits },
+  group: { town, items: visits },
   date,
 }: TownGroupProps): ReactElement {
   const { t } = useTranslation();
@@ -77,23 +82,26 @@ export function TownGroup({
         />
       </Touchable>
       {isExpanded &&
-        visits.map(
-          ({ key, type, booking, stops, window_start, window_end }) => (
-            <View
-              key={key}
-              style={[styles.visit, { borderColor: colors.border }]}
-            >
-              <ListRow
-                title={booking.guest_name}
-                subtitle={`${formatCartList(stops.length > 0 ? stops.map((stop) => stop.cart_id) : booking.cart_ids, carts)} · ${formatWindow(window_start, window_end, 'compact')}`}
-                trailing={<VisitTag type={type} />}
-                onPress={() =>
-                  navigation.navigate('RentalDetail', { bookingId: booking.id })
-                }
-              />
-            </View>
-          )
-        )}
+        visits.map((visit) => (
+          <View
+            key={visit.key}
+            style={[styles.visit, { borderColor: colors.border }]}
+          >
+            <ListRow
+              title={visit.booking.guest_name}
+              subtitle={[
+                formatCartList(listVisitCartIds(visit), carts),
+                formatWindow(visit.window_start, visit.window_end, 'compact'),
+              ].join(' · ')}
+              trailing={<VisitTag type={visit.type} />}
+              onPress={() =>
+                navigation.navigate('RentalDetail', {
+                  bookingId: visit.booking.id,
+                })
+              }
+            />
+          </View>
+        ))}
     </View>
   );
 }

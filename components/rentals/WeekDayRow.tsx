@@ -14,10 +14,8 @@ import {
   spacing,
 } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
-import {
-  type RentalVisit,
-  groupVisitsByTown,
-} from '@/domain/rentals/rentalVisits';
+import { groupByTown } from '@/domain/bookings/groupByTown';
+import type { RentalVisit } from '@/domain/rentals/rentalVisits';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
@@ -49,7 +47,7 @@ export function WeekDayRow({
 
   function renderVisits(): ReactElement | ReactElement[] {
     if (visits.length > MAX_CHIP_COUNT) {
-      return groupVisitsByTown(visits).map((group) => (
+      return groupByTown(visits, ({ booking }) => booking.town).map((group) => (
         <TownGroup
           key={group.town}
           group={group}

@@ -13,3 +13,12 @@ it.each([
 ])('completes %p with %j', (text, expected) => {
   expect(suggestTowns(bookings, text)).toEqual(expected);
 });
+
+it('keeps the capitalized spelling after a newer lowercase one', () => {
+  const newest = buildBooking({
+    town: 'st james',
+    created_at: '2027-07-01T12:00:00.000Z',
+  });
+
+  expect(suggestTowns([...bookings, newest], 'jam')).toEqual(['St. James']);
+});

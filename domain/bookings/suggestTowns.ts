@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 
+import { chooseTownSpelling } from './groupByTown';
 import type { Booking } from './types';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -18,8 +19,11 @@ export function suggestTowns(
   const townsByKey = new Map<string, string>();
   for (const town of recentTowns) {
     const key = ` ${normalizeSearchText(town)}`;
-    if (key.includes(wordStart) && !townsByKey.has(key))
-      townsByKey.set(key, town);
+    if (key.includes(wordStart))
+      townsByKey.set(
+        key,
+        chooseTownSpelling(townsByKey.get(key) ?? town, town)
+      );
   }
   return [...townsByKey.values()]
     .filter((town) => town !== text.trim())

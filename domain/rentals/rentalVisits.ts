@@ -4,7 +4,6 @@ import {
 } from '@/domain/bookings/bookingSchedule';
 import type { Booking } from '@/domain/bookings/types';
 import { compareText } from '@/domain/compareText';
-import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
 import type { Stop, StopType } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
 
@@ -15,11 +14,6 @@ export interface RentalVisit extends StopSchedule {
   booking: Booking;
   /** Empty for a date whose stops the phone does not hold. */
   stops: Stop[];
-}
-
-export interface TownVisits {
-  town: string;
-  visits: RentalVisit[];
 }
 
 function compareVisits(left: RentalVisit, right: RentalVisit): number {
@@ -83,19 +77,9 @@ export function countVisits(
   return { dropoff, pickup: visits.length - dropoff };
 }
 
-/** Groups alphabetically by town, ignoring case, accents and punctuation. */
-export function groupVisitsByTown(
-  visits: readonly RentalVisit[]
-): TownVisits[] {
-  const groupsByKey = new Map<string, TownVisits>();
-  for (const visit of visits) {
-    const { town } = visit.booking;
-    const key = normalizeSearchText(town);
-    const group = groupsByKey.get(key) ?? { town, visits: [] };
-    group.visits.push(visit);
-    groupsByKey.set(key, group);
-  }
-  return [...groupsByKey.values()].sort((left, right) =>
-    left.town.localeCompare(right.town)
-  );
+/** A replaced cart has left `booking.cart_ids`, and still has its pickup. */
+export function listVisitCartIds({ booking, stops }: RentalVisit): string[] {
+  return stops.length > 0
+    ? [...new Set(stops.map((stop) => stop.cart_id))]
+    : booking.cart_ids;
 }
