@@ -162,5 +162,5 @@ it('lists a pending video with its driver', async () => {
 
   expect(
     screen.getByRole('button', { name: /Cart 42 · Check In/ })
-  ).toHaveTextContent(/Marcus Reed · Today, 9:41 AM/);
+  ).toHaveTextContent(/Jul 10, 9:41 AM · Marcus Reed/);
 });

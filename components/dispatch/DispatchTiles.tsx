@@ -30,31 +30,27 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
     { name: 'problems', count: alerts.length, tone: 'danger' },
     { name: 'video_pending', count: day.pendingVideos.length, tone: 'neutral' },
   ] as const;
-  const rows = isNarrow ? [tiles.slice(0, 2), tiles.slice(2)] : [tiles];
 
   return (
     <View style={styles.grid}>
-      {rows.map((rowTiles, index) => (
+      {tiles.map(({ name, count, tone }) => (
         <View
-          key={index}
-          style={styles.row}
+          key={name}
+          style={[styles.cell, isNarrow && styles.halfWidth]}
         >
-          {rowTiles.map(({ name, count, tone }) => (
-            <StatTile
-              key={name}
-              value={count}
-              label={t(`dispatch.tiles.${name}`)}
-              tone={count > 0 ? tone : 'neutral'}
-              onPress={() =>
-                name === 'problems'
-                  ? navigation.navigate('Problems')
-                  : navigation.navigate('DispatchStops', {
-                      date: day.date,
-                      filter: name,
-                    })
-              }
-            />
-          ))}
+          <StatTile
+            value={count}
+            label={t(`dispatch.tiles.${name}`)}
+            tone={count > 0 ? tone : 'neutral'}
+            onPress={() =>
+              name === 'problems'
+                ? navigation.navigate('Problems')
+                : navigation.navigate('DispatchStops', {
+                    date: day.date,
+                    filter: name,
+                  })
+            }
+          />
         </View>
       ))}
     </View>
@@ -62,6 +58,7 @@ export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: TILE_GAP },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
+  cell: { flexGrow: 1 },
+  halfWidth: { flexBasis: '45%' },
 });

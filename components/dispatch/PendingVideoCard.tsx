@@ -34,7 +34,7 @@ export function PendingVideoCard({
     >
       <ListRow
         icon={IconCloudUpload}
-        title={`${t(`inspections.kind.${video.kind}`)} · ${subject}`}
+        title={`${subject} · ${t(`inspections.kind.${video.kind}`)}`}
         subtitle={`${formatInstant(video.created_at)} · ${formatUser(video.user_id, 'driver')}`}
         trailing={
           <Icon

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import IconCarOff from '@tabler/icons-react-native/IconCarOff';
 import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
@@ -16,6 +17,7 @@ export function MissingCart(): ReactElement {
     <StackScreen title={t('common.cart')}>
       <LoadGuard {...loadState}>
         <EmptyState
+          icon={IconCarOff}
           title={t('fleet.detail.missingTitle')}
           message={t('fleet.detail.missingMessage')}
         />

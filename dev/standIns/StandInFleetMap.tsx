@@ -89,7 +89,7 @@ export function StandInFleetMap({
                 left: `${getRankPercent(marker.lng, lngs)}%`,
                 bottom: `${getRankPercent(marker.lat, lats)}%`,
                 marginLeft: -pinSize / 2,
-                zIndex: Number(isSelected),
+                zIndex: isSelected || marker.customPin ? 1 : 0,
               }}
             >
               {marker.customPin ?? (

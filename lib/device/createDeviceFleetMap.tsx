@@ -97,6 +97,7 @@ export function createDeviceFleetMap({
             pinColor={color}
             accessibilityLabel={label}
             anchor={customPin && CENTER_ANCHOR}
+            zIndex={customPin ? 1 : 0}
             onPress={() => onMarkerPress(id)}
           >
             {customPin}
