@@ -15,7 +15,7 @@ export type DocumentWrite<C extends CollectionName = CollectionName> = {
 
 /**
  * `network`: a later attempt can succeed. `permission_denied`: the security
- * rules refused the request. `rejected`: any other permanent error.
+ * rules refused the request. `rejected`: every other permanent error.
  */
 export type BackendErrorKind = 'network' | 'permission_denied' | 'rejected';
 
