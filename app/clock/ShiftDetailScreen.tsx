@@ -13,8 +13,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { formatCalendarDate } from '@/domain/time/formatDates';
-import { OFFICE_ROLES } from '@/domain/users/types';
-import { useData } from '@/hooks/useData';
+import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useShift } from '@/hooks/useShift';
 
 export function ShiftDetailScreen({
@@ -24,7 +23,7 @@ export function ShiftDetailScreen({
   const { t } = useTranslation();
   const { shiftId } = route.params;
   const { summary, ...loadState } = useShift(shiftId);
-  const canCorrect = useData((state) => OFFICE_ROLES.includes(state.user.role));
+  const canCorrect = useHasOfficeRole();
 
   if (!summary) {
     return (

@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { fontFamilies, radii, spacing, textStyles } from '@/constants/theme';
+import { fontFamilies, spacing, textStyles } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import { createProjection } from '@/domain/geo/createProjection';
 import type { LocationPoint } from '@/domain/shifts/types';
 import type { Instant } from '@/domain/time/types';
+
+import { PathLegend } from './PathLegend';
 
 const FRAME = { width: 320, height: 170, padding: 14 };
 const END_MARKER_RADIUS = 6;
@@ -108,49 +109,11 @@ export function PathDrawing({
           )}
         </Svg>
       </View>
-      <View
-        aria-hidden
-        style={styles.legend}
-      >
-        <View
-          style={[
-            styles.symbol,
-            styles.startSymbol,
-            { borderColor: colors.link, backgroundColor: colors.background },
-          ]}
-        />
-        <AppText
-          variant="footnote"
-          color="textSecondary"
-        >
-          {t('clock.path.start')}
-        </AppText>
-        <View
-          style={[
-            styles.symbol,
-            styles.endSymbol,
-            { backgroundColor: colors.link },
-          ]}
-        />
-        <AppText
-          variant="footnote"
-          color="textSecondary"
-        >
-          {t(isShiftOpen ? 'clock.path.latest' : 'clock.path.end')}
-        </AppText>
-      </View>
+      <PathLegend isShiftOpen={isShiftOpen} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   drawing: { aspectRatio: FRAME.width / FRAME.height },
-  legend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs + spacing.xxs,
-  },
-  symbol: { width: 2 * END_MARKER_RADIUS, height: 2 * END_MARKER_RADIUS },
-  startSymbol: { borderWidth: 2, borderRadius: radii.full },
-  endSymbol: { marginLeft: spacing.md, borderRadius: spacing.xxs },
 });

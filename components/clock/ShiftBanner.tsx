@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, sizes } from '@/constants/theme';
-import { formatTotals } from '@/domain/shifts/formatShifts';
+import { formatDuration, formatTotals } from '@/domain/shifts/formatShifts';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useShiftSummary } from '@/hooks/useShiftSummaries';
 
@@ -17,12 +18,16 @@ import { LocationExplanationDialog } from './LocationExplanationDialog';
 import { ShiftWarnings } from './ShiftWarnings';
 import { useClockIn } from './useClockIn';
 
+/** Below this window width, the miles would wrap onto a second line. */
+const MIN_WIDTH_FOR_MILES = 350;
+
 export function ShiftBanner(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useShiftSummary(useOpenShift());
   const { status } = useDataLoadState();
   const { clockIn, dialogProps } = useClockIn();
+  const isNarrow = useIsNarrowWindow(MIN_WIDTH_FOR_MILES);
 
   // The first sync can bring a shift that another phone opened.
   if (!summary && status === 'loading')
@@ -39,7 +44,7 @@ export function ShiftBanner(): ReactElement {
         <Banner
           icon={IconClockPlay}
           title={t('clock.clockedIn')}
-          message={`· ${formatTotals(summary)}`}
+          message={`· ${isNarrow ? formatDuration(summary.minutes) : formatTotals(summary)}`}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'Clock' }, { pop: true })
           }

@@ -17,7 +17,7 @@ interface ClockOutAction {
   dialogProps: DraftInProgressDialogProps;
 }
 
-export function useClockOut(onClockedOut?: () => void): ClockOutAction {
+export function useClockOut(): ClockOutAction {
   const { t } = useTranslation();
   const { tracker, drafts, services } = useSession();
   const timeZone = useData((state) => state.company.timezone);
@@ -31,7 +31,6 @@ export function useClockOut(onClockedOut?: () => void): ClockOutAction {
     );
     await tracker.clockOut();
     showToast({ title: t('clock.clockedOutAt', { time }) });
-    onClockedOut?.();
   }
 
   function clockOut(): void {

@@ -33,7 +33,13 @@ export function VideoThumbnail({
       );
   }, [localUri, videoFiles]);
 
-  if (!imageUri) return <CartScene style={styles.thumbnail} />;
+  if (!imageUri)
+    return (
+      <CartScene
+        isSquare
+        style={styles.thumbnail}
+      />
+    );
   return (
     <Image
       aria-hidden

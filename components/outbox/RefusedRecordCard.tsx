@@ -15,7 +15,8 @@ import { useIsConnected } from '@/hooks/useIsConnected';
 import { discardRefusedGroup } from '@/lib/sync/discardRefusedGroup';
 import type { UnsentGroup } from '@/lib/sync/groupUnsentEntries';
 
-import { UnsentRecordRow, useUnsentTitle } from './UnsentRecordRow';
+import { UnsentRecordRow } from './UnsentRecordRow';
+import { useUnsentTitle } from './useUnsentTitle';
 
 interface RefusedRecordCardProps {
   group: UnsentGroup;

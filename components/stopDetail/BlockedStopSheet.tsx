@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { yupResolver } from '@hookform/resolvers/yup';
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
@@ -53,7 +53,7 @@ export function BlockedStopSheet({
     resolver: yupResolver(blockedReportSchema),
     defaultValues: { note: '' },
   });
-  const { errors, dirtyFields, isSubmitting } = formState;
+  const { errors, dirtyFields, isSubmitting, submitCount } = formState;
   const { field: reasonField } = useController({
     control,
     name: 'reason',
@@ -63,6 +63,13 @@ export function BlockedStopSheet({
     errors.note?.type === 'max'
       ? t('inspections.review.noteTooLong')
       : t('stopDetail.blocked.noteRequired');
+
+  const scrollRef = useRef<ScrollView>(null);
+
+  // On a short screen both errors are below the visible part of the sheet.
+  useEffect(() => {
+    if (submitCount > 0) scrollRef.current?.scrollToEnd();
+  }, [submitCount]);
 
   function confirmReport(): void {
     showToast({
@@ -86,6 +93,7 @@ export function BlockedStopSheet({
       visible
       title={t('stopDetail.blocked.title')}
       subtitle={t('stopDetail.blocked.subtitle')}
+      scrollRef={scrollRef}
       hasUnsavedInput={dirtyFields.note}
       onClose={onClose}
       footer={

@@ -10,30 +10,42 @@ import { useTheme } from '@/contexts/themeContext';
 import { CartDrawing } from './CartDrawing';
 
 interface CartSceneProps {
+  /** A square frame cuts through the sun, so it shows none. */
+  isSquare?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The cart among dunes. It fills the width of its parent unless `style` sets a size. */
-export function CartScene({ style }: CartSceneProps): ReactElement {
+export function CartScene({
+  isSquare = false,
+  style,
+}: CartSceneProps): ReactElement {
   const { colors, scheme } = useTheme();
 
   return (
     <View
       aria-hidden
-      style={[styles.scene, { backgroundColor: colors.sceneSky }, style]}
+      style={[
+        styles.scene,
+        isSquare && styles.square,
+        { backgroundColor: colors.sceneSky },
+        style,
+      ]}
     >
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 350 200"
+        viewBox={isSquare ? '52 -30 240 240' : '0 0 350 200'}
         preserveAspectRatio="xMidYMid slice"
       >
-        <Circle
-          cx={290}
-          cy={48}
-          r={24}
-          fill={colors.sceneSun}
-        />
+        {!isSquare && (
+          <Circle
+            cx={290}
+            cy={48}
+            r={24}
+            fill={colors.sceneSun}
+          />
+        )}
         {scheme === 'dark' && (
           <Circle
             cx={279}
@@ -47,7 +59,7 @@ export function CartScene({ style }: CartSceneProps): ReactElement {
           fill={colors.sceneDune}
         />
         <Path
-          d="M0 172h350v28H0z"
+          d="M0 172h350v38H0z"
           fill={colors.sceneGround}
         />
         <G transform="translate(70 44)">
@@ -65,4 +77,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: radii.sheet,
   },
+  square: { aspectRatio: 1 },
 });

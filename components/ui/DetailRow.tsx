@@ -7,6 +7,7 @@ import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { sizes, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { Caption } from './Caption';
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
@@ -36,12 +37,7 @@ export function DetailRow({
         color="textSecondary"
       />
       <View style={styles.text}>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-        >
-          {label}
-        </AppText>
+        <Caption>{label}</Caption>
         <AppText
           variant="bodyMedium"
           selectable={!onPress}

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
@@ -14,6 +14,7 @@ export interface LayoutBodyProps {
    * height. `fill` is for an `ItemList` or a map.
    */
   layout?: 'scroll' | 'fit' | 'fill';
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -21,13 +22,19 @@ export interface LayoutBodyProps {
 export function LayoutBody({
   toolbar,
   layout = 'scroll',
+  scrollRef,
   children,
 }: LayoutBodyProps): ReactElement {
   return (
     <>
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {layout !== 'fill' ? (
-        <ScrollBody fitsContent={layout === 'fit'}>{children}</ScrollBody>
+        <ScrollBody
+          ref={scrollRef}
+          fitsContent={layout === 'fit'}
+        >
+          {children}
+        </ScrollBody>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

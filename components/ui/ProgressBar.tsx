@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Bar from 'react-native-progress/Bar';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { useTheme } from '@/contexts/themeContext';
 
 const BAR_HEIGHT = 8;
+const CAP_WIDTH = 3 * BAR_HEIGHT;
+const TIMING = { duration: 300 };
 
 interface ProgressBarProps {
   /** A fraction from 0 to 1. */
@@ -21,6 +27,9 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const capStyle = useAnimatedStyle(() => ({
+    left: withTiming(`${progress * 100}%` as const, TIMING),
+  }));
 
   return (
     <View
@@ -40,8 +49,29 @@ export function ProgressBar({
         color={colors.link}
         unfilledColor={colors.border}
         animated={!isMotionReduced}
+        animationType="timing"
+        animationConfig={TIMING}
         useNativeDriver
-      />
+      >
+        {/* Bar scales a rectangle, so its leading edge is square without this cap. */}
+        <Animated.View
+          style={[
+            styles.cap,
+            progress > 0 && { backgroundColor: colors.link },
+            capStyle,
+          ]}
+        />
+      </Bar>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cap: {
+    position: 'absolute',
+    width: CAP_WIDTH,
+    height: BAR_HEIGHT,
+    marginLeft: BAR_HEIGHT / 2 - CAP_WIDTH,
+    borderRadius: BAR_HEIGHT / 2,
+  },
+});

@@ -34,7 +34,7 @@ export function isPendingOnPhone({ status, video }: UploadItem): boolean {
   );
 }
 
-/** Returns "1 sending · 1 needs you", or "All videos sent". */
+/** Returns "1 sending · 1 needs you", or "Nothing left to send". */
 export function summarizeUploads(items: readonly UploadItem[]): string {
   const phrases = UNSENT_PHASES.flatMap((phase) => {
     const count = items.filter(

@@ -41,7 +41,7 @@ export const notifications = {
   settings: {
     label: 'Notify me',
     hint: {
-      driver: 'When a stop is added, opened or changed',
+      driver: 'About new and changed stops',
       office: 'When a stop needs a driver',
     },
   },

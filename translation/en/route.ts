@@ -91,8 +91,7 @@ export const route = {
   },
   stale: {
     title: 'Stops haven’t loaded',
-    message:
-      'Last updated {{date}}. Any new stops will show once you have signal.',
+    message: 'Last updated {{date}}. New stops show once you have signal.',
     bannerTitle: 'Last updated {{date}}.',
     bannerMessage: 'Your stops may have changed.',
   },

@@ -14,7 +14,7 @@ export const unsent = {
   retrying: 'Trying again',
   retryingLater: 'It will send when you have signal',
   discarded: 'Discarded',
-  discardTitle: 'Discard {{title}}?',
+  discardTitle: 'Discard “{{title}}”?',
   keep: 'Keep it',
   sendNow: 'Send now',
   offlineMessage:

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SCENARIO_NOW } from '@/dev/browser/openScenario';
+import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { DocumentLists } from '@/domain/database/collections';
 import { HOUR_MS } from '@/domain/time/durations';
@@ -10,6 +11,8 @@ import {
 } from '@/lib/demo/sample/sampleIds';
 
 import { addShiftExceptions } from '../addShiftExceptions';
+import { buildLoadScenarios } from '../buildLoadScenarios';
+import { goOffline } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 async function openClock(
@@ -58,25 +61,19 @@ export const scenarios: ScreenshotScenario[] = [
     company: 'empty',
     prepareScreen: (page) => openClock(page, 'No shifts yet'),
   },
-  {
-    name: 'loading',
-    fault: 'stalled',
-    prepareScreen: (page) => openClock(page, 'Time Clock'),
-  },
+  ...buildLoadScenarios((page) => openClock(page, 'Time Clock')),
   {
     name: 'offline',
-    isConnected: false,
-    prepareScreen: (page) => openClock(page, /Earlier shifts load/),
+    async prepareScreen(page) {
+      await goOffline(page);
+      await openClock(page);
+    },
   },
   {
-    name: 'error',
-    hasFakeTimers: true,
-    fault: 'stalled',
+    name: 'shift-missing',
     async prepareScreen(page) {
-      await openClock(page, 'Time Clock');
-
-      await page.clock.fastForward('00:20');
-      await page.getByText('Couldn’t load earlier shifts.').waitFor();
+      await openScreen(page, 'ShiftDetail', { shiftId: 'unknown' });
+      await page.getByText('Shift not found').waitFor();
     },
   },
   {
