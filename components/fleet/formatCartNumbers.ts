@@ -1,5 +1,3 @@
-import { string } from 'yup';
-
 import type { CartNumberTaken } from '@/domain/fleet/findTakenNumbers';
 import { translator } from '@/translation';
 

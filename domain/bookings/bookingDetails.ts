@@ -37,10 +37,3 @@ export function getChangedFields(
     (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field])
   );
 }
-
-export function formatBookingAddress({
-  address,
-  town,
-}: Pick<BookingDetails, 'address' | 'town'>): string {
-  return `${address}, ${town}`;
-}
