@@ -21,6 +21,8 @@ export function CartCountPin({
   const { colors } = useTheme();
   return (
     <View
+      // A flattened view would give the marker its text as a second child.
+      collapsable={false}
       style={[
         styles.pin,
         { borderColor: color, backgroundColor: colors.background },
