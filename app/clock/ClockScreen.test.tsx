@@ -162,6 +162,17 @@ describe('Clock Out with an inspection in progress', () => {
   });
 });
 
+it('starts no new shift after a double tap on Clock Out', async () => {
+  const app = await openClockTab({ documents: { shifts: [buildShift()] } });
+
+  await pressByRole('button', 'Clock Out');
+  await pressByRole('button', 'Clock In');
+
+  expect(app.database.listDocuments('shifts')).toMatchObject([
+    { clock_out: NOW },
+  ]);
+});
+
 it('marks only the truck checks of today as done', async () => {
   const fields = { truck_id: 'truck-1', applied_at: NOW };
   const inspections = [

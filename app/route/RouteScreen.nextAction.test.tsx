@@ -125,3 +125,14 @@ it('clocks out after the end-of-day check', async () => {
     { clock_out: NOW },
   ]);
 });
+
+it('stays clocked in after a double tap on "Not now"', async () => {
+  const app = await renderDay({ stops: [DONE_STOP], shifts: [buildShift()] });
+
+  await pressByRole('button', 'Not now');
+  await pressByRole('button', 'Clock Out');
+
+  expect(app.database.listDocuments('shifts')).toMatchObject([
+    { clock_out: null },
+  ]);
+});

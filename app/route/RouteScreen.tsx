@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useTranslation } from 'react-i18next';
 
+import { DoubleTapGuard } from '@/components/clock/DoubleTapGuard';
 import { ShiftBanner } from '@/components/clock/ShiftBanner';
 import { OutboxStatusBanner } from '@/components/outbox/OutboxStatusBanner';
 import { DoneStopsToggle } from '@/components/route/DoneStopsToggle';
@@ -101,11 +102,13 @@ export function RouteScreen(): ReactElement {
       {!isEmpty && <StaleRouteBanner status={loadState.status} />}
       <DraftBanners nextAction={nextAction} />
       {nextAction && (
-        <NextActionCard
-          action={nextAction}
-          ownership={ownership}
-          onSkipTruckCheck={skipTruckCheck}
-        />
+        <DoubleTapGuard hasClockOut={nextAction.kind === 'clock_out'}>
+          <NextActionCard
+            action={nextAction}
+            ownership={ownership}
+            onSkipTruckCheck={skipTruckCheck}
+          />
+        </DoubleTapGuard>
       )}
       {syncedDate !== null && (
         <SegmentedControl

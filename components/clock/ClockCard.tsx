@@ -21,6 +21,7 @@ import { useOpenShift } from '@/hooks/useOpenShift';
 import { useShiftSummary } from '@/hooks/useShiftSummaries';
 
 import { ClockOutButton } from './ClockOutButton';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { LocationExplanationDialog } from './LocationExplanationDialog';
 import { ShiftNoteBadges } from './ShiftNoteBadges';
 import { TotalsFigures } from './TotalsFigures';
@@ -82,14 +83,16 @@ export function ClockCard({ todaySummaries }: ClockCardProps): ReactElement {
       {summaries.some((summary) => summary.isMileageIncomplete) && (
         <ShiftNoteBadges notes={['mileage_incomplete']} />
       )}
-      {openSummary ? (
-        <ClockOutButton />
-      ) : (
-        <Button
-          label={t('clock.clockIn')}
-          onPress={clockIn}
-        />
-      )}
+      <DoubleTapGuard hasClockOut={openSummary !== null}>
+        {openSummary ? (
+          <ClockOutButton />
+        ) : (
+          <Button
+            label={t('clock.clockIn')}
+            onPress={clockIn}
+          />
+        )}
+      </DoubleTapGuard>
       <View style={styles.footnote}>
         <Icon
           source={isRecording ? IconCurrentLocation : IconCurrentLocationOff}

@@ -18,6 +18,28 @@ const FRAME = { width: 320, height: 170, padding: 14 };
 const END_MARKER_RADIUS = 6;
 const STOP_MARKER_RADIUS = 9;
 
+interface Vertex {
+  x: number;
+  y: number;
+}
+
+/** Moves `vertex` toward the center by one marker width for each of `earlierVertices` that it would cover. */
+function offsetMarker(
+  vertex: Vertex,
+  earlierVertices: (Vertex | undefined)[]
+): Vertex {
+  const overlapCount = earlierVertices.filter(
+    (other) =>
+      other &&
+      Math.hypot(other.x - vertex.x, other.y - vertex.y) < STOP_MARKER_RADIUS
+  ).length;
+  const direction = vertex.x < FRAME.width / 2 ? 1 : -1;
+  return {
+    x: vertex.x + direction * overlapCount * 2 * STOP_MARKER_RADIUS,
+    y: vertex.y,
+  };
+}
+
 interface PathDrawingProps {
   path: LocationPoint[];
   /** Each gets a numbered marker at the truck's position at that time. */
@@ -37,6 +59,10 @@ export function PathDrawing({
   const end = vertices.at(-1);
   const stopVertices = stopTimes.map(
     (time) => vertices[path.findLastIndex((point) => point.recorded_at <= time)]
+  );
+  const markerVertices = stopVertices.map(
+    (vertex, index) =>
+      vertex && offsetMarker(vertex, stopVertices.slice(0, index))
   );
 
   return (
@@ -82,7 +108,7 @@ export function PathDrawing({
               />
             )}
           </G>
-          {stopVertices.map(
+          {markerVertices.map(
             (vertex, index) =>
               vertex && (
                 <G key={index}>

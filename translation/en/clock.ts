@@ -22,10 +22,10 @@ export const clock = {
   locationOff: 'Location is off until you clock in.',
   locationNotRecorded: 'Location isn’t being recorded.',
   explanation: {
-    title: 'Allow location for miles',
+    title: 'Count your miles',
     message:
       'Cartside collects your location while you’re clocked in, even when the app is closed or not in use, to count your miles and mark your arrival at each stop. Your office can see the route. It stops when you clock out.',
-    hint: 'When your phone asks, allow precise location, then choose “Always” or “Allow all the time”.',
+    hint: 'Next, allow precise location, then choose “Always” or “Allow all the time”.',
   },
   locationProblem: {
     title: 'Mileage won’t be tracked.',

@@ -76,7 +76,7 @@ export const inspections = {
         'This stop is for cart {{plannedNumber}}. The Check Out will show that you picked up cart {{number}}.',
     },
     confirm: 'Use cart {{number}}',
-    planChanged: 'This stop is now for cart {{number}}.',
+    planChanged: 'This stop is now for cart\u00a0{{number}}.',
     keep: 'Keep cart {{number}}',
   },
   truck: {
