@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
+import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { EmptyWeekState } from '@/components/timesheets/EmptyWeekState';
 import { ExportButton } from '@/components/timesheets/ExportButton';
 import { TimesheetCard } from '@/components/timesheets/TimesheetCard';
@@ -15,6 +16,7 @@ import { sumTotals } from '@/domain/shifts/shiftSummary';
 import { buildTimesheets } from '@/domain/shifts/timesheets';
 import { getWeekStart } from '@/domain/time/calendarDates';
 import { useData } from '@/hooks/useData';
+import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useShiftWeek } from '@/hooks/useShiftWeek';
 
 export function TimesheetsScreen({
@@ -23,6 +25,7 @@ export function TimesheetsScreen({
   const { t } = useTranslation();
   const users = useData((state) => state.users);
   const today = useData((state) => state.today);
+  const isStale = useIsDataStale();
   const [weekStart, setWeekStart] = useState(getWeekStart(today));
   const { summaries, ...loadState } = useShiftWeek(weekStart);
 
@@ -37,10 +40,13 @@ export function TimesheetsScreen({
       title={t('timesheets.title')}
       layout="fill"
       toolbar={
-        <WeekSelector
-          weekStart={weekStart}
-          onChange={setWeekStart}
-        />
+        <>
+          <WeekSelector
+            weekStart={weekStart}
+            onChange={setWeekStart}
+          />
+          {hasShifts && isStale && <StaleDataBanner />}
+        </>
       }
       footer={
         hasShifts ? (

@@ -10,8 +10,7 @@ export const timesheets = {
   shiftCount_one: '1 shift',
   shiftCount_other: '{{count}} shifts',
   emptyTitle: 'No shifts this week',
-  emptyMessage:
-    'Hours and miles show up here after a clock-in. Use the arrows to see another week.',
+  emptyMessage: 'Hours and miles show up here after a clock-in.',
   export: 'Export CSV',
   exportFailed: 'Couldn’t share the timesheet. Try again.',
   csv: {

@@ -42,8 +42,8 @@ const ownerScenarios: ScreenshotScenario[] = [
     name: 'offline',
     async prepareScreen(page) {
       await openTimesheets(page);
+      await page.getByText('Export CSV').waitFor();
       await setSignal(page, false);
-      await page.getByRole('button', { name: 'Previous week' }).tap();
     },
   },
   {
@@ -75,7 +75,9 @@ const ownerScenarios: ScreenshotScenario[] = [
   }),
   {
     name: 'driver-empty',
-    prepareScreen: (page) => openTimesheets(page, [/Sam Ortiz/]),
+    replaceDocuments: () => ({ shifts: [] }),
+    prepareScreen: (page) =>
+      openScreen(page, 'DriverTimesheet', { userId: SAMPLE_USER_IDS.driver }),
   },
   ...buildScreenLoadScenarios('correction', 'ShiftCorrection', {
     shiftId: 'unknown',
