@@ -16,6 +16,11 @@ interface EventFormatters {
   formatUser: (userId: string | null, role: 'driver' | 'office') => string;
 }
 
+/** Keeps "Jul 3" or "2:14 PM" on one line in a narrow column. */
+function joinWithNoBreakSpace(text: string): string {
+  return text.replace(' ', '\u00a0');
+}
+
 export function useEventFormatters(): EventFormatters {
   const { t } = useTranslation();
   const { user, users, today, timeZone } = useData((state) => ({
@@ -27,17 +32,18 @@ export function useEventFormatters(): EventFormatters {
 
   function formatDate(instant: Instant): string {
     const date = getCompanyDate(instant, timeZone);
-    return formatCalendarDate(
-      date,
-      getCalendarYear(date) === getCalendarYear(today) ? 'short' : 'withYear'
+    return joinWithNoBreakSpace(
+      formatCalendarDate(
+        date,
+        getCalendarYear(date) === getCalendarYear(today) ? 'short' : 'withYear'
+      )
     );
   }
 
   return {
     formatDate,
-    // The no-break space keeps "PM" with its time in a narrow column.
     formatInstant: (instant) =>
-      `${formatDate(instant)}, ${formatInstantTime(instant, timeZone).replace(' ', '\u00a0')}`,
+      `${formatDate(instant)}, ${joinWithNoBreakSpace(formatInstantTime(instant, timeZone))}`,
     formatUser(userId, role) {
       if (userId === user.id) return user.full_name;
       return (
