@@ -1,5 +1,3 @@
-import { useEffect, useState } from 'react';
-
 import { useSession } from '@/contexts/sessionContext';
 import { toSearchToken } from '@/domain/bookings/buildSearchTokens';
 import { indexById } from '@/domain/database/mergeDocuments';
@@ -12,6 +10,7 @@ import { parseSearchText } from '@/domain/search/parseSearchText';
 
 import { combineLoadStates } from './combineLoadStates';
 import { useData } from './useData';
+import { useDebouncedValue } from './useDebouncedValue';
 import {
   type PagedDocumentsResult,
   usePagedDocuments,
@@ -26,21 +25,12 @@ export const SEARCH_DEBOUNCE_MS = 250;
 export function useBookingSearch(
   searchText: string
 ): PagedDocumentsResult<'bookings'> {
-  const {
-    companyId,
-    services: { clock },
-  } = useSession();
+  const { companyId } = useSession();
   const carts = useData((state) => state.carts);
   const syncedBookings = useData((state) =>
     searchText.trim() ? state.bookings : null
   );
-  const [debouncedText, setDebouncedText] = useState(searchText);
-
-  useEffect(
-    () =>
-      clock.setTimer(() => setDebouncedText(searchText), SEARCH_DEBOUNCE_MS),
-    [clock, searchText]
-  );
+  const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
 
   // A query has one array filter, so it takes the longest term and the matcher the rest.
   const [term] = parseSearchText(debouncedText, Object.values(carts)).sort(
