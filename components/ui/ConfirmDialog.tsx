@@ -20,7 +20,7 @@ import { IconTile } from './IconTile';
 import { OVERLAY_TRANSITION_MS, Overlay } from './Overlay';
 import { useAnnouncement } from './useAnnouncement';
 
-/** Below this window height, the icon would push the actions out of view. */
+/** Below this window height, the icon would push the message out of view. */
 const MIN_HEIGHT_FOR_ICON = 660;
 
 interface ConfirmDialogProps {
@@ -102,28 +102,28 @@ export function ConfirmDialog({
               <AppText color="textSecondary">{message}</AppText>
             ) : null}
             {children}
-            <View style={styles.actions}>
-              <Button
-                label={confirmLabel}
-                variant={destructive ? 'danger' : 'primary'}
-                loading={loading}
-                onPress={onConfirm}
-              />
-              {secondaryAction && (
-                <Button
-                  variant="secondary"
-                  disabled={loading}
-                  {...secondaryAction}
-                />
-              )}
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant={secondaryAction ? 'link' : 'secondary'}
-                disabled={loading}
-                onPress={onCancel}
-              />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              loading={loading}
+              onPress={onConfirm}
+            />
+            {secondaryAction && (
+              <Button
+                variant="secondary"
+                disabled={loading}
+                {...secondaryAction}
+              />
+            )}
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant={secondaryAction ? 'link' : 'secondary'}
+              disabled={loading}
+              onPress={onCancel}
+            />
+          </View>
         </Animated.View>
       </View>
     </Overlay>
@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xl },
-  actions: { gap: spacing.sm, paddingTop: spacing.sm },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
 });
