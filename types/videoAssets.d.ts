@@ -3,3 +3,8 @@ declare module '*.mp4' {
   const moduleId: number;
   export default moduleId;
 }
+
+declare module '*.png' {
+  const moduleId: number;
+  export default moduleId;
+}

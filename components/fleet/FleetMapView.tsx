@@ -67,6 +67,8 @@ export function FleetMapView({
   const selectedCart = visibleCarts.find(({ id }) => id === selectedCartId);
   const selectedGroup =
     selectedCart && groups.find((group) => group.carts.includes(selectedCart));
+  // On a short screen, the card moves the controls up in place of the filters.
+  const hidesFilters = isCompact && selectedGroup !== undefined;
 
   function listPositions(filter: FleetStatus | null): Coordinates[] {
     return filterCarts(carts, filter).flatMap(
@@ -136,11 +138,7 @@ export function FleetMapView({
         onMapPress={() => setSelectedCartId(null)}
       />
       <View
-        style={[
-          styles.overlay,
-          styles.filters,
-          isCompact && selectedGroup && styles.hidden,
-        ]}
+        style={[styles.overlay, styles.filters, hidesFilters && styles.hidden]}
       >
         <StatusFilters
           carts={carts}
@@ -160,7 +158,14 @@ export function FleetMapView({
           </View>
         )}
       </View>
-      <View style={[styles.overlay, styles.footer, { bottom: bottomInset }]}>
+      <View
+        style={[
+          styles.overlay,
+          styles.footer,
+          hidesFilters && styles.tallFooter,
+          { bottom: bottomInset },
+        ]}
+      >
         <View style={styles.controls}>
           <MapAttribution />
           <IconButton
@@ -208,6 +213,7 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   unplotted: { alignSelf: 'flex-start' },
   footer: { gap: spacing.sm },
+  tallFooter: { top: spacing.sm, justifyContent: 'space-between' },
   // The platform's own legal label is at the left.
   controls: { alignSelf: 'flex-end', flexDirection: 'row', gap: spacing.sm },
 });

@@ -2,9 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet } from 'react-native';
 
+import { Image } from 'expo-image';
+
 import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
 import { useTranslation } from 'react-i18next';
 
+import mapboxLogo from '@/assets/images/mapbox-logo.png';
 import { useLinks } from '@/components/links/useLinks';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -13,7 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
-/** Mapbox's terms require these three links on a map that shows its tiles. */
+/** Mapbox's terms require its logo and these links on a map that shows its tiles. */
 const ATTRIBUTION_LINKS = [
   { name: 'mapbox', url: 'https://www.mapbox.com/about/maps' },
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
@@ -32,6 +35,10 @@ export function MapAttribution(): ReactElement {
         onPress={() => setIsOpen(true)}
         style={styles.target}
       >
+        <Image
+          source={mapboxLogo}
+          style={styles.logo}
+        />
         <AppText
           variant="tileLabel"
           color="textSecondary"
@@ -62,8 +69,11 @@ const styles = StyleSheet.create({
   target: {
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
     justifyContent: 'flex-end',
+    gap: spacing.xxs,
   },
+  logo: { width: 88, height: 23 },
   text: {
     overflow: 'hidden',
     paddingHorizontal: spacing.sm,
