@@ -67,3 +67,16 @@ describe('applyInspection with only the stops that the phone holds', () => {
     ]);
   });
 });
+
+it('keeps a cart in maintenance at its Check Out', () => {
+  const target = buildPhoneTarget(buildPickupStop(), {
+    cart: buildCart({ status: 'maintenance' }),
+  });
+
+  const changes = applyInspection(
+    target,
+    buildInspection({ kind: 'checkout', stop_id: 'pickup-1' })
+  );
+
+  expect(changes.carts).toMatchObject([{ status: 'maintenance' }]);
+});
