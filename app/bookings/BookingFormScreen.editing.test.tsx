@@ -12,11 +12,14 @@ import { switchCaller } from '@/test/createTestContext';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
+import { renderScreen } from '@/test/renderScreen';
 
-async function openBooking(documents = buildBookedRental(), params = {}) {
-  const app = await renderApp({ userId: 'owner-1', documents });
-  await app.openScreen('BookingForm', { bookingId: 'booking-1', ...params });
-  return app;
+function openBooking(documents = buildBookedRental(), params = {}) {
+  return renderScreen(
+    'BookingForm',
+    { bookingId: 'booking-1', ...params },
+    { documents }
+  );
 }
 
 async function editGuestField(label, text) {

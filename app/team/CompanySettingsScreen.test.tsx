@@ -2,12 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { renderScreen } from '@/test/renderScreen';
 
-async function renderCompanySettings(options = {}) {
-  const app = await renderApp({ userId: 'owner-1', ...options });
-  await app.openScreen('CompanySettings');
-  return app;
+function renderCompanySettings(options = {}) {
+  return renderScreen('CompanySettings', undefined, options);
 }
 
 it('saves the name and a geocoded yard', async () => {

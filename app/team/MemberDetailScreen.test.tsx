@@ -7,7 +7,7 @@ import {
   buildVideo,
 } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { renderScreen } from '@/test/renderScreen';
 
 const OWNER = buildUser({
   id: 'owner-1',
@@ -15,10 +15,8 @@ const OWNER = buildUser({
   full_name: 'June Avery',
 });
 
-async function renderMember(options = {}, memberId = 'driver-1') {
-  const app = await renderApp({ userId: 'owner-1', ...options });
-  await app.openScreen('MemberDetail', { userId: memberId });
-  return app;
+function renderMember(options = {}, memberId = 'driver-1') {
+  return renderScreen('MemberDetail', { userId: memberId }, options);
 }
 
 it('calls and texts the member', async () => {

@@ -4,6 +4,7 @@ import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop, buildUser } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
+import { renderScreen } from '@/test/renderScreen';
 
 const OWNER = buildUser({
   id: 'owner-1',
@@ -12,8 +13,11 @@ const OWNER = buildUser({
 });
 
 async function renderForm(documents = {}, memberId = undefined) {
-  const app = await renderApp({ userId: 'owner-1', documents });
-  await app.openScreen('MemberForm', { userId: memberId });
+  const app = await renderScreen(
+    'MemberForm',
+    { userId: memberId },
+    { documents }
+  );
   return {
     ...app,
     sendPasswordReset: jest.spyOn(

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { enterText } from '@/test/bookingForm';
 import { buildShift } from '@/test/builders';
 import { pickDate, pickTime } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { renderApp } from '@/test/renderApp';
 
 async function openCorrection(clock_out = '2027-07-10T01:00:00.000Z') {
   const app = await renderApp({
@@ -18,9 +19,7 @@ async function openCorrection(clock_out = '2027-07-10T01:00:00.000Z') {
 }
 
 function typeReason() {
-  return runInAct(() =>
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Left at four')
-  );
+  return enterText('Reason', 'Left at four');
 }
 
 it('closes a forgotten shift at the chosen time', async () => {

@@ -18,7 +18,7 @@ import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
 
-import { formatCartList, formatStopSchedule } from './formatBooking';
+import { formatCartList, formatDateAndWindow } from './formatBooking';
 
 interface BookingSummaryCardProps {
   values: BookingDetails;
@@ -66,13 +66,13 @@ export function BookingSummaryCard({
       <DetailRow
         icon={IconArrowDownRight}
         label={t('common.stopType.dropoff')}
-        value={formatStopSchedule(getStopSchedule(details, 'dropoff'), today)}
+        value={formatDateAndWindow(getStopSchedule(details, 'dropoff'), today)}
         onPress={onEditSchedule}
       />
       <DetailRow
         icon={IconArrowUpLeft}
         label={t('common.stopType.pickup')}
-        value={formatStopSchedule(getStopSchedule(details, 'pickup'), today)}
+        value={formatDateAndWindow(getStopSchedule(details, 'pickup'), today)}
         onPress={onEditSchedule}
       />
       <DetailRow

@@ -21,7 +21,7 @@ import {
   BookingFailureBanner,
 } from './BookingFailureBanner';
 import { StopScheduleFields } from './StopScheduleFields';
-import { formatCartList, formatStopSchedule } from './formatBooking';
+import { formatCartList, formatDateAndWindow } from './formatBooking';
 
 interface RescheduleStopSheetProps {
   stop: Stop;
@@ -65,7 +65,7 @@ export function RescheduleStopSheet({
 
     showToast({
       title: t('bookings.reschedule.done'),
-      message: formatStopSchedule(schedule, today),
+      message: formatDateAndWindow(schedule, today),
     });
     onSaved?.();
     onClose();

@@ -48,7 +48,7 @@ export function formatBookingError(message: string): string {
 }
 
 /** Returns "Sat, Jul 17 · 2–4 PM". */
-export function formatStopSchedule(
+export function formatDateAndWindow(
   schedule: StopSchedule,
   today: CalendarDate
 ): string {

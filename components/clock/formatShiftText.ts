@@ -6,7 +6,7 @@ import {
   getWeekStart,
 } from '@/domain/time/calendarDates';
 import { getCompanyDate } from '@/domain/time/companyTime';
-import { formatDateRange } from '@/domain/time/formatDates';
+import { formatDateRangeFromToday } from '@/domain/time/formatDateFromToday';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import type { CalendarDate, Instant } from '@/domain/time/types';
 import { translator } from '@/translation';
@@ -29,9 +29,7 @@ export function formatWeekDates(
   today: CalendarDate
 ): string {
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
-  const year = weekEnd.slice(0, 4);
-  const dates = formatDateRange(weekStart, weekEnd);
-  return today.startsWith(year) ? dates : `${dates}, ${year}`;
+  return formatDateRangeFromToday(weekStart, weekEnd, today);
 }
 
 /** Returns "This week", "Last week" or the week's dates. */

@@ -24,7 +24,7 @@ export function useStopRowContent({ stop, day, detail }: StopRowProps): {
 } {
   const { t } = useTranslation();
   const caption = useStopCaption(stop, day.date);
-  // In a narrow window, the type badge would crowd the address.
+  // In a narrow window, the type badge leaves too little width for the address.
   const hasTypeBadge = !useIsNarrowWindow();
   const secondLine = [
     !hasTypeBadge && t(`common.stopType.${stop.type}`),

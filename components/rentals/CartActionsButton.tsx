@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReplaceCartSheet } from '@/components/bookings/ReplaceCartSheet';
 import { RescheduleStopSheet } from '@/components/bookings/RescheduleStopSheet';
-import { formatStopSchedule } from '@/components/bookings/formatBooking';
+import { formatDateAndWindow } from '@/components/bookings/formatBooking';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
@@ -79,7 +79,7 @@ export function CartActionsButton({
             <ListRow
               icon={IconCalendarTime}
               title={t(`rentals.actions.reschedule.${stop.type}`)}
-              subtitle={formatStopSchedule(stop, today)}
+              subtitle={formatDateAndWindow(stop, today)}
               onPress={() => setSheet({ kind: 'reschedule', stop })}
             />
             <ListRow

@@ -8,7 +8,7 @@ import { object } from 'yup';
 
 import {
   formatCartList,
-  formatStopSchedule,
+  formatDateAndWindow,
 } from '@/components/bookings/formatBooking';
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -70,7 +70,7 @@ export function CloseStopSheet({
     <BottomSheet
       visible
       title={t(`rentals.actions.close.${stop.type}`)}
-      subtitle={`${formatCartList([stop.cart_id], carts)} · ${formatStopSchedule(stop, today)}`}
+      subtitle={`${formatCartList([stop.cart_id], carts)} · ${formatDateAndWindow(stop, today)}`}
       hasUnsavedInput={isDirty}
       onClose={onClose}
       footer={

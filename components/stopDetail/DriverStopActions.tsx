@@ -13,7 +13,7 @@ import { useData } from '@/hooks/useData';
 import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
 
 import { BlockedStopSheet } from './BlockedStopSheet';
-import { GiveBackButton } from './GiveBackButton';
+import { ReleaseStopButton } from './ReleaseStopButton';
 
 interface DriverStopActionsProps {
   /** An open stop, or an unfinished stop of the signed-in driver. */
@@ -59,7 +59,7 @@ export function DriverStopActions({
             onPress={undoArrival}
           />
         ) : (
-          <GiveBackButton
+          <ReleaseStopButton
             loading={isPending}
             onConfirm={() => giveBackStop(stop.id)}
           />

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { CalendarDate } from '@/domain/time/types';
 
-import { pickDate, tapButton } from './pickDateTime';
+import { pickDate } from './pickDateTime';
+import { tapButton } from './tapButtons';
 
 export interface BookingEntry {
   cartNumber: string;

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { tapButtons } from './tapButtons';
+
 export const CART_ITEM_LABELS = [
   'Right cart',
   'Unloaded',
@@ -13,14 +15,6 @@ export const TRUCK_ITEM_LABELS = [
   'Straps',
   'Ramp',
 ];
-
-/** Taps each button in turn. A name matches as a substring. */
-export async function tapButtons(
-  page: Page,
-  ...names: string[]
-): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name }).tap();
-}
 
 export async function tapCheckboxes(
   page: Page,

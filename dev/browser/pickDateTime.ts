@@ -6,12 +6,7 @@ import { toLocalDate } from '@/domain/time/calendarDates';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import type { CalendarDate, TimeOfDay } from '@/domain/time/types';
 
-export async function tapButton(
-  page: Page,
-  name: string | RegExp
-): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
-}
+import { tapButton } from './tapButtons';
 
 /** Opens the date field called `fieldName` and confirms `date`. */
 export async function pickDate(

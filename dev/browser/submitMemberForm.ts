@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from './pickDateTime';
+import { tapButton } from './tapButtons';
 
 /** Fills in and submits the open Add member form, whose default role is driver. */
 export async function submitMemberForm(

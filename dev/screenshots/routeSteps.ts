@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import type { ScenarioOptions } from '@/dev/browser/openScenario';
-import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButton } from '@/dev/browser/tapButtons';
 import type { Stop } from '@/domain/stops/types';
 
 export const NEXT_STOP_ID = 'sample-214-sandpiper-lane-dropoff-1';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { StackParamList } from '@/app/navigation/routes';
 import { openScreen } from '@/dev/browser/openScreen';
-import { tapButton } from '@/dev/browser/pickDateTime';
+import { tapButton } from '@/dev/browser/tapButtons';
 
 import { buildLoadScenarios } from './buildLoadScenarios';
 import { waitForText } from './routeSteps';

@@ -2,7 +2,7 @@ import { type BuildOptions, build, context } from 'esbuild';
 
 import { ROOT_DIRECTORY } from '@/dev/cli/paths';
 
-export const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
+const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
   absWorkingDir: ROOT_DIRECTORY,
   entryPoints: ['dev/functions/index.ts'],
   outfile: 'dev/functions/dist/index.js',

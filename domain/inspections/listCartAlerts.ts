@@ -75,7 +75,7 @@ function listLeftBehindAlerts({
     });
 }
 
-/** Returns what the office must be told about a Check In or Check Out. */
+/** Returns the alerts to create for a Check In or Check Out. */
 export function listCartAlerts(applied: AppliedInspection): AlertDetails[] {
   const { id, problems, note } = applied.inspection;
   const { booking, cart, stop } = applied.target;

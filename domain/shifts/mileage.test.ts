@@ -46,17 +46,16 @@ describe('calculateMiles', () => {
   });
 
   it('prefers the more accurate of two fixes with one timestamp', () => {
-    const worseFix = buildFix({
+    const lessAccurateFix = buildFix({
       elapsedS: 5,
       northM: 67,
       eastM: 90,
       accuracyM: 45,
     });
 
-    expect(calculateMiles([worseFix, ...buildDrive({ miles: 2 })])).toBeCloseTo(
-      2,
-      3
-    );
+    expect(
+      calculateMiles([lessAccurateFix, ...buildDrive({ miles: 2 })])
+    ).toBeCloseTo(2, 3);
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { isActiveDriver } from '@/domain/dispatch/assignment';
 import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import type { User } from '@/domain/users/types';
@@ -76,8 +77,7 @@ export function buildTimesheets(
   return users
     .map((user) => buildTimesheet(user, weekSummaries, weekStart))
     .filter(
-      ({ user, summaries }) =>
-        summaries.length > 0 || (user.active && user.role === 'driver')
+      ({ user, summaries }) => summaries.length > 0 || isActiveDriver(user)
     )
     .sort(
       (left, right) =>

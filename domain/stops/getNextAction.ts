@@ -29,10 +29,10 @@ export function getNextAction({
   truckChecks,
   isClockedIn,
 }: DriverDay): NextAction | null {
-  const workableStops = route.dueStops.filter((stop) => !stop.blocked_reason);
+  const unblockedStops = route.dueStops.filter((stop) => !stop.blocked_reason);
   // Today's windows can still be met, so they come before overdue stops.
   const stop =
-    workableStops.find(({ date }) => date === today) ?? workableStops[0];
+    unblockedStops.find(({ date }) => date === today) ?? unblockedStops[0];
   const hasStartedRoute =
     route.doneStops.length > 0 ||
     route.dueStops.some(

@@ -40,7 +40,7 @@ export const INITIAL_UPLOAD_STATE: UploadState = {
 };
 
 /** Returns the delay before the next attempt, given `attemptCount` failed attempts. */
-export function getRetryDelayMs(attemptCount: number): number {
+function getRetryDelayMs(attemptCount: number): number {
   return RETRY_DELAYS_MS[Math.max(attemptCount - 1, 0)] ?? HOUR_MS;
 }
 

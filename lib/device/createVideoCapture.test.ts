@@ -6,7 +6,7 @@ import { createVideoCapture } from './createVideoCapture';
 jest.mock('expo-image-picker');
 
 const GRANTED = { granted: true, canAskAgain: true };
-const ASKABLE = { granted: false, canAskAgain: true };
+const REQUESTABLE = { granted: false, canAskAgain: true };
 const BLOCKED = { granted: false, canAskAgain: false };
 const videoCapture = createVideoCapture();
 const file = new File(Paths.cache, 'clip.mov');
@@ -68,7 +68,7 @@ describe('openSource', () => {
 
 describe('getDeniedSources', () => {
   it.each([
-    [[], ASKABLE, ASKABLE],
+    [[], REQUESTABLE, REQUESTABLE],
     [['camera'], BLOCKED, GRANTED],
     [['camera', 'library'], BLOCKED, BLOCKED],
   ])(

@@ -1,4 +1,3 @@
-import { TEST_PASSWORD } from '@/dev/logins';
 import { STAND_IN_PUSH_TOKEN } from '@/dev/standIns/createStandInPushService';
 import { assignStops } from '@/domain/commands/assignStops';
 import { PERSIST_DELAY_MS } from '@/lib/sync/startSnapshotPersistence';
@@ -7,6 +6,7 @@ import { switchCaller } from '@/test/createTestContext';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { createTokenIssuingPush, getStoredToken } from '@/test/pushBuilders';
+import { signInUser } from '@/test/signInUser';
 
 import { TOKEN_TIMEOUT_MS } from './startPushRegistration';
 
@@ -19,15 +19,6 @@ function createPhone(options = {}, pushOverrides = {}) {
     ...options,
     services: { push: createTokenIssuingPush(pushOverrides) },
   });
-}
-
-async function signInUser(phone, userId) {
-  const result = await phone.sessionManager.signIn(
-    `${userId}@example.com`,
-    TEST_PASSWORD
-  );
-  await flushTasks();
-  return result;
 }
 
 function createPendingPromise() {

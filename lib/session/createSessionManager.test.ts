@@ -3,20 +3,12 @@ import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { ARRIVAL_RECORD } from '@/test/outboxRecords';
+import { signInUser } from '@/test/signInUser';
 
 jest.mock('@/lib/utils/logError');
 
 function getSessionState(phone) {
   return phone.sessionManager.store.getState();
-}
-
-async function signInUser(phone, userId) {
-  const result = await phone.sessionManager.signIn(
-    `${userId}@example.com`,
-    TEST_PASSWORD
-  );
-  await flushTasks();
-  return result;
 }
 
 async function updateDriver(phone, fields) {

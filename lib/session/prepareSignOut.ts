@@ -1,6 +1,6 @@
 import type { Session } from './types';
 
-export const SIGN_OUT_SEND_TIMEOUT_MS = 3000;
+const SIGN_OUT_SEND_TIMEOUT_MS = 3000;
 
 /**
  * Discards the pending videos and clears the push token, then gives the outbox

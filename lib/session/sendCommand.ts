@@ -8,7 +8,7 @@ import { runWithTimeout } from '@/lib/utils/runWithTimeout';
 
 import type { SessionServices } from './types';
 
-export const COMMAND_TIMEOUT_MS = 20_000;
+const COMMAND_TIMEOUT_MS = 20_000;
 
 /** After `unreachable` the command may have run; repeating it is harmless. */
 export interface TransportFailure {

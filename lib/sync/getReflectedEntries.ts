@@ -9,7 +9,7 @@ import { dependsOnEntry } from './outboxDependencies';
 import type { OutboxEntry, OutboxRecord } from './outboxTypes';
 
 /** A delivered record outside the synced range never appears in the server data. */
-export const REFLECTION_TIMEOUT_MS = 12 * HOUR_MS;
+const REFLECTION_TIMEOUT_MS = 12 * HOUR_MS;
 
 export function isRecordReflected(
   documents: DocumentMaps,

@@ -15,7 +15,7 @@ const FIRST_MILE = DRIVE.slice(0, 25);
 const SECOND_MILE = DRIVE.slice(25);
 
 let firstPhone;
-let sparePhone;
+let secondPhone;
 
 async function takeOverShift(phone) {
   await phone.session.tracker.recordOnThisPhone();
@@ -23,7 +23,7 @@ async function takeOverShift(phone) {
 }
 
 function listRunningStates() {
-  return [firstPhone, sparePhone].map(
+  return [firstPhone, secondPhone].map(
     ({ services }) => services.location.isRunning
   );
 }
@@ -39,24 +39,24 @@ function getStoredShift() {
 
 beforeEach(async () => {
   firstPhone = await createClockedInPhone();
-  sparePhone = await createTestPhone({ server: firstPhone.server });
+  secondPhone = await createTestPhone({ server: firstPhone.server });
 });
 
 it('reads location only on the phone that clocked in', async () => {
-  await sparePhone.clock.advanceTime(MINUTE_MS);
+  await secondPhone.clock.advanceTime(MINUTE_MS);
 
   expect(listRunningStates()).toEqual([true, false]);
 });
 
 describe('a takeover', () => {
   it('stops the phone that clocked in', async () => {
-    await takeOverShift(sparePhone);
+    await takeOverShift(secondPhone);
 
     expect(listRunningStates()).toEqual([false, true]);
   });
 
   it('can be reversed on the first phone', async () => {
-    await takeOverShift(sparePhone);
+    await takeOverShift(secondPhone);
     await firstPhone.clock.advanceTime(MINUTE_MS);
 
     await takeOverShift(firstPhone);
@@ -65,9 +65,9 @@ describe('a takeover', () => {
   });
 
   it('changes nothing when it cannot be stored', async () => {
-    sparePhone.services.keyValueStorage.faults.failsWrites = true;
+    secondPhone.services.keyValueStorage.faults.failsWrites = true;
 
-    await expect(takeOverShift(sparePhone)).rejects.toThrow('storage fault');
+    await expect(takeOverShift(secondPhone)).rejects.toThrow('storage fault');
     await flushTasks();
 
     expect(listRunningStates()).toEqual([true, false]);
@@ -77,8 +77,8 @@ describe('a takeover', () => {
     await firstPhone.setConnected(false);
     await driveTrack(firstPhone, FIRST_MILE);
 
-    await takeOverShift(sparePhone);
-    await driveTrack(sparePhone, SECOND_MILE);
+    await takeOverShift(secondPhone);
+    await driveTrack(secondPhone, SECOND_MILE);
     await sendRecordedPoints(firstPhone);
 
     expect(getStoredShift().miles).toBe(2);
@@ -86,14 +86,14 @@ describe('a takeover', () => {
 
   it.each([
     ['first', () => firstPhone],
-    ['spare', () => sparePhone],
+    ['spare', () => secondPhone],
   ])(
     "excludes the first phone's later points when the %s phone had no signal",
     async (_name, getOfflinePhone) => {
       await getOfflinePhone().setConnected(false);
-      await takeOverShift(sparePhone);
+      await takeOverShift(secondPhone);
       await driveTrack(firstPhone, buildParkedFixes(600));
-      await sparePhone.services.location.deliverFixes(DRIVE);
+      await secondPhone.services.location.deliverFixes(DRIVE);
 
       await sendRecordedPoints(getOfflinePhone());
 
@@ -106,15 +106,15 @@ describe('a clock-out on the spare', () => {
   async function clockOutAfterFirstMile(offlinePhone) {
     await offlinePhone.setConnected(false);
     await driveTrack(firstPhone, FIRST_MILE);
-    await clockOutPhone(sparePhone);
+    await clockOutPhone(secondPhone);
     await driveTrack(firstPhone, SECOND_MILE);
     await sendRecordedPoints(firstPhone);
-    await sparePhone.setConnected(true);
+    await secondPhone.setConnected(true);
   }
 
   it.each([
     ['after', () => firstPhone],
-    ['before', () => sparePhone],
+    ['before', () => secondPhone],
   ])(
     'deletes later points that reach the server %s it',
     async (_order, getOfflinePhone) => {

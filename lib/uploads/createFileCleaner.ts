@@ -27,7 +27,7 @@ export function createFileCleaner(
       await core.services.videoFiles.deleteFile(localUri);
   }
 
-  /** The phone's data can be incomplete, so it asks the server when in doubt. */
+  /** Local data can be incomplete, so the server decides for a delivered video that is queued or absent. */
   async function isFileObsolete({ key, state }: Upload): Promise<boolean> {
     const { videos, syncedDate } = core.data.getState();
     const video = videos[key.video_id];

@@ -1,13 +1,14 @@
-import { TEST_PASSWORD } from '@/dev/logins';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { captureVideoFile } from '@/lib/inspections/captureVideoFile';
 import { buildAssignedStop } from '@/test/builders';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { INSPECTION_RECORD } from '@/test/outboxRecords';
+import { signInUser } from '@/test/signInUser';
 import {
   buildNumberedVideo,
   buildUploadOptions,
+  createUploadPhone,
   getAttemptedVideoIds,
   getUploadItem,
 } from '@/test/uploads/phoneUploads';
@@ -18,12 +19,8 @@ import {
 
 const VIDEO = buildNumberedVideo(1);
 
-function launchPhone(options) {
-  return createTestPhone(buildUploadOptions(options));
-}
-
 async function submitInspection(fault) {
-  const phone = await launchPhone({
+  const phone = await createUploadPhone({
     videos: [],
     documents: { stops: [buildAssignedStop()] },
   });
@@ -32,12 +29,6 @@ async function submitInspection(fault) {
   await phone.session.outbox.enqueueRecord(INSPECTION_RECORD);
   await flushTasks();
   return phone;
-}
-
-async function signInUser(phone, userId) {
-  const { email } = await phone.database.get('users', userId);
-  await phone.sessionManager.signIn(email, TEST_PASSWORD);
-  await flushTasks();
 }
 
 async function expireSignIn(phone) {
@@ -49,7 +40,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('the file on the phone', () => {
   it('is deleted only after the server confirms the upload', async () => {
-    const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+    const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
     await phone.clock.advanceTime(9 * SECOND_MS);
     expect(phone.services.videoFiles.listFiles()).toEqual([VIDEO.local_uri]);
 
@@ -60,7 +51,7 @@ describe('the file on the phone', () => {
   });
 
   it('is not reported missing when the app restarts offline right after the upload', async () => {
-    const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+    const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
     await phone.clock.advanceTime(10 * SECOND_MS);
     phone.services.server.setFault('unreachable');
 
@@ -71,7 +62,7 @@ describe('the file on the phone', () => {
   });
 
   it('leaves no stored entry behind after a later launch', async () => {
-    const phone = await launchPhone();
+    const phone = await createUploadPhone();
     await phone.clock.advanceTime(SECOND_MS);
 
     await phone.restartApp();
@@ -80,7 +71,7 @@ describe('the file on the phone', () => {
   });
 
   it('is kept while the phone has not synced the video', async () => {
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
     await phone.session.removeCache();
     phone.services.server.setFault('unreachable');
 
@@ -92,7 +83,7 @@ describe('the file on the phone', () => {
 
   it('is sent although the queue cannot write its state', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
     phone.services.keyValueStorage.faults.failsWrites = true;
     phone.services.videoStore.setFailure(null);
 
@@ -125,7 +116,10 @@ describe('the record of the video', () => {
 
 describe('a replacement', () => {
   it('is recovered when the app was ended behind the camera', async () => {
-    const phone = await launchPhone({ videos: [], missingVideos: [VIDEO] });
+    const phone = await createUploadPhone({
+      videos: [],
+      missingVideos: [VIDEO],
+    });
     phone.services.videoCapture.queueResult('stalled');
     void captureVideoFile(phone.session, {
       source: 'camera',
@@ -143,7 +137,10 @@ describe('a replacement', () => {
   });
 
   it('is deleted when the earlier file arrived meanwhile', async () => {
-    const phone = await launchPhone({ videos: [], missingVideos: [VIDEO] });
+    const phone = await createUploadPhone({
+      videos: [],
+      missingVideos: [VIDEO],
+    });
     const { file } = await captureVideoFile(phone.session, {
       source: 'camera',
       targetId: VIDEO.id,
@@ -160,7 +157,7 @@ describe('a replacement', () => {
 
 describe('sign-out', () => {
   it('discards only the videos whose file is on this phone', async () => {
-    const phone = await launchPhone({
+    const phone = await createUploadPhone({
       failure: 'network',
       missingVideos: [buildNumberedVideo(2)],
     });
@@ -175,7 +172,7 @@ describe('sign-out', () => {
   });
 
   it('shows and sends nothing of the previous user to the next one', async () => {
-    const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+    const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
     await expireSignIn(phone);
 
     await signInUser(phone, 'driver-2');
@@ -188,7 +185,7 @@ describe('sign-out', () => {
   });
 
   it('sends the videos of a user who signs in again after an expiry', async () => {
-    const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+    const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
     await expireSignIn(phone);
 
     await signInUser(phone, 'driver-1');

@@ -1,14 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import {
   buildNumberedVideo,
-  buildUploadOptions,
+  createUploadPhone,
 } from '@/test/uploads/phoneUploads';
-
-function launchPhone(options) {
-  return createTestPhone(buildUploadOptions(options));
-}
 
 function getStatusTexts({ services }) {
   return services.lockScreen.content.uploads.map(
@@ -17,7 +12,7 @@ function getStatusTexts({ services }) {
 }
 
 it('shows the cart and the progress of a running upload', async () => {
-  const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+  const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
 
   await phone.clock.advanceTime(4 * SECOND_MS);
 
@@ -43,7 +38,7 @@ it.each([
   ['missing-file', 'Needs you: video missing'],
   ['disk-full', 'Needs you: phone is full'],
 ])('describes the failure %s as "%s"', async (failure, expectedText) => {
-  const phone = await launchPhone({ failure, stepDelayMs: SECOND_MS });
+  const phone = await createUploadPhone({ failure, stepDelayMs: SECOND_MS });
 
   await phone.clock.advanceTime(10 * SECOND_MS);
 
@@ -51,7 +46,7 @@ it.each([
 });
 
 it('keeps "Waiting for signal" current while the app runs', async () => {
-  const phone = await launchPhone({ failure: 'network' });
+  const phone = await createUploadPhone({ failure: 'network' });
   await phone.setConnected(false);
 
   await phone.clock.advanceTime(5 * MINUTE_MS);
@@ -61,7 +56,7 @@ it('keeps "Waiting for signal" current while the app runs', async () => {
 });
 
 it('lists a sent video until another is queued', async () => {
-  const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+  const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
   await phone.clock.advanceTime(MINUTE_MS);
   const nextVideo = buildNumberedVideo(2);
   phone.services.videoFiles.addFile(nextVideo.local_uri);
@@ -75,7 +70,7 @@ it('lists a sent video until another is queued', async () => {
 });
 
 it('publishes progress at most once a second', async () => {
-  const phone = await launchPhone({ stepDelayMs: 200 });
+  const phone = await createUploadPhone({ stepDelayMs: 200 });
   const { history } = phone.services.lockScreen;
   const publishedCount = history.length;
 
@@ -85,7 +80,7 @@ it('publishes progress at most once a second', async () => {
 });
 
 it('publishes the final status once', async () => {
-  const phone = await launchPhone({ stepDelayMs: SECOND_MS });
+  const phone = await createUploadPhone({ stepDelayMs: SECOND_MS });
   await phone.clock.advanceTime(10 * SECOND_MS);
   const publishedCount = phone.services.lockScreen.history.length;
 
@@ -96,13 +91,13 @@ it('publishes the final status once', async () => {
 });
 
 it('removes what an earlier process showed when nothing is unsent', async () => {
-  const phone = await launchPhone({ videos: [] });
+  const phone = await createUploadPhone({ videos: [] });
 
   expect(phone.services.lockScreen.history).toEqual([null]);
 });
 
 it('shows nothing while storage is not configured', async () => {
-  const phone = await launchPhone({ failure: 'not-configured' });
+  const phone = await createUploadPhone({ failure: 'not-configured' });
 
   expect(phone.services.lockScreen.content).toBeNull();
 });
@@ -110,7 +105,7 @@ it('shows nothing while storage is not configured', async () => {
 it.each([null, 'auth', 'not-configured'])(
   'releases background execution after an attempt with the failure %s',
   async (failure) => {
-    const phone = await launchPhone({ failure, stepDelayMs: SECOND_MS });
+    const phone = await createUploadPhone({ failure, stepDelayMs: SECOND_MS });
     expect(phone.services.backgroundExecution.work).toMatchObject({
       description: '1 sending',
     });

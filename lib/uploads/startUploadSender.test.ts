@@ -1,9 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import {
   buildNumberedVideo,
-  buildUploadOptions,
+  createUploadPhone,
   getAttemptedVideoIds,
   getUploadItem,
 } from '@/test/uploads/phoneUploads';
@@ -14,12 +13,8 @@ import { SUSPENSION_CHECK_INTERVAL_MS } from './watchSuspension';
 const TWO_VIDEOS = [buildNumberedVideo(2), buildNumberedVideo(1)];
 const STALLED_STEP_MS = 24 * HOUR_MS;
 
-function launchPhone(options) {
-  return createTestPhone(buildUploadOptions(options));
-}
-
 it('sends one video at a time, oldest first', async () => {
-  const phone = await launchPhone({
+  const phone = await createUploadPhone({
     videos: TWO_VIDEOS,
     stepDelayMs: SECOND_MS,
   });
@@ -31,14 +26,17 @@ it('sends one video at a time, oldest first', async () => {
 });
 
 it('sends the next video while one waits for its retry', async () => {
-  const phone = await launchPhone({ videos: TWO_VIDEOS, failure: 'network' });
+  const phone = await createUploadPhone({
+    videos: TWO_VIDEOS,
+    failure: 'network',
+  });
 
   expect(getAttemptedVideoIds(phone)).toEqual(['video-1', 'video-2']);
 });
 
 describe('retries', () => {
   it('waits 30 s, 2 min, 10 min and 1 h, and then needs the user', async () => {
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
 
     for (const [index, delayS] of [30, 120, 600, 3600].entries()) {
       await phone.clock.advanceTime(delayS * SECOND_MS - 1);
@@ -51,7 +49,7 @@ describe('retries', () => {
   });
 
   it('keeps the retry time across a restart', async () => {
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
     const { retryAt } = getUploadItem(phone);
 
     await phone.restartApp();
@@ -61,7 +59,7 @@ describe('retries', () => {
   });
 
   it('retries at once on reconnection', async () => {
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
     phone.services.videoStore.setFailure(null);
 
     await phone.setConnected(false);
@@ -71,7 +69,7 @@ describe('retries', () => {
   });
 
   it('makes an overdue retry when the background task runs', async () => {
-    const phone = await launchPhone({ failure: 'network' });
+    const phone = await createUploadPhone({ failure: 'network' });
     phone.services.videoStore.setFailure(null);
     phone.clock.setNow(getUploadItem(phone).retryAt);
 
@@ -81,7 +79,7 @@ describe('retries', () => {
   });
 
   it('sends the video within an hour of storage being configured', async () => {
-    const phone = await launchPhone({ failure: 'not-configured' });
+    const phone = await createUploadPhone({ failure: 'not-configured' });
     await phone.clock.advanceTime(6 * HOUR_MS);
     phone.services.videoStore.setFailure(null);
 
@@ -91,7 +89,7 @@ describe('retries', () => {
   });
 
   it('uses no attempts during eight hours offline', async () => {
-    const phone = await launchPhone({
+    const phone = await createUploadPhone({
       failure: 'network',
       stepDelayMs: SECOND_MS,
     });
@@ -110,7 +108,7 @@ describe('retries', () => {
 
 describe('stalls', () => {
   it('fails an attempt that makes no progress', async () => {
-    const phone = await launchPhone({ stepDelayMs: STALLED_STEP_MS });
+    const phone = await createUploadPhone({ stepDelayMs: STALLED_STEP_MS });
 
     await phone.clock.advanceTime(STALL_TIMEOUT_MS);
 
@@ -118,7 +116,7 @@ describe('stalls', () => {
   });
 
   it('lets a slow attempt finish', async () => {
-    const phone = await launchPhone({ stepDelayMs: MINUTE_MS });
+    const phone = await createUploadPhone({ stepDelayMs: MINUTE_MS });
 
     await phone.clock.advanceTime(10 * MINUTE_MS);
 
@@ -127,7 +125,7 @@ describe('stalls', () => {
   });
 
   it('does not count the time that JavaScript was suspended', async () => {
-    const phone = await launchPhone({ stepDelayMs: STALLED_STEP_MS });
+    const phone = await createUploadPhone({ stepDelayMs: STALLED_STEP_MS });
 
     phone.clock.setNow(phone.clock.getNow().getTime() + HOUR_MS);
     await phone.clock.advanceTime(SECOND_MS);
@@ -136,7 +134,7 @@ describe('stalls', () => {
   });
 
   it('replaces an attempt that outlived its connection', async () => {
-    const phone = await launchPhone({ stepDelayMs: STALLED_STEP_MS });
+    const phone = await createUploadPhone({ stepDelayMs: STALLED_STEP_MS });
     phone.services.videoStore.setStepDelayMs(0);
 
     await phone.setConnected(false);
@@ -148,7 +146,7 @@ describe('stalls', () => {
 
 describe('suspension', () => {
   it('starts every video once the system is about to suspend the app', async () => {
-    const phone = await launchPhone({
+    const phone = await createUploadPhone({
       videos: TWO_VIDEOS,
       stepDelayMs: MINUTE_MS,
     });
@@ -162,7 +160,7 @@ describe('suspension', () => {
   });
 
   it('asks the server again and returns to one video in the foreground', async () => {
-    const phone = await launchPhone({
+    const phone = await createUploadPhone({
       videos: TWO_VIDEOS,
       stepDelayMs: MINUTE_MS,
     });

@@ -2,7 +2,7 @@ import type { Instant } from '@/domain/time/types';
 import type { UploadState } from '@/domain/videos/transitionUpload';
 import type { Video, VideoKey } from '@/domain/videos/types';
 
-/** What the phone remembers about sending one file. */
+/** The persisted upload state of one file. */
 export interface Upload {
   id: string;
   key: VideoKey;

@@ -8,10 +8,10 @@ import {
   CART_ITEM_LABELS,
   TRUCK_ITEM_LABELS,
   recordVideo,
-  tapButtons,
   tapCheckboxes,
 } from '@/dev/browser/inspectionSteps';
 import { submitMemberForm } from '@/dev/browser/submitMemberForm';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { setPageTime } from '@/dev/preview/setPageTime';
 import { getCompanyDate } from '@/domain/time/companyTime';
 import { MINUTE_MS } from '@/domain/time/durations';

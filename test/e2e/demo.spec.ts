@@ -2,9 +2,9 @@ import { bookCart } from '@/dev/browser/bookCart';
 import {
   CART_ITEM_LABELS,
   recordVideo,
-  tapButtons,
   tapCheckboxes,
 } from '@/dev/browser/inspectionSteps';
+import { tapButtons } from '@/dev/browser/tapButtons';
 
 import { expect, test } from './fixtures';
 

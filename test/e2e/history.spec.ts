@@ -1,5 +1,5 @@
-import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { buildSearchTokens } from '@/domain/bookings/buildSearchTokens';
 import {
   buildAssignedStop,

@@ -1,27 +1,20 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import {
-  CART_ITEM_LABELS,
-  tapButtons,
-  tapCheckboxes,
-} from '@/dev/browser/inspectionSteps';
+import { CART_ITEM_LABELS, tapCheckboxes } from '@/dev/browser/inspectionSteps';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { ROOT_DIRECTORY } from '@/dev/cli/paths';
 import { DEV_BUCKET, DEV_BUCKET_ENDPOINT } from '@/dev/config/servers';
 import { createS3ObjectStorage } from '@/functions/src/storage/createS3ObjectStorage';
 import { buildAssignedStop, buildPickupStop } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { waitForValue } from '@/test/emulators/waitForValue';
+import { hashBytes } from '@/test/uploads/hashBytes';
 
 import { expect, test } from './fixtures';
 
 const VIDEO_PATH = path.join(ROOT_DIRECTORY, 'assets/videos/walk-around.mp4');
-
-function computeSha256(bytes: Uint8Array): string {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 async function downloadObject(key: string): Promise<Uint8Array> {
   const storage = createS3ObjectStorage({
@@ -70,7 +63,7 @@ test('a Check In made offline survives a restart and reaches the server with its
   expect(await company.getDocument('bookings', 'booking-1')).toMatchObject({
     status: 'active',
   });
-  expect(computeSha256(await downloadObject(video.remote_key))).toBe(
-    computeSha256(await readFile(VIDEO_PATH))
+  expect(hashBytes(await downloadObject(video.remote_key))).toBe(
+    hashBytes(await readFile(VIDEO_PATH))
   );
 });

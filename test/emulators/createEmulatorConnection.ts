@@ -39,7 +39,7 @@ export async function signInBackend(
 }
 
 /** An open connection keeps the process from exiting. */
-export async function closeEmulatorConnections() {
+async function closeEmulatorConnections() {
   await Promise.all(getApps().map(deleteApp));
 }
 

@@ -49,7 +49,7 @@ export function createFakeClock(start = NOW) {
       nowMs = endMs;
       await flushTasks();
     },
-    /** Moves the time without running timers, as a suspended app experiences it. */
+    /** Changes the time without running timers, to simulate app suspension. */
     setNow(instant) {
       nowMs = new Date(instant).getTime();
     },

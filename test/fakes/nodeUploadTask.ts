@@ -14,7 +14,7 @@ export interface UploadTaskOptions {
 export interface UploadRequest extends UploadTaskOptions {
   partNumber: number;
   isPending: boolean;
-  /** Sends the file and returns the HTTP status, without telling the app. */
+  /** Sends the file and returns the HTTP status, without notifying the app. */
   transmitFile(): Promise<number>;
   resolveTask(status: number): void;
   rejectTask(): void;

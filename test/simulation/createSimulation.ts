@@ -10,7 +10,7 @@ const EXPECTED_ERROR_PATTERNS = [
   /^(storage fault|ENOSPC)/,
   // The sign-in expired during a user's action, which then fails.
   /closed outbox$/,
-  // The job and a phone completed one upload at once. The loser retries.
+  // The job and a phone completed one upload concurrently. The failed caller retries.
   /^upload \S+ does not exist$/,
 ];
 

@@ -8,7 +8,7 @@ function setNetworkFault({ faults }, fault, isActive) {
 }
 
 /** Each turns a fault on or off. */
-const LASTING_FAULTS = {
+const PERSISTENT_FAULTS = {
   lostSignal: ({ services }, isActive) =>
     services.deviceStatus.setState({ isConnected: !isActive }),
   stalledNetwork(phone, isActive) {
@@ -69,9 +69,9 @@ export function injectFault(phone, chooser, name) {
       return INSTANT_FAULTS[name](phone);
     }
     phone.logEvent(name, { durationMs });
-    LASTING_FAULTS[name](phone, true);
+    PERSISTENT_FAULTS[name](phone, true);
     phone.simulation.clock.setTimer(
-      () => LASTING_FAULTS[name](phone, false),
+      () => PERSISTENT_FAULTS[name](phone, false),
       durationMs
     );
   }
@@ -82,5 +82,6 @@ export function injectFault(phone, chooser, name) {
 
 export function clearFaults(phone) {
   phone.cancelStepCallbacks();
-  for (const setFault of Object.values(LASTING_FAULTS)) setFault(phone, false);
+  for (const setFault of Object.values(PERSISTENT_FAULTS))
+    setFault(phone, false);
 }

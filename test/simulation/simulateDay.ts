@@ -12,7 +12,7 @@ import {
 } from './invariants/phoneInvariants';
 import { settleSimulation } from './settleSimulation';
 
-/** A driver does one thing at a time. The office's actions overlap, as several users' do. */
+/** A driver's actions run sequentially. The office's run concurrently, to simulate several users. */
 async function runUserAction(phone, chooser, name) {
   if (phone.isBusy) return;
   phone.logEvent(phone.session ? name : 'signIn');

@@ -3,7 +3,7 @@ import { DEV_BUCKET, LOOPBACK_HOST } from '@/dev/config/servers';
 import { createS3ObjectStorage } from '@/functions/src/storage/createS3ObjectStorage';
 import { createTestServer } from '@/test/createTestServer';
 
-import { hashBytes } from './deviceFiles';
+import { hashBytes } from './hashBytes';
 
 const runningBuckets = [];
 

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,6 +6,8 @@ import path from 'node:path';
 import { waitForValue } from '@/test/emulators/waitForValue';
 import { File, Paths, fileSystem } from '@/test/fakes/nodeFileSystem';
 import { systemUploader } from '@/test/fakes/nodeUploadTask';
+
+import { hashBytes } from './hashBytes';
 
 beforeEach(() => {
   fileSystem.rootPath = fs.mkdtempSync(path.join(tmpdir(), 'cartside-phone-'));
@@ -15,10 +17,6 @@ beforeEach(() => {
 });
 
 afterEach(() => fs.rmSync(fileSystem.rootPath, { recursive: true }));
-
-export function hashBytes(bytes) {
-  return createHash('sha256').update(bytes).digest('hex');
-}
 
 /** Writes random content for `video` and returns its SHA-256. */
 export function writeVideoFile(video) {

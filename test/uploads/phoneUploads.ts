@@ -1,4 +1,5 @@
 import { buildVideo } from '@/test/builders';
+import { createTestPhone } from '@/test/createTestPhone';
 
 /** Returns the `number`th video of the day. A lower number is older. */
 export function buildNumberedVideo(number, fields = {}) {
@@ -27,6 +28,10 @@ export function buildUploadOptions({
       videoStore.setStepDelayMs(stepDelayMs);
     },
   };
+}
+
+export function createUploadPhone(options) {
+  return createTestPhone(buildUploadOptions(options));
 }
 
 export function getUploadItem(phone, videoId = 'video-1') {

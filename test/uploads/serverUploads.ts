@@ -18,7 +18,7 @@ export function getStoredVideo({ database }) {
   return database.listDocuments('videos')[0];
 }
 
-export function getStoredUpload(server) {
+function getStoredUpload(server) {
   const { upload_key, upload_id } = getStoredVideo(server);
   return { key: upload_key, uploadId: upload_id };
 }

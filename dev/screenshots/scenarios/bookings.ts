@@ -6,8 +6,9 @@ import {
   fillGuestStep,
 } from '@/dev/browser/bookCart';
 import { openScreen } from '@/dev/browser/openScreen';
-import { pickDate, tapButton } from '@/dev/browser/pickDateTime';
+import { pickDate } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButton } from '@/dev/browser/tapButtons';
 
 import { buildLoadScenarios } from '../buildLoadScenarios';
 import { waitForText } from '../routeSteps';

@@ -1,6 +1,6 @@
 import { openScreen } from '@/dev/browser/openScreen';
-import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButton } from '@/dev/browser/tapButtons';
 
 import { waitForText } from '../routeSteps';
 import { buildScreenLoadScenarios, createScreenStep } from '../screenSteps';

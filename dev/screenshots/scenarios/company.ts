@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
+import { tapButtons } from '@/dev/browser/tapButtons';
 
 import type { ScreenshotScenario } from '../types';
 

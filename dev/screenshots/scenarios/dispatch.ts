@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { tapButtons, tapCheckboxes } from '@/dev/browser/inspectionSteps';
+import { tapCheckboxes } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 
 import { addDispatchExceptions, unassignStops } from '../addDispatchExceptions';

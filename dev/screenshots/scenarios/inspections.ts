@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import {
   CART_ITEM_LABELS,
   recordVideo,
-  tapButtons,
   tapCheckboxes,
   typeProblemNote,
 } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import type { Stop } from '@/domain/stops/types';
 
 import { buildLoadScenarios } from '../buildLoadScenarios';

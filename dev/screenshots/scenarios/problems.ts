@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { createAlert } from '@/domain/alerts/createAlert';
 import type { AlertDetails } from '@/domain/alerts/types';
 import {

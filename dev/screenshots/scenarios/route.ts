@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { SCENARIO_NOW } from '@/dev/browser/openScenario';
-import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
 import { swipeLeft } from '@/dev/browser/swipeLeft';
+import { tapButton } from '@/dev/browser/tapButtons';
 import { setPageTime } from '@/dev/preview/setPageTime';
 import { createBlankDraft } from '@/domain/inspections/drafts';
 import type { Stop } from '@/domain/stops/types';

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { SCENARIO_NOW } from '@/dev/browser/openScenario';
 import { openScreen } from '@/dev/browser/openScreen';
-import { tapButton } from '@/dev/browser/pickDateTime';
+import { tapButton } from '@/dev/browser/tapButtons';
 import type { Stop } from '@/domain/stops/types';
 
 import { buildLoadScenarios } from '../buildLoadScenarios';

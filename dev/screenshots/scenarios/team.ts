@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { tapButtons } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
 import { setSignal } from '@/dev/browser/setSignal';
 import { submitMemberForm } from '@/dev/browser/submitMemberForm';
+import { tapButtons } from '@/dev/browser/tapButtons';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 
 import { buildLoadScenarios } from '../buildLoadScenarios';

@@ -2,11 +2,11 @@ import type { Page } from '@playwright/test';
 
 import {
   TRUCK_ITEM_LABELS,
-  tapButtons,
   tapCheckboxes,
   typeProblemNote,
 } from '@/dev/browser/inspectionSteps';
 import { openScreen } from '@/dev/browser/openScreen';
+import { tapButtons } from '@/dev/browser/tapButtons';
 
 import { buildLoadScenarios } from '../buildLoadScenarios';
 import type { ScreenshotScenario } from '../types';

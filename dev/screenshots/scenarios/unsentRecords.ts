@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { tapButton } from '@/dev/browser/pickDateTime';
 import { setSignal } from '@/dev/browser/setSignal';
+import { tapButton } from '@/dev/browser/tapButtons';
 
 import {
   markNextStopArrived,

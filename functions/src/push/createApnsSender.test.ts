@@ -21,7 +21,7 @@ const connectSession = http2.connect;
 let server;
 let provider;
 
-/** Returns a sender whose real client talks to a local HTTP/2 server. */
+/** Returns a sender whose real client connects to a local HTTP/2 server. */
 async function startApnsServer(status = 200, reason) {
   const requests = [];
   server = http2.createServer(async (request, response) => {

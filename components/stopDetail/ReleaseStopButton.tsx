@@ -6,20 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 
-interface GiveBackButtonProps {
+interface ReleaseStopButtonProps {
   loading: boolean;
   onConfirm: () => void;
 }
 
 /** Asks first, because it replaces "Not here yet" and receives the second tap of a double tap. */
-export function GiveBackButton({
+export function ReleaseStopButton({
   loading,
   onConfirm,
-}: GiveBackButtonProps): ReactElement {
+}: ReleaseStopButtonProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function confirmGiveBack(): void {
+  function confirmRelease(): void {
     setIsConfirming(false);
     onConfirm();
   }
@@ -40,7 +40,7 @@ export function GiveBackButton({
         message={t('stopDetail.giveBack.message')}
         confirmLabel={t('stopDetail.giveBack.confirm')}
         cancelLabel={t('stopDetail.giveBack.cancel')}
-        onConfirm={confirmGiveBack}
+        onConfirm={confirmRelease}
         onCancel={() => setIsConfirming(false)}
       />
     </>
