@@ -1,6 +1,6 @@
-import { groupByKeys } from '@/domain/groupByKeys';
 import { isAwaitingPickup } from '@/domain/stops/isAwaitingPickup';
 import type { Stop } from '@/domain/stops/types';
+import { groupByKeys } from '@/domain/utils/groupByKeys';
 
 import { useData } from './useData';
 

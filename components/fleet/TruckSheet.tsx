@@ -13,7 +13,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { truckNameSchema } from '@/domain/fleet/fleetSchemas';
 import type { Truck } from '@/domain/fleet/types';
-import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { useCommand } from '@/hooks/useCommand';
 
 const formSchema = object({ name: truckNameSchema });

@@ -17,8 +17,8 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/showToast';
 import { closeReasonSchema } from '@/domain/commands/closeStop';
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import type { Stop } from '@/domain/stops/types';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 

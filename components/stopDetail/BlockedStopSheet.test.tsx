@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import type { CommandResponse } from '@/lib/session/sendCommand';
 import { translator } from '@/translation';
 

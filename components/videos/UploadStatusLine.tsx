@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { formatMegabytes } from '@/domain/inspections/formatVideo';
-import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import { BYTES_PER_MEGABYTE } from '@/domain/validation/limits';
 import { useData } from '@/hooks/useData';
 import type { UploadItem } from '@/lib/uploads/types';
 import { needsAttention } from '@/lib/uploads/uploadPhases';

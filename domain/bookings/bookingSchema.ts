@@ -2,14 +2,14 @@ import { isValid } from 'date-fns/isValid';
 import { type InferType, array, boolean, number, object, string } from 'yup';
 
 import { idSchema } from '@/domain/database/idSchema';
+import { toE164 } from '@/domain/phone/phoneNumbers';
+import { countDaysBetween, toLocalDate } from '@/domain/time/calendarDates';
 import {
   MAX_BOOKING_DAYS,
   MAX_CARTS_PER_BOOKING,
   MAX_NOTE_LENGTH,
-} from '@/domain/limits';
-import { toE164 } from '@/domain/phone/phoneNumbers';
-import { shortTextSchema } from '@/domain/shortTextSchema';
-import { countDaysBetween, toLocalDate } from '@/domain/time/calendarDates';
+} from '@/domain/validation/limits';
+import { shortTextSchema } from '@/domain/validation/shortTextSchema';
 
 /** The schema's messages are these codes, which the form translates. */
 export const BOOKING_ERROR_CODES = [

@@ -1,4 +1,4 @@
-import { groupByKeys } from '@/domain/groupByKeys';
+import { groupByKeys } from '@/domain/utils/groupByKeys';
 
 import type { Booking } from './types';
 

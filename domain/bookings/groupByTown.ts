@@ -1,5 +1,5 @@
-import { groupByKeys } from '@/domain/groupByKeys';
 import { normalizeSearchText } from '@/domain/search/normalizeSearchText';
+import { groupByKeys } from '@/domain/utils/groupByKeys';
 
 export interface TownItems<Item> {
   town: string;

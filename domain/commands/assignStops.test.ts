@@ -1,4 +1,4 @@
-import { MAX_STOPS_PER_ASSIGNMENT } from '@/domain/limits';
+import { MAX_STOPS_PER_ASSIGNMENT } from '@/domain/validation/limits';
 import {
   NOW,
   buildAssignedStop,

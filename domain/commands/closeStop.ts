@@ -5,7 +5,6 @@ import { idSchema } from '@/domain/database/idSchema';
 import { completeStop } from '@/domain/inspections/completeStop';
 import { loadCompletionTarget } from '@/domain/inspections/loadCompletionTarget';
 import { writeCompletion } from '@/domain/inspections/writeCompletion';
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { notifyStopDrivers } from '@/domain/notifications/writeNotifications';
 import {
   type CommandContext,
@@ -14,6 +13,7 @@ import {
   defineCommand,
 } from '@/domain/server/defineCommand';
 import { OFFICE_ROLES } from '@/domain/users/types';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 
 export const closeReasonSchema = string()
   .trim()

@@ -1,7 +1,7 @@
 import { type InferType, object, string } from 'yup';
 
-import { shortTextSchema } from '@/domain/shortTextSchema';
 import { resolveTimeZone } from '@/domain/time/resolveTimeZone';
+import { shortTextSchema } from '@/domain/validation/shortTextSchema';
 
 /** Error messages are codes, which the form translates. */
 export const companySettingsSchema = object({

@@ -2,9 +2,9 @@ import { array } from 'yup';
 
 import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
 import { idSchema } from '@/domain/database/idSchema';
-import { MAX_STOPS_PER_ASSIGNMENT } from '@/domain/limits';
 import type { Transaction } from '@/domain/services/database';
 import type { Stop } from '@/domain/stops/types';
+import { MAX_STOPS_PER_ASSIGNMENT } from '@/domain/validation/limits';
 
 export const stopIdsSchema = array(idSchema)
   .required()

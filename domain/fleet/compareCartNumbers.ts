@@ -1,4 +1,4 @@
-import { compareText } from '@/domain/compareText';
+import { compareText } from '@/domain/utils/compareText';
 
 const SORT_KEY_DIGIT_COUNT = 12;
 

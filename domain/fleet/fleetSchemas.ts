@@ -1,6 +1,6 @@
 import { number, string } from 'yup';
 
-import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 
 import { isValidCartNumber, stripCartLabels } from './parseCartNumbers';
 

@@ -1,4 +1,4 @@
-import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import { BYTES_PER_MEGABYTE } from '@/domain/validation/limits';
 
 const SECONDS_PER_MINUTE = 60;
 

@@ -1,4 +1,4 @@
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 
 import type { Inspection } from './types';
 

@@ -2,7 +2,7 @@ import {
   MAX_VIDEO_BYTES,
   MAX_VIDEO_DURATION_S,
   MIN_VIDEO_DURATION_S,
-} from '@/domain/limits';
+} from '@/domain/validation/limits';
 import type { VideoSource } from '@/domain/videos/types';
 
 /** Why a video could not be attached. */

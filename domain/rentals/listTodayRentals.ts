@@ -1,8 +1,8 @@
 import type { Booking } from '@/domain/bookings/types';
-import { compareText } from '@/domain/compareText';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
+import { compareText } from '@/domain/utils/compareText';
 
 import { type RentalVisit, listRentalVisits } from './rentalVisits';
 

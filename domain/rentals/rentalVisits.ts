@@ -3,9 +3,9 @@ import {
   getStopSchedule,
 } from '@/domain/bookings/bookingSchedule';
 import type { Booking } from '@/domain/bookings/types';
-import { compareText } from '@/domain/compareText';
 import type { Stop, StopType } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
+import { compareText } from '@/domain/utils/compareText';
 
 /** A booking's drop-offs, or its pickups, on one date. */
 export interface RentalVisit extends StopSchedule {

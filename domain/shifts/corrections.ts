@@ -1,9 +1,9 @@
 import { type InferType, object, string } from 'yup';
 
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { getCompanyDateTime, toInstant } from '@/domain/time/companyTime';
 import { DAY_MS } from '@/domain/time/durations';
 import type { CalendarDate, Instant, TimeOfDay } from '@/domain/time/types';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 
 import type { ShiftCorrection } from './types';
 

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/domain/geo/types';
-import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time/durations';
 import type { Instant } from '@/domain/time/types';
+import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 
 import { type Departures, MAX_POSITION_ACCURACY_M } from './arrival';
 import { EMPTY_ODOMETER, advanceOdometer, isSampleDue } from './mileage';

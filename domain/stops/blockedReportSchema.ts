@@ -1,6 +1,6 @@
 import { type InferType, object, string } from 'yup';
 
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 
 import { BLOCKED_REASONS } from './types';
 

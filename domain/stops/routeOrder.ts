@@ -1,4 +1,4 @@
-import { compareText } from '@/domain/compareText';
+import { compareText } from '@/domain/utils/compareText';
 
 import { createOpenStop, isStopUnfinished } from './stopStatus';
 import type { Stop } from './types';

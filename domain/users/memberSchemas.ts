@@ -1,8 +1,8 @@
 import { type InferType, object, string } from 'yup';
 
-import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { toE164 } from '@/domain/phone/phoneNumbers';
-import { shortTextSchema } from '@/domain/shortTextSchema';
+import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
+import { shortTextSchema } from '@/domain/validation/shortTextSchema';
 
 import { ROLES } from './types';
 

@@ -1,6 +1,6 @@
 import { completeVideoUpload } from '@/domain/commands/completeVideoUpload';
 import { createVideoUpload } from '@/domain/commands/createVideoUpload';
-import { MAX_VIDEO_BYTES } from '@/domain/limits';
+import { MAX_VIDEO_BYTES } from '@/domain/validation/limits';
 import { VIDEO_KEY, createUploadContext } from '@/test/uploads/serverUploads';
 
 import { videoKeySchema } from './authorizeUpload';

@@ -2,9 +2,9 @@ import { object } from 'yup';
 
 import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
 import { idSchema } from '@/domain/database/idSchema';
-import { MAX_VIDEO_BYTES } from '@/domain/limits';
 import { type CommandContext, NOT_FOUND } from '@/domain/server/defineCommand';
 import type { ObjectStorage } from '@/domain/services/objectStorage';
+import { MAX_VIDEO_BYTES } from '@/domain/validation/limits';
 
 import type { Video, VideoKey } from './types';
 

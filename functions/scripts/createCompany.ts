@@ -5,8 +5,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { ValidationError, object, string } from 'yup';
 
 import { createCompany } from '@/domain/company/createCompany';
-import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { resolveTimeZone } from '@/domain/time/resolveTimeZone';
+import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { createFirebaseServices } from '@/functions/src/firebase/createFirebaseServices';
 
 const USAGE =

@@ -11,8 +11,8 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { MAX_VIDEO_DURATION_S } from '@/domain/limits';
 import { SECOND_MS } from '@/domain/time/durations';
+import { MAX_VIDEO_DURATION_S } from '@/domain/validation/limits';
 import {
   type CapturedVideo,
   VIDEO_SOURCES,

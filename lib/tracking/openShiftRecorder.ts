@@ -1,6 +1,5 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
-import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
 import { sortPoints } from '@/domain/shifts/mileage';
 import {
   type Recording,
@@ -14,6 +13,7 @@ import { filterShiftPoints, isShiftOpen } from '@/domain/shifts/shiftTimes';
 import { filterTakeoverPoints } from '@/domain/shifts/takeovers';
 import type { LocationPoint, Shift } from '@/domain/shifts/types';
 import { MINUTE_MS } from '@/domain/time/durations';
+import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 import type { SessionCore } from '@/lib/session/types';
 
 import { recordArrivals } from './recordArrivals';

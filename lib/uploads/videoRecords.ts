@@ -1,4 +1,4 @@
-import { compareText } from '@/domain/compareText';
+import { compareText } from '@/domain/utils/compareText';
 import type { Video } from '@/domain/videos/types';
 import type { SessionCore } from '@/lib/session/types';
 import type { OutboxRecord, OutboxStatus } from '@/lib/sync/outboxTypes';

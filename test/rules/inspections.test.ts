@@ -3,7 +3,7 @@ import {
   CART_PROBLEMS,
   TRUCK_CHECKLIST_ITEMS,
 } from '@/domain/inspections/types';
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 import { buildAssignedStop, buildInspection } from '@/test/builders';
 
 import { setUpRules } from './setUpRules';

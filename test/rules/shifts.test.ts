@@ -1,4 +1,4 @@
-import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
+import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 import { NOW, buildPointBatch, buildShift } from '@/test/builders';
 
 import { setUpRules } from './setUpRules';

@@ -1,5 +1,5 @@
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
 import { BLOCKED_REASONS } from '@/domain/stops/types';
+import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 import { buildStopEvent } from '@/test/builders';
 
 import { setUpRules } from './setUpRules';

@@ -2,7 +2,7 @@ import {
   MAX_VIDEO_BYTES,
   MAX_VIDEO_DURATION_S,
   MIN_VIDEO_DURATION_S,
-} from '@/domain/limits';
+} from '@/domain/validation/limits';
 import { NOW, buildVideo } from '@/test/builders';
 
 import { setUpRules } from './setUpRules';

@@ -3,7 +3,7 @@ import {
   MAX_CARTS_PER_BOOKING,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
-} from '@/domain/limits';
+} from '@/domain/validation/limits';
 
 export const bookings = {
   title: 'Bookings',

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { SCENARIO_NOW, type ScenarioOptions } from '@/dev/browser/openScenario';
 import { setSignal } from '@/dev/browser/setSignal';
 import type { LaunchHook } from '@/dev/preview/types';
-import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import { MINUTE_MS } from '@/domain/time/durations';
+import { BYTES_PER_MEGABYTE } from '@/domain/validation/limits';
 import {
   INITIAL_UPLOAD_STATE,
   type UploadState,

@@ -1,6 +1,6 @@
-import { MAX_POINTS_PER_BATCH } from '@/domain/limits';
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import { isShiftOutdated } from '@/domain/shifts/writeShift';
+import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 import { NOW } from '@/test/builders';
 
 import { buildSampleCompany } from './buildSampleCompany';
