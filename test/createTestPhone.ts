@@ -1,7 +1,7 @@
 import { subscribeToTriggerEvents } from '@/lib/demo/subscribeToTriggerEvents';
 import { createSessionManager } from '@/lib/session/createSessionManager';
+import { createTestServer } from '@/test/harness/createTestServer';
 
-import { createTestServer } from './createTestServer';
 import { createFakeClock, flushTasks } from './fakes/createFakeClock';
 import { createFakeServices } from './fakes/createFakeServices';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { CART_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
+import { buildAssignedStop, buildCart, buildPickupStop } from '@/test/builders';
 
-import { buildAssignedStop, buildCart, buildPickupStop } from './builders';
 import { pressByRole } from './pressByRole';
 import { renderApp } from './renderApp';
 

@@ -5,7 +5,7 @@ import {
   buildShift,
   buildStopEvent,
   buildVideo,
-} from './builders';
+} from '@/test/builders';
 
 export const INSPECTION_RECORD = {
   kind: 'inspection',

@@ -2,17 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { cancelBooking } from '@/domain/commands/cancelBooking';
 import { saveBooking } from '@/domain/commands/saveBooking';
+import { enterText } from '@/test/bookingForm';
 import {
   buildActiveRental,
   buildBookedRental,
   buildEditInput,
-} from '@/test/bookingBuilders';
-import { enterText } from '@/test/bookingForm';
-import { switchCaller } from '@/test/createTestContext';
+} from '@/test/builders/bookings';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
+import { switchCaller } from '@/test/harness/createTestContext';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function openBooking(documents = buildBookedRental(), params = {}) {
   return renderScreen(

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBookedRental } from '@/test/bookingBuilders';
 import {
   bookCart,
   enterText,
@@ -8,6 +7,7 @@ import {
   fillGuestStep,
 } from '@/test/bookingForm';
 import { buildBooking, buildCart } from '@/test/builders';
+import { buildBookedRental } from '@/test/builders/bookings';
 import { pickDate, pickTime, pickValue } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';

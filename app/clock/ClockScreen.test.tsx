@@ -11,10 +11,10 @@ import {
   buildShift,
   buildTruck,
 } from '@/test/builders';
-import { openClockTab } from '@/test/openClockTab';
+import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/pressByRole';
 import { runInAct } from '@/test/renderApp';
-import { buildDrive, driveTrack } from '@/test/tracks';
+import { openClockTab } from '@/test/ui/openClockTab';
 
 function getInstantBefore(durationMs) {
   return new Date(Date.parse(NOW) - durationMs).toISOString();

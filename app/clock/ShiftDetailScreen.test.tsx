@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { NOW, buildAssignedStop, buildShift } from '@/test/builders';
-import { openClockTab } from '@/test/openClockTab';
+import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { buildDrive, driveTrack } from '@/test/tracks';
+import { openClockTab } from '@/test/ui/openClockTab';
 
 async function openShift(documents) {
   const app = await renderApp({ documents });

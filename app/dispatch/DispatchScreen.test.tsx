@@ -10,9 +10,9 @@ import {
   buildStop,
   buildVideo,
 } from '@/test/builders';
-import { switchCaller } from '@/test/createTestContext';
-import { DRIVER_NAMES, TOWNS, buildBusyDay } from '@/test/dispatchBuilders';
+import { DRIVER_NAMES, TOWNS, buildBusyDay } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
+import { switchCaller } from '@/test/harness/createTestContext';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
 

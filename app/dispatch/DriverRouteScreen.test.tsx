@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { compareStopsBySequence } from '@/domain/stops/routeOrder';
 import { TODAY, buildAssignedStop, buildStop } from '@/test/builders';
-import { buildBusyDay } from '@/test/dispatchBuilders';
+import { buildBusyDay } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';

@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PLAYBACK_URL_LIFETIME_S } from '@/domain/commands/getPlaybackUrl';
 import { NOW, buildVideo } from '@/test/builders';
+import { buildDeliveredRental } from '@/test/builders/rentals';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { renderScreen } from '@/test/renderScreen';
-import { buildDeliveredRental } from '@/test/rentalDocuments';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderInspection(videoFields, options) {
   return renderScreen(

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, buildInspection, buildTruck } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderTruckChecks() {
   const checklist = {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBookedRental, buildNextBooking } from '@/test/bookingBuilders';
 import { NOW, buildCart, buildStop } from '@/test/builders';
+import { buildBookedRental, buildNextBooking } from '@/test/builders/bookings';
+import { buildDeliveredRental } from '@/test/builders/rentals';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
-import { buildDeliveredRental } from '@/test/rentalDocuments';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderCart(documents, userId = 'office-1') {
   return renderScreen(

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
 import { runInAct } from '@/test/renderApp';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 describe('CartForm', () => {
   it('adds a range', async () => {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText } from '@/test/bookingForm';
 import { buildTruck } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderTrucks(truckFields) {
   return renderScreen('Trucks', undefined, {

@@ -11,7 +11,7 @@ import {
   buildAlert,
   buildBlockedAlert,
   buildLeftBehindDocuments,
-} from '@/test/dispatchBuilders';
+} from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp } from '@/test/renderApp';

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/bookingForm';
 import { NOW, buildBooking, buildInspection } from '@/test/builders';
-import { pickDate } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
-import { renderScreen } from '@/test/renderScreen';
 import {
   buildDeliveredRental,
   buildLeftBehindRental,
-} from '@/test/rentalDocuments';
+} from '@/test/builders/rentals';
+import { pickDate } from '@/test/fakes/FakeDateTimePicker';
+import { pressByRole } from '@/test/pressByRole';
+import { renderApp } from '@/test/renderApp';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderRental(documents = buildDeliveredRental(), userId = 'owner-1') {
   return renderScreen(

@@ -8,7 +8,7 @@ import {
   buildPickupStop,
 } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderRentals(bookings, stops = []) {
   return renderScreen(

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/bookingForm';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderCompanySettings(options = {}) {
   return renderScreen('CompanySettings', undefined, options);

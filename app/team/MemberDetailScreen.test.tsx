@@ -7,7 +7,7 @@ import {
   buildVideo,
 } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 const OWNER = buildUser({
   id: 'owner-1',

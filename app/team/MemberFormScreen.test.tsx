@@ -4,7 +4,7 @@ import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop, buildUser } from '@/test/builders';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { renderScreen } from '@/test/renderScreen';
+import { renderScreen } from '@/test/ui/renderScreen';
 
 const OWNER = buildUser({
   id: 'owner-1',

@@ -6,7 +6,7 @@ import {
   buildActiveRental,
   buildBookedRental,
   buildNextBooking,
-} from '@/test/bookingBuilders';
+} from '@/test/builders/bookings';
 import { createTestPhone } from '@/test/createTestPhone';
 import { FakeDateTimePicker, pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { pressByRole } from '@/test/pressByRole';

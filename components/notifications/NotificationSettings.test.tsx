@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTokenIssuingPush } from '@/test/builders/push';
 import { pressByRole } from '@/test/pressByRole';
-import { createTokenIssuingPush } from '@/test/pushBuilders';
 import { renderApp } from '@/test/renderApp';
 
 const SWITCH_NAME = 'Notify me';

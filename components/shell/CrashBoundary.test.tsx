@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { renderComponent } from '@/test/renderComponent';
+import { renderComponent } from '@/test/ui/renderComponent';
 
 import { CrashBoundary } from './CrashBoundary';
 

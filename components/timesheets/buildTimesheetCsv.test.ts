@@ -4,7 +4,7 @@ import { EMPTY_ODOMETER, calculateOdometer } from '@/domain/shifts/mileage';
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import { buildTimesheet } from '@/domain/shifts/timesheets';
 import { NOW, buildShift, buildUser } from '@/test/builders';
-import { buildDrive } from '@/test/tracks';
+import { buildDrive } from '@/test/gps/tracks';
 
 import { buildTimesheetCsv } from './buildTimesheetCsv';
 

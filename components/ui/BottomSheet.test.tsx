@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '@/test/renderComponent';
+import { renderComponent } from '@/test/ui/renderComponent';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';

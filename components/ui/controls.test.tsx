@@ -3,7 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { renderComponent } from '@/test/renderComponent';
+import { renderComponent } from '@/test/ui/renderComponent';
 
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';

@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { renderComponent } from '@/test/renderComponent';
+import { renderComponent } from '@/test/ui/renderComponent';
 
 import { AppText } from './AppText';
 import { Button } from './Button';

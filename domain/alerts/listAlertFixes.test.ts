@@ -8,7 +8,7 @@ import {
 import {
   INSPECTION_REFERENCES,
   buildBlockedAlert,
-} from '@/test/dispatchBuilders';
+} from '@/test/builders/dispatch';
 
 import { listAlertFixes } from './listAlertFixes';
 

@@ -1,6 +1,6 @@
 import { ValidationError } from 'yup';
 
-import { buildBookingInput } from '@/test/bookingBuilders';
+import { buildBookingInput } from '@/test/builders/bookings';
 
 import { bookingInputSchema } from './bookingSchema';
 

@@ -1,12 +1,12 @@
 import { cancelBooking } from '@/domain/commands/cancelBooking';
 import { deleteBooking } from '@/domain/commands/deleteBooking';
+import { buildBooking } from '@/test/builders';
 import {
   buildActiveRental,
   buildBookedRental,
   createOwnerContext,
   listNotifications,
-} from '@/test/bookingBuilders';
-import { buildBooking } from '@/test/builders';
+} from '@/test/builders/bookings';
 
 const input = { booking_id: 'booking-1' };
 

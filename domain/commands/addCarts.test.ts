@@ -1,5 +1,5 @@
-import { createOwnerContext } from '@/test/bookingBuilders';
 import { buildCart, buildCompany } from '@/test/builders';
+import { createOwnerContext } from '@/test/builders/bookings';
 
 import { addCarts, addCartsCommand } from './addCarts';
 

@@ -1,6 +1,6 @@
 import { executeCommand } from '@/domain/server/executeCommand';
 import { COMPANY_ID, buildUser } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { addMember } from './addMember';
 

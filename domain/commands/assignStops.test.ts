@@ -6,8 +6,8 @@ import {
   buildStop,
   buildUser,
 } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
-import { buildBusyDay } from '@/test/dispatchBuilders';
+import { buildBusyDay } from '@/test/builders/dispatch';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { assignStops, assignStopsCommand } from './assignStops';
 

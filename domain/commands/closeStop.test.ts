@@ -2,8 +2,8 @@ import { buildAssignedStop, buildInspection } from '@/test/builders';
 import {
   SERVER_TIME,
   createInspectionServer,
-} from '@/test/createInspectionServer';
-import { switchCaller } from '@/test/createTestContext';
+} from '@/test/harness/createInspectionServer';
+import { switchCaller } from '@/test/harness/createTestContext';
 
 import { closeReasonSchema, closeStop } from './closeStop';
 

@@ -1,8 +1,8 @@
 import { executeCommand } from '@/domain/server/executeCommand';
 import { applyShift } from '@/domain/triggers/applyShift';
 import { COMPANY_ID, NOW, buildPointBatch, buildShift } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
-import { buildDrive } from '@/test/tracks';
+import { buildDrive } from '@/test/gps/tracks';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { correctShift } from './correctShift';
 

@@ -1,5 +1,5 @@
 import { buildVideo } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { getPlaybackUrl } from './getPlaybackUrl';
 

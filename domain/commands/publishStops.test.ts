@@ -1,5 +1,5 @@
 import { buildAssignedStop, buildStop } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { publishStops } from './publishStops';
 

@@ -1,5 +1,5 @@
 import { buildAssignedStop, buildStop, buildStopEvent } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { releaseStop } from './releaseStop';
 

@@ -1,9 +1,9 @@
 import { NOW, TODAY, buildBooking } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
 import {
   buildBlockedAlert,
   buildLeftBehindDocuments,
-} from '@/test/dispatchBuilders';
+} from '@/test/builders/dispatch';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { closeStop } from './closeStop';
 import { reopenPickup } from './reopenPickup';

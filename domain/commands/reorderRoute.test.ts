@@ -5,7 +5,7 @@ import {
   buildStop,
   buildUser,
 } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { reorderRoute } from './reorderRoute';
 

@@ -1,3 +1,4 @@
+import { buildCart, buildPickupStop } from '@/test/builders';
 import {
   buildActiveRental,
   buildBookedRental,
@@ -5,8 +6,7 @@ import {
   buildNextBooking,
   createOwnerContext,
   listNotifications,
-} from '@/test/bookingBuilders';
-import { buildCart, buildPickupStop } from '@/test/builders';
+} from '@/test/builders/bookings';
 import { createFakeClock } from '@/test/fakes/createFakeClock';
 
 import { replaceCart } from './replaceCart';

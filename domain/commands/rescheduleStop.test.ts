@@ -1,15 +1,15 @@
 import {
+  buildAssignedStop,
+  buildBooking,
+  buildPickupStop,
+} from '@/test/builders';
+import {
   buildActiveRental,
   buildBookedRental,
   buildNextBooking,
   createOwnerContext,
   listNotifications,
-} from '@/test/bookingBuilders';
-import {
-  buildAssignedStop,
-  buildBooking,
-  buildPickupStop,
-} from '@/test/builders';
+} from '@/test/builders/bookings';
 
 import { rescheduleStop } from './rescheduleStop';
 

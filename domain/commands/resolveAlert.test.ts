@@ -1,9 +1,12 @@
 import { NOW } from '@/test/builders';
-import { createTestContext, switchCaller } from '@/test/createTestContext';
 import {
   buildBlockedAlert,
   buildLeftBehindDocuments,
-} from '@/test/dispatchBuilders';
+} from '@/test/builders/dispatch';
+import {
+  createTestContext,
+  switchCaller,
+} from '@/test/harness/createTestContext';
 
 import { resolveAlert } from './resolveAlert';
 

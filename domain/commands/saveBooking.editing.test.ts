@@ -1,3 +1,4 @@
+import { NOW, buildAssignedStop, buildBooking } from '@/test/builders';
 import {
   buildActiveRental,
   buildBookedRental,
@@ -5,8 +6,7 @@ import {
   buildNextBooking,
   createOwnerContext,
   listNotifications,
-} from '@/test/bookingBuilders';
-import { NOW, buildAssignedStop, buildBooking } from '@/test/builders';
+} from '@/test/builders/bookings';
 import { createFakeClock } from '@/test/fakes/createFakeClock';
 
 import { saveBooking } from './saveBooking';

@@ -1,9 +1,9 @@
 import { getAdminApp } from '@/dev/seed/getAdminApp';
 import { createFirebaseServices } from '@/functions/src/firebase/createFirebaseServices';
-import { buildBookingInput } from '@/test/bookingBuilders';
-import { createTestServer } from '@/test/createTestServer';
+import { buildBookingInput } from '@/test/builders/bookings';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { signInBackend } from '@/test/emulators/createEmulatorConnection';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { saveBooking } from './saveBooking';
 

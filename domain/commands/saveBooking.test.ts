@@ -1,12 +1,12 @@
 import { executeCommand } from '@/domain/server/executeCommand';
+import { COMPANY_ID, buildBooking, buildCart } from '@/test/builders';
 import {
   buildBookedRental,
   buildBookingInput,
   buildEditInput,
   createOwnerContext,
   listNotifications,
-} from '@/test/bookingBuilders';
-import { COMPANY_ID, buildBooking, buildCart } from '@/test/builders';
+} from '@/test/builders/bookings';
 
 import { saveBooking } from './saveBooking';
 

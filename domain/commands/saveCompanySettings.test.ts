@@ -1,6 +1,6 @@
 import { executeCommand } from '@/domain/server/executeCommand';
 import { COMPANY_ID, buildCompany } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 const TOKEN = { uid: 'owner-1', role: 'owner', company_id: COMPANY_ID };
 const COMPANY = buildCompany({

@@ -1,6 +1,6 @@
 import { executeCommand } from '@/domain/server/executeCommand';
 import { COMPANY_ID, buildUser } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 const TOKEN = { uid: 'driver-1', role: 'driver', company_id: COMPANY_ID };
 

@@ -1,5 +1,5 @@
-import { createOwnerContext } from '@/test/bookingBuilders';
 import { buildTruck } from '@/test/builders';
+import { createOwnerContext } from '@/test/builders/bookings';
 
 import { saveTruck } from './saveTruck';
 

@@ -1,5 +1,8 @@
-import { buildBookedRental, createOwnerContext } from '@/test/bookingBuilders';
 import { buildBooking, buildCart } from '@/test/builders';
+import {
+  buildBookedRental,
+  createOwnerContext,
+} from '@/test/builders/bookings';
 
 import { setCartRetired } from './setCartRetired';
 

@@ -1,9 +1,9 @@
-import { createOwnerContext } from '@/test/bookingBuilders';
 import { NOW, buildCart, buildCompany } from '@/test/builders';
+import { createOwnerContext } from '@/test/builders/bookings';
 import {
   buildDeliveredRental,
   buildLeftBehindRental,
-} from '@/test/rentalDocuments';
+} from '@/test/builders/rentals';
 
 import { setCartStatus } from './setCartStatus';
 

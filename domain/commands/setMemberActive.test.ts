@@ -6,7 +6,7 @@ import {
   buildUser,
   buildVideo,
 } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { setMemberActive } from './setMemberActive';
 

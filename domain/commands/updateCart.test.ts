@@ -1,5 +1,8 @@
-import { buildBookedRental, createOwnerContext } from '@/test/bookingBuilders';
 import { buildCart } from '@/test/builders';
+import {
+  buildBookedRental,
+  createOwnerContext,
+} from '@/test/builders/bookings';
 
 import { updateCart } from './updateCart';
 

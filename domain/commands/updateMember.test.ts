@@ -1,5 +1,5 @@
 import { buildAssignedStop, buildShift, buildUser } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import { updateMember } from './updateMember';
 

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@/domain/time/durations';
 import { applyShift } from '@/domain/triggers/applyShift';
 import { NOW, buildShift } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { flagForgottenShifts } from './flagForgottenShifts';
 

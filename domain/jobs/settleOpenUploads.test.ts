@@ -1,6 +1,6 @@
 import { createVideoUpload } from '@/domain/commands/createVideoUpload';
 import { buildVideo } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 import {
   createUploadContext,
   getStoredVideo,

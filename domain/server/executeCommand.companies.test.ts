@@ -2,7 +2,6 @@ import { prefixDocumentIds } from '@/dev/seed/prefixDocumentIds';
 import { createAlert } from '@/domain/alerts/createAlert';
 import { commands } from '@/domain/commands';
 import { COLLECTION_NAMES } from '@/domain/database/collections';
-import { buildEditInput } from '@/test/bookingBuilders';
 import {
   COMPANY_ID,
   NOW,
@@ -16,7 +15,11 @@ import {
   buildTruck,
   buildVideo,
 } from '@/test/builders';
-import { buildDocuments, createTestServer } from '@/test/createTestServer';
+import { buildEditInput } from '@/test/builders/bookings';
+import {
+  buildDocuments,
+  createTestServer,
+} from '@/test/harness/createTestServer';
 
 import { executeCommand } from './executeCommand';
 

@@ -1,6 +1,6 @@
 import { commands } from '@/domain/commands';
 import { COMPANY_ID, buildCompany, buildUser } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { executeCommand } from './executeCommand';
 

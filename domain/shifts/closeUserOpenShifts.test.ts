@@ -1,5 +1,5 @@
 import { NOW, buildShift, buildUser } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { closeUserOpenShifts } from './closeUserOpenShifts';
 

@@ -13,8 +13,8 @@ import {
 
 import { applyPointBatch } from '@/domain/triggers/applyPointBatch';
 import { buildPointBatch, buildShift } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
-import { buildFix } from '@/test/tracks';
+import { buildFix } from '@/test/gps/tracks';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import {
   calculateMiles,

@@ -1,5 +1,5 @@
-import { ROAD_PROFILES, simulateDrive } from '@/test/simulateDrive';
-import { buildDrive, buildFix, buildParkedFixes } from '@/test/tracks';
+import { ROAD_PROFILES, simulateDrive } from '@/test/gps/simulateDrive';
+import { buildDrive, buildFix, buildParkedFixes } from '@/test/gps/tracks';
 
 import { calculateMiles, getDrivenPath, samplePoints } from './mileage';
 

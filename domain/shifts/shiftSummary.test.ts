@@ -1,5 +1,5 @@
 import { NOW, buildShift } from '@/test/builders';
-import { buildDrive, buildParkedFixes } from '@/test/tracks';
+import { buildDrive, buildParkedFixes } from '@/test/gps/tracks';
 
 import { formatDuration, formatTotals } from './formatShifts';
 import { calculateOdometer } from './mileage';

@@ -1,6 +1,6 @@
 import { NOW, buildPointBatch, buildShift } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
-import { buildDrive, buildFix } from '@/test/tracks';
+import { buildDrive, buildFix } from '@/test/gps/tracks';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { applyPointBatch } from './applyPointBatch';
 import { applyShift } from './applyShift';

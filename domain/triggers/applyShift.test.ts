@@ -1,6 +1,6 @@
 import { NOW, buildPointBatch, buildShift } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
-import { buildDrive } from '@/test/tracks';
+import { buildDrive } from '@/test/gps/tracks';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { applyShift } from './applyShift';
 

@@ -1,5 +1,5 @@
-import { createTestServer } from '@/test/createTestServer';
-import { buildRegisteredUser } from '@/test/pushBuilders';
+import { buildRegisteredUser } from '@/test/builders/push';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { claimPushToken } from './claimPushToken';
 

@@ -8,7 +8,7 @@ import {
   buildCheckout,
   buildTwoCartRental,
   createInspectionServer,
-} from '@/test/createInspectionServer';
+} from '@/test/harness/createInspectionServer';
 
 const SECOND_CHECKIN = buildInspection({
   id: 'inspection-2',

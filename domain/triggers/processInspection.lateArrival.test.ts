@@ -13,7 +13,7 @@ import {
   buildCheckout,
   buildTwoCartRental,
   createInspectionServer,
-} from '@/test/createInspectionServer';
+} from '@/test/harness/createInspectionServer';
 
 const CANCELED_STOPS = [
   buildAssignedStop({ status: 'canceled' }),

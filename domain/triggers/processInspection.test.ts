@@ -12,7 +12,7 @@ import {
   buildCheckout,
   buildTwoCartRental,
   createInspectionServer,
-} from '@/test/createInspectionServer';
+} from '@/test/harness/createInspectionServer';
 
 import { processInspection } from './processInspection';
 

@@ -1,5 +1,5 @@
 import { NOW, buildAssignedStop, buildStopEvent } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { processStopEvent } from './processStopEvent';
 

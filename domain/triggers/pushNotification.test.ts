@@ -7,11 +7,11 @@ import {
   buildNotification,
   buildStop,
 } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
-import { createTestServer } from '@/test/createTestServer';
-import { buildBusyDay } from '@/test/dispatchBuilders';
+import { buildBusyDay } from '@/test/builders/dispatch';
+import { buildRegisteredUser, getStoredToken } from '@/test/builders/push';
 import { flushTasks } from '@/test/fakes/createFakeClock';
-import { buildRegisteredUser, getStoredToken } from '@/test/pushBuilders';
+import { createTestContext } from '@/test/harness/createTestContext';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { pushNotification } from './pushNotification';
 

@@ -1,5 +1,5 @@
 import { COMPANY_ID, buildUser } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { syncUserClaims } from './syncUserClaims';
 

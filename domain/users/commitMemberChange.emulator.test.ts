@@ -1,7 +1,7 @@
 import { buildAssignedStop, buildShift, buildUser } from '@/test/builders';
-import { createTestServer } from '@/test/createTestServer';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { signInBackend } from '@/test/emulators/createEmulatorConnection';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { commitMemberChange } from './commitMemberChange';
 

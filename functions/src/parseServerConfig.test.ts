@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 
 import { DEV_BUCKET } from '@/dev/config/servers';
-import { generateSigningKey } from '@/test/generateSigningKey';
+import { generateSigningKey } from '@/test/utils/generateSigningKey';
 
 import { parseServerConfig } from './parseServerConfig';
 

@@ -2,9 +2,9 @@ import { captureVideoFile } from '@/lib/inspections/captureVideoFile';
 import { sendCommand } from '@/lib/session/sendCommand';
 import { buildVideo } from '@/test/builders';
 import { createTestPhone } from '@/test/createTestPhone';
-import { SAMPLE_VIDEO_URI } from '@/test/createTestServer';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { FAKE_DOCUMENT_DIRECTORY } from '@/test/fakes/createFakeVideoFiles';
+import { SAMPLE_VIDEO_URI } from '@/test/harness/createTestServer';
 
 import { DEMO_TRANSFER_MS } from './createDemoVideoStorage';
 

@@ -2,11 +2,11 @@ import { STAND_IN_PUSH_TOKEN } from '@/dev/standIns/createStandInPushService';
 import { assignStops } from '@/domain/commands/assignStops';
 import { PERSIST_DELAY_MS } from '@/lib/sync/startSnapshotPersistence';
 import { buildStop } from '@/test/builders';
-import { switchCaller } from '@/test/createTestContext';
+import { createTokenIssuingPush, getStoredToken } from '@/test/builders/push';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
-import { createTokenIssuingPush, getStoredToken } from '@/test/pushBuilders';
-import { signInUser } from '@/test/signInUser';
+import { switchCaller } from '@/test/harness/createTestContext';
+import { signInUser } from '@/test/harness/signInUser';
 
 import { TOKEN_TIMEOUT_MS } from './startPushRegistration';
 

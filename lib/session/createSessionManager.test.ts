@@ -2,8 +2,8 @@ import { TEST_PASSWORD } from '@/dev/logins';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
+import { signInUser } from '@/test/harness/signInUser';
 import { ARRIVAL_RECORD } from '@/test/outboxRecords';
-import { signInUser } from '@/test/signInUser';
 
 jest.mock('@/lib/utils/logError');
 

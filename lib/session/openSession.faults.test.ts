@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { buildAssignedStop, buildPickupStop } from '@/test/builders';
+import { createTestPhone } from '@/test/createTestPhone';
 import {
   clockOutPhone,
   createClockedInPhone,
-} from '@/test/createClockedInPhone';
-import { createTestPhone } from '@/test/createTestPhone';
+} from '@/test/harness/createClockedInPhone';
 import {
   ARRIVAL_RECORD,
   INSPECTION_RECORD,

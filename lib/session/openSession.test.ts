@@ -8,7 +8,7 @@ import {
   buildPickupStop,
 } from '@/test/builders';
 import { createTestPhone } from '@/test/createTestPhone';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 import {
   CLOCK_IN_RECORD,
   CLOCK_OUT_RECORD,

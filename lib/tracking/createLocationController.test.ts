@@ -1,14 +1,14 @@
 import { closeUserOpenShifts } from '@/domain/shifts/closeUserOpenShifts';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { buildShift, buildUser } from '@/test/builders';
+import { createTestPhone } from '@/test/createTestPhone';
+import { flushTasks } from '@/test/fakes/createFakeClock';
+import { buildDrive, buildFix, driveTrack } from '@/test/gps/tracks';
 import {
   clockOutPhone,
   createClockedInPhone,
   listStoredPoints,
-} from '@/test/createClockedInPhone';
-import { createTestPhone } from '@/test/createTestPhone';
-import { flushTasks } from '@/test/fakes/createFakeClock';
-import { buildDrive, buildFix, driveTrack } from '@/test/tracks';
+} from '@/test/harness/createClockedInPhone';
 
 function configureLocation(fields) {
   return {

@@ -1,14 +1,14 @@
 import { samplePoints } from '@/domain/shifts/mileage';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
+import { createTestPhone } from '@/test/createTestPhone';
+import { flushTasks } from '@/test/fakes/createFakeClock';
+import { buildDrive, buildFix, driveTrack } from '@/test/gps/tracks';
 import {
   clockOutPhone,
   createClockedInPhone,
   listStoredPoints,
-} from '@/test/createClockedInPhone';
-import { createTestPhone } from '@/test/createTestPhone';
-import { flushTasks } from '@/test/fakes/createFakeClock';
-import { buildDrive, buildFix, driveTrack } from '@/test/tracks';
+} from '@/test/harness/createClockedInPhone';
 
 const DRIVE = buildDrive({ miles: 2 });
 

@@ -1,14 +1,14 @@
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
+import { createTestPhone } from '@/test/createTestPhone';
+import { flushTasks } from '@/test/fakes/createFakeClock';
+import { buildDrive, buildParkedFixes, driveTrack } from '@/test/gps/tracks';
 import {
   clockOutPhone,
   createClockedInPhone,
   listStoredPoints,
-} from '@/test/createClockedInPhone';
-import { createTestPhone } from '@/test/createTestPhone';
-import { flushTasks } from '@/test/fakes/createFakeClock';
-import { buildDrive, buildParkedFixes, driveTrack } from '@/test/tracks';
+} from '@/test/harness/createClockedInPhone';
 
 const DRIVE = buildDrive({ miles: 2 });
 const FIRST_MILE = DRIVE.slice(0, 25);

@@ -5,9 +5,9 @@ import {
   buildStop,
   buildStopEvent,
 } from '@/test/builders';
-import { createClockedInPhone } from '@/test/createClockedInPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
-import { buildFix, buildParkedFixes, driveTrack } from '@/test/tracks';
+import { buildFix, buildParkedFixes, driveTrack } from '@/test/gps/tracks';
+import { createClockedInPhone } from '@/test/harness/createClockedInPhone';
 
 async function driveToStop(fixes, documents = {}) {
   const phone = await createClockedInPhone({

@@ -3,8 +3,8 @@ import { captureVideoFile } from '@/lib/inspections/captureVideoFile';
 import { buildAssignedStop } from '@/test/builders';
 import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
+import { signInUser } from '@/test/harness/signInUser';
 import { INSPECTION_RECORD } from '@/test/outboxRecords';
-import { signInUser } from '@/test/signInUser';
 import {
   buildNumberedVideo,
   buildUploadOptions,

@@ -4,9 +4,9 @@ import { formatInstantTime } from '@/domain/time/formatTimes';
 import { buildAssignedStop, buildCompany } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
+import { buildFix, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/pressByRole';
 import { renderApp, runInAct } from '@/test/renderApp';
-import { buildFix, driveTrack } from '@/test/tracks';
 
 it('shows an arrival time when a clocked-in driver comes within 150 m of a stop', async () => {
   const company = await createEmulatorCompany({ stops: [buildAssignedStop()] });

@@ -4,10 +4,10 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { waitForValue } from '@/test/emulators/waitForValue';
-import { openClockTab } from '@/test/openClockTab';
+import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/pressByRole';
 import { runInAct } from '@/test/renderApp';
-import { buildDrive, driveTrack } from '@/test/tracks';
+import { openClockTab } from '@/test/ui/openClockTab';
 
 it('shows 2.0 miles and the correct minutes after a shift with a 2-mile path', async () => {
   const company = await createEmulatorCompany();

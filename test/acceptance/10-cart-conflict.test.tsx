@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBookedRental } from '@/test/bookingBuilders';
 import { bookCart } from '@/test/bookingForm';
+import { buildBookedRental } from '@/test/builders/bookings';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { renderApp } from '@/test/renderApp';

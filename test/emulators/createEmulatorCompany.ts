@@ -4,7 +4,7 @@ import type { DocumentLists } from '@/domain/database/collections';
 import { createCompanyQuery } from '@/domain/database/query';
 import { createFirebaseServices } from '@/functions/src/firebase/createFirebaseServices';
 import { TODAY } from '@/test/builders';
-import { buildDocuments } from '@/test/createTestServer';
+import { buildDocuments } from '@/test/harness/createTestServer';
 
 import { createCompanyScope } from './createCompanyScope';
 import { waitForValue } from './waitForValue';

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createMemoryConnection } from '@/dev/standIns/createMemoryConnection';
 import { createStandInPushService } from '@/dev/standIns/createStandInPushService';
-import { SAMPLE_VIDEO_URI } from '@/test/createTestServer';
+import { SAMPLE_VIDEO_URI } from '@/test/harness/createTestServer';
 
 import { createFakeVideoStore } from './FakeVideoStore';
 import { createFakeBackgroundExecution } from './createFakeBackgroundExecution';

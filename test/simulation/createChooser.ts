@@ -1,4 +1,4 @@
-import { createRandom } from '@/test/createRandom';
+import { createRandom } from '@/test/utils/createRandom';
 
 /** Random choices that `seed` determines. */
 export function createChooser(seed) {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
-import { MAX_RANDOM_SEED } from '@/test/createRandom';
+import { MAX_RANDOM_SEED } from '@/test/utils/createRandom';
 
 import { DRIVER_ACTIONS, OFFICE_ACTIONS } from './actions';
 import { FAULT_WEIGHTS } from './faults';

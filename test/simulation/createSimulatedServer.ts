@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { subscribeToTriggerEvents } from '@/lib/demo/subscribeToTriggerEvents';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { buildInitialDocuments } from './buildInitialDocuments';
 import { wrapMethods } from './wrapMethods';

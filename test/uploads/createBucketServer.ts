@@ -1,7 +1,7 @@
 import { startDevBucket } from '@/dev/bucket/startDevBucket';
 import { DEV_BUCKET, LOOPBACK_HOST } from '@/dev/config/servers';
 import { createS3ObjectStorage } from '@/functions/src/storage/createS3ObjectStorage';
-import { createTestServer } from '@/test/createTestServer';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 import { hashBytes } from './hashBytes';
 

@@ -1,7 +1,7 @@
 import { createVideoUpload } from '@/domain/commands/createVideoUpload';
 import { PART_BYTES } from '@/domain/videos/videoParts';
 import { buildVideo } from '@/test/builders';
-import { createTestContext } from '@/test/createTestContext';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 export const VIDEO_KEY = { video_id: 'video-1', file_id: 'file-1' };
 export const OBJECT_KEY = 'company-1/video-1/file-1.mp4';

@@ -5,7 +5,7 @@ import { json } from 'node:stream/consumers';
 import { Provider } from '@parse/node-apn';
 
 import { LOOPBACK_HOST } from '@/dev/config/servers';
-import { generateSigningKey } from '@/test/generateSigningKey';
+import { generateSigningKey } from '@/test/utils/generateSigningKey';
 
 import { createApnsSender } from './createApnsSender';
 

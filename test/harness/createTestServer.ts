@@ -3,10 +3,14 @@ import { createDemoVideoStorage } from '@/lib/demo/createDemoVideoStorage';
 import { createMemoryAccountAdmin } from '@/lib/demo/createMemoryAccountAdmin';
 import { createMemoryDatabase } from '@/lib/demo/createMemoryDatabase';
 import { sampleGeocoder } from '@/lib/demo/sample/sampleGeocoder';
-
-import { buildBooking, buildCart, buildCompany, buildUser } from './builders';
-import { createFakeClock } from './fakes/createFakeClock';
-import { createFakeVideoFiles } from './fakes/createFakeVideoFiles';
+import {
+  buildBooking,
+  buildCart,
+  buildCompany,
+  buildUser,
+} from '@/test/builders';
+import { createFakeClock } from '@/test/fakes/createFakeClock';
+import { createFakeVideoFiles } from '@/test/fakes/createFakeVideoFiles';
 
 export const SAMPLE_VIDEO_URI = 'file:///bundle/sample.mp4';
 

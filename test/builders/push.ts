@@ -3,7 +3,7 @@ import {
   createStandInPushService,
 } from '@/dev/standIns/createStandInPushService';
 
-import { buildUser } from './builders';
+import { buildUser } from './index';
 
 /** A user whose own phone has registered the token `token-<id>`. */
 export function buildRegisteredUser(fields = {}) {

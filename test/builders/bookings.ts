@@ -1,13 +1,13 @@
 import { pickBookingDetails } from '@/domain/bookings/bookingDetails';
 import type { MemoryDatabase } from '@/lib/demo/createMemoryDatabase';
+import { createTestContext } from '@/test/harness/createTestContext';
 
 import {
   buildAssignedStop,
   buildBooking,
   buildCart,
   buildPickupStop,
-} from './builders';
-import { createTestContext } from './createTestContext';
+} from './index';
 
 /** The `saveBooking` input that creates the equivalent of `buildBooking()`. */
 export function buildBookingInput(fields = {}) {

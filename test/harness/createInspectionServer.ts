@@ -1,14 +1,14 @@
 import { processInspection } from '@/domain/triggers/processInspection';
-
 import {
   buildAssignedStop,
   buildBooking,
   buildCart,
   buildInspection,
   buildPickupStop,
-} from './builders';
+} from '@/test/builders';
+import { createFakeClock } from '@/test/fakes/createFakeClock';
+
 import { createTestServer } from './createTestServer';
-import { createFakeClock } from './fakes/createFakeClock';
 
 export const PICKUP_TIME = '2027-07-17T14:00:00.000Z';
 export const SERVER_TIME = '2027-07-18T12:00:00.000Z';

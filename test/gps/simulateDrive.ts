@@ -1,7 +1,7 @@
 import { METERS_PER_MILE } from '@/domain/geo/distance';
 import type { LocationPoint } from '@/domain/shifts/types';
+import { createRandom } from '@/test/utils/createRandom';
 
-import { createRandom } from './createRandom';
 import { buildFix } from './tracks';
 
 const ACCELERATION_M_PER_S2 = 1.5;

@@ -1,5 +1,5 @@
-import { createTestPhone } from './createTestPhone';
-import { flushTasks } from './fakes/createFakeClock';
+import { createTestPhone } from '@/test/createTestPhone';
+import { flushTasks } from '@/test/fakes/createFakeClock';
 
 /** Takes the options of `createTestPhone`, and clocks the driver in. */
 export async function createClockedInPhone(options = {}) {

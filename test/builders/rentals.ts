@@ -5,7 +5,7 @@ import {
   buildInspection,
   buildPickupStop,
   buildVideo,
-} from './builders';
+} from './index';
 
 const CHECK_IN_TIME = '2027-07-10T13:10:00.000Z';
 

@@ -1,8 +1,7 @@
 import { METERS_PER_MILE, offsetCoordinates } from '@/domain/geo/distance';
 import type { LocationPoint } from '@/domain/shifts/types';
 import { SECOND_MS } from '@/domain/time/durations';
-
-import { NOW, buildBooking } from './builders';
+import { NOW, buildBooking } from '@/test/builders';
 
 const FIX_INTERVAL_S = 5;
 /** 30 mph. */

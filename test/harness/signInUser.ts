@@ -1,6 +1,5 @@
 import { TEST_PASSWORD } from '@/dev/logins';
-
-import { flushTasks } from './fakes/createFakeClock';
+import { flushTasks } from '@/test/fakes/createFakeClock';
 
 /** Signs `userId` in on `phone`, a result of `createTestPhone`. */
 export async function signInUser(phone, userId) {

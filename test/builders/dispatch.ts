@@ -10,7 +10,7 @@ import {
   buildPickupStop,
   buildStop,
   buildUser,
-} from './builders';
+} from './index';
 
 export const TOWNS = [
   'Caswell Beach',
