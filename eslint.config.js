@@ -61,6 +61,7 @@ module.exports = defineConfig([
   prettierConfig,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       eqeqeq: 'error',
       'no-else-return': 'error',
       'no-empty': 'error',
