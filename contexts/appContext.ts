@@ -12,7 +12,8 @@ export const AppContext = createContext<AppRuntime | null>(null);
 
 export function useAppRuntime(): AppRuntime {
   const runtime = use(AppContext);
-  if (!runtime)
+  if (!runtime) {
     throw new Error('useAppRuntime requires an AppContext provider');
+  }
   return runtime;
 }

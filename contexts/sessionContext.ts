@@ -6,7 +6,8 @@ export const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {
   const session = use(SessionContext);
-  if (!session)
+  if (!session) {
     throw new Error('useSession requires a SessionContext provider');
+  }
   return session;
 }

@@ -33,9 +33,11 @@ export function useInspectionDrafts(): DraftList {
       return number ? t('inspections.cartDraftTitle', { number, kind }) : kind;
     },
     resumeDraft({ kind, stop_id }) {
-      if (isTruckCheck(kind)) navigation.navigate('TruckCheck', { kind });
-      else if (stop_id)
+      if (isTruckCheck(kind)) {
+        navigation.navigate('TruckCheck', { kind });
+      } else if (stop_id) {
         navigation.navigate('CartInspection', { stopId: stop_id });
+      }
     },
     discardDraft: (draft) => session.drafts.discardDraft(draft.id),
   };

@@ -30,8 +30,9 @@ export function useSetupSteps(): SetupStep[] | null {
   );
   const hasBooking = hasSyncedBooking || anyBooking.documents.length > 0;
   const isBookingMissing = !hasBooking && anyBooking.status === 'ready';
-  if (!isSyncedOwner || (hasCart && hasDriver && !isBookingMissing))
+  if (!isSyncedOwner || (hasCart && hasDriver && !isBookingMissing)) {
     return null;
+  }
 
   return [
     { name: 'carts', isDone: hasCart },

@@ -26,8 +26,9 @@ export async function createTestPhone(options = {}) {
     server = startTestServer(options.documents, options.now),
   } = options;
   const services = createFakeServices(server, options.services);
-  if (userId)
+  if (userId) {
     await services.server.restoreSignIn(services.keyValueStorage, userId);
+  }
   await options.beforeLaunch?.(services);
 
   const phone = {

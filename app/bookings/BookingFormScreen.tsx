@@ -27,7 +27,7 @@ export function BookingFormScreen({
   );
 
   if (!bookingId) return <BookingForm booking={null} />;
-  if (booking)
+  if (booking) {
     return (
       <BookingForm
         key={booking.id}
@@ -35,6 +35,7 @@ export function BookingFormScreen({
         initialStep={step}
       />
     );
+  }
 
   return (
     <StackScreen title={t('bookings.form.editTitle')}>

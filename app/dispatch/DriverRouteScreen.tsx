@@ -38,7 +38,7 @@ export function DriverRouteScreen({
   // `sequence` orders one date, so overdue stops keep their own order.
   const orderableStops = unfinishedStops.filter((stop) => stop.date === date);
 
-  if (isReordering && driver)
+  if (isReordering && driver) {
     return (
       <RouteOrderEditor
         driver={driver}
@@ -47,15 +47,17 @@ export function DriverRouteScreen({
         onClose={() => setIsReordering(false)}
       />
     );
+  }
 
   function renderFooter(): ReactElement | null {
-    if (selection.selectedStops.length > 0)
+    if (selection.selectedStops.length > 0) {
       return (
         <SelectionActions
           selection={selection}
           day={day}
         />
       );
+    }
     return orderableStops.length > 1 ? (
       <Button
         label={t('dispatch.reorder.action')}

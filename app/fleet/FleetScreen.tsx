@@ -44,13 +44,14 @@ export function FleetScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     const filterProps = { carts, status, onStatusChange: setStatus };
-    if (!hasCarts)
+    if (!hasCarts) {
       return (
         <ScrollBody>
           <EmptyFleetState />
         </ScrollBody>
       );
-    if (view === 'list' || !FleetMap)
+    }
+    if (view === 'list' || !FleetMap) {
       return (
         <FleetListView
           {...filterProps}
@@ -58,13 +59,15 @@ export function FleetScreen(): ReactElement {
           onClearSearch={() => setSearchText('')}
         />
       );
-    if (hasPositions)
+    }
+    if (hasPositions) {
       return (
         <FleetMapView
           {...filterProps}
           FleetMap={FleetMap}
         />
       );
+    }
     return (
       <ScrollBody>
         <EmptyState

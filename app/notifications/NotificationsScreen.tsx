@@ -44,12 +44,13 @@ export function NotificationsScreen(): ReactElement {
     item: NotificationListRow;
     index: number;
   }): ReactElement {
-    if (row.type === 'date')
+    if (row.type === 'date') {
       return (
         <View style={index > 0 && styles.laterDate}>
           <SectionHeader title={formatRelativeDate(row.key, today)} />
         </View>
       );
+    }
     const { notification } = row;
     return (
       <NotificationRow

@@ -18,7 +18,7 @@ export function StopDetailScreen({
   const { stop, booking, ...loadState } = useStopDetail(route.params.stopId);
 
   // A notification can change `stopId` while a sheet for the previous stop is open.
-  if (stop && booking)
+  if (stop && booking) {
     return (
       <StopDetailView
         key={stop.id}
@@ -26,6 +26,7 @@ export function StopDetailScreen({
         booking={booking}
       />
     );
+  }
 
   return (
     <StackScreen title={t('stopDetail.title')}>

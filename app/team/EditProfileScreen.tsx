@@ -32,8 +32,9 @@ export function EditProfileScreen(): ReactElement {
 
   async function saveProfile(profile: ProfileDetails): Promise<void> {
     const response = await execute(profile);
-    if (!response.ok)
+    if (!response.ok) {
       return setError('root', { message: t(`failures.${response.code}`) });
+    }
 
     showToast({ title: t('team.form.saved') });
     closeForm();

@@ -65,9 +65,11 @@ export function BookingForm({
       turnover_booking_ids: turnoverIds,
     });
     if (!response.ok) {
-      if (response.code === 'booking_changed')
+      if (response.code === 'booking_changed') {
         setNewerBooking(response.booking);
-      else setFailure(response);
+      } else {
+        setFailure(response);
+      }
       return;
     }
 

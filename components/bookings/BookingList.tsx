@@ -48,8 +48,9 @@ export function BookingList({
   }
 
   function renderFooter(): ReactElement | null {
-    if (status === 'loading')
+    if (status === 'loading') {
       return hasBookings ? <SkeletonList rowCount={1} /> : null;
+    }
     // A page of search results can hold too few matches to scroll.
     return isSearch && hasNextPage && loadNextPage ? (
       <Button

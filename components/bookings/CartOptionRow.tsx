@@ -26,7 +26,7 @@ export function CartOptionRow({
   const { t } = useTranslation();
 
   function renderAvailability(): ReactElement {
-    if (isLocked)
+    if (isLocked) {
       return (
         <Badge
           label={t('bookings.picker.checkedIn')}
@@ -34,6 +34,7 @@ export function CartOptionRow({
           tone="success"
         />
       );
+    }
     switch (availability.kind) {
       case 'free':
         return <Caption>{t('common.seats', { count: cart.seats })}</Caption>;

@@ -83,8 +83,9 @@ export function buildBookingRows(
   let previousTitle: string | null = null;
   for (const booking of sortedBookings) {
     const title = getTitle(booking);
-    if (title !== previousTitle)
+    if (title !== previousTitle) {
       rows.push({ kind: 'header', key: `header-${booking.id}`, title });
+    }
     rows.push({ kind: 'booking', key: booking.id, booking });
     previousTitle = title;
   }

@@ -72,8 +72,9 @@ export function useBookingForm(booking: Booking | null): BookingFormState {
 
   // An unchanged form follows the stored booking.
   useEffect(() => {
-    if (booking && !isDirty && booking.revision > values.revision)
+    if (booking && !isDirty && booking.revision > values.revision) {
       reset(toFormValues(booking));
+    }
   }, [booking, isDirty, reset, values.revision]);
 
   return {
@@ -85,8 +86,9 @@ export function useBookingForm(booking: Booking | null): BookingFormState {
       getChangedFields(defaultValues, toFormValues(latest)),
     rebaseForm(latest, { keepsChanges }) {
       reset(toFormValues(latest));
-      if (keepsChanges)
+      if (keepsChanges) {
         changedFields.forEach((field) => setValue(field, values[field]));
+      }
     },
   };
 }

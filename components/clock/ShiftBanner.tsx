@@ -30,13 +30,14 @@ export function ShiftBanner(): ReactElement {
   const isNarrow = useIsNarrowWindow(MIN_WIDTH_FOR_MILES);
 
   // The first sync can bring a shift that another phone opened.
-  if (!summary && status === 'loading')
+  if (!summary && status === 'loading') {
     return (
       <Skeleton
         height={sizes.touchTarget}
         radius={radii.row}
       />
     );
+  }
 
   return (
     <>

@@ -40,8 +40,9 @@ export function CompanyForm(): ReactElement {
 
   async function saveSettings(settings: CompanySettings): Promise<void> {
     const response = await execute(settings);
-    if (!response.ok)
+    if (!response.ok) {
       return setError('root', { message: t(`failures.${response.code}`) });
+    }
 
     const title = t('company.saved');
     showToast(

@@ -63,13 +63,14 @@ export function DispatchOverview({ day }: DispatchOverviewProps): ReactElement {
         </SetupGuide>
       );
     }
-    if (day.openStops.length === 0)
+    if (day.openStops.length === 0) {
       return (
         <Banner
           icon={IconCircleCheck}
           title={t('dispatch.allAssigned')}
         />
       );
+    }
     return (
       <SectionHeader
         title={t('dispatch.openStops')}

@@ -33,8 +33,9 @@ export function OfficeStopActions({
   >(null);
   const [firstStop] = stops;
   const assignedStops = stops.filter((stop) => stop.status !== 'open');
-  if (activeAction === 'publish' && assignedStops.length === 0)
+  if (activeAction === 'publish' && assignedStops.length === 0) {
     setActiveAction(null);
+  }
 
   const verb = assignedStops.length > 0 ? 'reassign' : 'assign';
   const sheetProps = { onSaved, onClose: () => setActiveAction(null) };

@@ -28,11 +28,12 @@ export function PublishDialog({
 
   async function publishStops(): Promise<void> {
     const response = await execute({ stop_ids: stops.map((stop) => stop.id) });
-    if (!response.ok)
+    if (!response.ok) {
       return showToast({
         title: describeDispatchFailure(response),
         tone: 'danger',
       });
+    }
 
     showToast({
       title: t('dispatch.publish.done', { count: response.stop_count }),

@@ -69,11 +69,12 @@ export function RouteOrderEditor({
       date: day.date,
       stop_ids: orderedStops.map((stop) => stop.id),
     });
-    if (!response.ok)
+    if (!response.ok) {
       return showToast({
         title: describeDispatchFailure(response),
         tone: 'danger',
       });
+    }
     showToast({ title: t('dispatch.reorder.done') });
     onClose();
   }

@@ -5,10 +5,11 @@ import { translator } from '@/translation';
 type DispatchFailure = Extract<CommandResponse<'assignStops'>, { ok: false }>;
 
 export function describeDispatchFailure(failure: DispatchFailure): string {
-  if (failure.code === 'invalid_input' && failure.field === 'stop_ids')
+  if (failure.code === 'invalid_input' && failure.field === 'stop_ids') {
     return translator.t('dispatch.refusals.too_many_stops', {
       limit: MAX_STOPS_PER_ASSIGNMENT,
     });
+  }
 
   const { code } = failure;
   return code === 'driver_unavailable' || code === 'stops_finished'

@@ -29,8 +29,9 @@ export function formatDriverActivity(
       }
     );
   }
-  if (workload.unfinishedStops.length > 0)
+  if (workload.unfinishedStops.length > 0) {
     return translator.t('dispatch.driver.blocked');
+  }
   return translator.t(
     workload.stopCount > 0
       ? 'dispatch.driver.allDone'

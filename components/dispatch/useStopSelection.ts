@@ -21,8 +21,9 @@ export function useStopSelection(
   const selectedStops = selectableStops.filter((stop) =>
     selectedIds.has(stop.id)
   );
-  if (selectedStops.length < selectedIds.size)
+  if (selectedStops.length < selectedIds.size) {
     setSelectedIds(new Set(selectedStops.map((stop) => stop.id)));
+  }
 
   return {
     selectedStops,

@@ -30,14 +30,15 @@ export function DropoffVideoLink({
     ({ id }) => id === dropoff?.inspection_id
   );
 
-  if (inspection)
+  if (inspection) {
     return (
       <InspectionCard
         inspection={inspection}
         title={t('evidence.dropoffLink.title')}
       />
     );
-  if (dropoff?.close_reason)
+  }
+  if (dropoff?.close_reason) {
     return (
       <Banner
         tone="muted"
@@ -46,6 +47,7 @@ export function DropoffVideoLink({
         message={dropoff.close_reason}
       />
     );
+  }
   if (status === 'ready' || status === 'loading') return null;
   return (
     <Banner

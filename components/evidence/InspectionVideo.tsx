@@ -23,14 +23,15 @@ export function InspectionVideo({
   const { t } = useTranslation();
   const { userId } = useSession();
 
-  if (video?.state === 'uploaded')
+  if (video?.state === 'uploaded') {
     return (
       <UploadedVideoPlayer
         key={video.id}
         videoId={video.id}
       />
     );
-  if (video?.state === 'discarded')
+  }
+  if (video?.state === 'discarded') {
     return (
       <PlayerNotice
         icon={IconVideoOff}
@@ -39,6 +40,7 @@ export function InspectionVideo({
         message={t('evidence.player.discarded')}
       />
     );
+  }
   if (video?.user_id === userId) {
     return (
       <>

@@ -37,13 +37,14 @@ export function StopEvidenceTile({
   const { formatUser } = useEventFormatters();
   const inspection = inspections.find(({ id }) => id === stop?.inspection_id);
 
-  if (stop && inspection)
+  if (stop && inspection) {
     return (
       <InspectionTile
         stop={stop}
         inspection={inspection}
       />
     );
+  }
   if (!stop || stop.inspection_id !== null) {
     return (
       <EvidenceTile

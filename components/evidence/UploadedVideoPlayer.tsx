@@ -39,13 +39,15 @@ export function UploadedVideoPlayer({
 
   function resumePlayback(): void {
     setIsPlayerReady(true);
-    if (resumePositionRef.current > 0)
+    if (resumePositionRef.current > 0) {
       playerRef.current?.seekTo(resumePositionRef.current);
+    }
   }
 
   function interruptPlayback(): void {
-    if (isPlayerReady)
+    if (isPlayerReady) {
       resumePositionRef.current = playerRef.current?.getPositionS() ?? 0;
+    }
     setIsPlayerReady(false);
     reportPlayerError();
   }

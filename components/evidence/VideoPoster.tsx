@@ -42,13 +42,14 @@ export function VideoPoster({
 }: VideoPosterProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (state === 'loading')
+  if (state === 'loading') {
     return (
       <Skeleton
         height={POSTER_HEIGHT}
         radius={radii.row}
       />
     );
+  }
   if (state === 'uploaded') {
     return (
       <View

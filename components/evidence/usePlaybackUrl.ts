@@ -24,14 +24,16 @@ function toPlaybackState(
   response: CommandResponse<'getPlaybackUrl'>,
   requestedAtMs: number
 ): PlaybackState {
-  if (response.ok)
+  if (response.ok) {
     return {
       status: 'ready',
       url: response.url,
       expiresAtMs: requestedAtMs + PLAYBACK_URL_LIFETIME_S * SECOND_MS,
     };
-  if (response.code === 'storage_not_configured')
+  }
+  if (response.code === 'storage_not_configured') {
     return { status: 'not_configured' };
+  }
   return { status: response.code === 'offline' ? 'offline' : 'error' };
 }
 
@@ -41,8 +43,9 @@ export function usePlaybackUrl(videoId: string): Playback {
   const isConnected = useIsConnected();
   const [state, setState] = useState<PlaybackState>({ status: 'loading' });
   const isLoading = state.status === 'loading';
-  if (state.status === 'offline' && isConnected)
+  if (state.status === 'offline' && isConnected) {
     setState({ status: 'loading' });
+  }
 
   useEffect(() => {
     if (!isLoading) return undefined;

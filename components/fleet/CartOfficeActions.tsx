@@ -38,20 +38,23 @@ export function CartOfficeActions({
   }
 
   function confirmRetirement(): void {
-    if (hasBookings)
+    if (hasBookings) {
       showToast({ title: t('fleet.retire.inUse'), tone: 'warning' });
-    else setOverlay('retire');
+    } else {
+      setOverlay('retire');
+    }
   }
 
   async function saveRetired(retired: boolean): Promise<void> {
     const response = await execute({ cart_id: cart.id, retired });
     closeOverlay();
-    if (response.ok)
+    if (response.ok) {
       return showToast({
         title: t(retired ? 'fleet.retire.done' : 'fleet.retire.restored', {
           number,
         }),
       });
+    }
     showToast({
       title:
         response.code === 'cart_in_use'

@@ -105,19 +105,23 @@ export function FleetMapView({
 
   function selectMarker(markerId: string): void {
     const groupCarts = groups.find(({ id }) => id === markerId)?.carts ?? [];
-    if (groupCarts.length > 1)
+    if (groupCarts.length > 1) {
       setSheet({
         title: t('fleet.map.group', { count: groupCarts.length }),
         carts: groupCarts,
       });
-    else setSelectedCartId(markerId);
+    } else {
+      setSelectedCartId(markerId);
+    }
   }
 
   function selectListedCart(cartId: string): void {
     setSheet(null);
-    if (unplottedCarts.some(({ id }) => id === cartId))
+    if (unplottedCarts.some(({ id }) => id === cartId)) {
       navigation.navigate('CartDetail', { cartId });
-    else setSelectedCartId(cartId);
+    } else {
+      setSelectedCartId(cartId);
+    }
   }
 
   function changeStatus(nextStatus: FleetStatus | null): void {

@@ -30,11 +30,12 @@ export function RecoverCartDialog({
       cart_id: cartId,
       status: cart?.status === 'maintenance' ? 'maintenance' : 'available',
     });
-    if (!response.ok)
+    if (!response.ok) {
       return showToast({
         title: t(`failures.${response.code}`),
         tone: 'danger',
       });
+    }
 
     showToast({ title: t('fleet.recover.done', { number }) });
     onSaved?.();

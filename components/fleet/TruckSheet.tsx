@@ -56,8 +56,9 @@ export function TruckSheet({ truck, onClose }: TruckSheetProps): ReactElement {
 
   function getNameError(): string | undefined {
     if (errors.name?.type === 'taken') return t('fleet.trucks.nameTaken');
-    if (errors.name?.type === 'max')
+    if (errors.name?.type === 'max') {
       return t('fleet.trucks.nameTooLong', { limit: MAX_NAME_LENGTH });
+    }
     return errors.name && t('fleet.trucks.nameRequired');
   }
 

@@ -42,8 +42,9 @@ export function TruckCheckForm({
 
   /** The answers move to `nextKind`, unless it has a draft of its own. */
   function changeKind(nextKind: TruckInspectionKind): void {
-    if (editor.isStarted && !drafts.some((draft) => draft.kind === nextKind))
+    if (editor.isStarted && !drafts.some((draft) => draft.kind === nextKind)) {
       editor.changeDraft({ kind: nextKind });
+    }
     onChangeKind(nextKind);
   }
 

@@ -33,13 +33,14 @@ export function VideoThumbnail({
       );
   }, [localUri, videoFiles]);
 
-  if (!imageUri)
+  if (!imageUri) {
     return (
       <CartScene
         isSquare
         style={styles.thumbnail}
       />
     );
+  }
   return (
     <Image
       aria-hidden

@@ -22,10 +22,11 @@ export function describeMissingInput(
   draft: InspectionDraft,
   progress: DraftProgress
 ): string | null {
-  if (!progress.subject)
+  if (!progress.subject) {
     return translator.t(
       `inspections.missing.${isTruckCheck(draft.kind) ? 'truck' : 'cart'}`
     );
+  }
   if (!progress.checklist) return describeUncheckedItems(draft);
   if (!progress.video) return translator.t('inspections.missing.video');
   return progress.review

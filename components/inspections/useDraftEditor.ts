@@ -58,8 +58,9 @@ export function useDraftEditor(subject: InspectionSubject): DraftEditor {
   function changeDraft(changes: Partial<InspectionDraft>): void {
     const changedDraft = { ...getLatestDraft(), ...changes };
     void drafts.saveDraft(changedDraft);
-    if (isDraftBlank(changedDraft, subject))
+    if (isDraftBlank(changedDraft, subject)) {
       drafts.discardDraft(changedDraft.id).catch(logError);
+    }
   }
 
   async function submitDraft(): Promise<boolean> {

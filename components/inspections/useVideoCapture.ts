@@ -34,8 +34,9 @@ export function useVideoCapture(): VideoCaptureControls {
   const isCapturingRef = useRef(false);
 
   useEffect(() => {
-    if (isForeground && !activeSource)
+    if (isForeground && !activeSource) {
       videoCapture.getDeniedSources().then(setDeniedSources, logError);
+    }
   }, [activeSource, isForeground, videoCapture]);
 
   async function requestCapture(
@@ -54,8 +55,9 @@ export function useVideoCapture(): VideoCaptureControls {
     request: CaptureRequest
   ): Promise<VideoFile | null> {
     const result = await requestCapture(request);
-    if (result?.status === 'failed')
+    if (result?.status === 'failed') {
       showToast({ ...describeVideoFailure(result.failure), tone: 'danger' });
+    }
     return result?.status === 'captured' ? result.file : null;
   }
 

@@ -16,13 +16,14 @@ export function NoNotificationsState(): ReactElement {
   const { setEnabled } = useNotificationActions();
 
   // A driver's list fills even with notifications off.
-  if (isEnabled || audience === 'driver')
+  if (isEnabled || audience === 'driver') {
     return (
       <EmptyState
         title={t('notifications.empty.title')}
         message={t(`notifications.empty.${audience}`)}
       />
     );
+  }
 
   return (
     <EmptyState

@@ -45,8 +45,9 @@ export function NotificationListener(): null {
   const announceNotifications = useEffectEvent(
     (notifications: StopNotification[]) => {
       const [notification] = notifications;
-      if (notification && notifications.length === 1)
+      if (notification && notifications.length === 1) {
         return showNotificationToast(notification);
+      }
       showToast({
         title: t('notifications.several.title', {
           count: notifications.length,

@@ -26,8 +26,9 @@ export function useNotificationActions(): NotificationActions {
   }
 
   function openNotification(notificationId: string, stopId: string): void {
-    if (!data.getState().notifications[notificationId]?.read_at)
+    if (!data.getState().notifications[notificationId]?.read_at) {
       markRead([notificationId]);
+    }
     navigation.navigate('StopDetail', { stopId });
   }
 

@@ -18,11 +18,12 @@ function getProgress({
   subjects: { booking, bookingStops, cart },
 }: AlertProgressBadgeProps):
   'stopDone' | 'stopCanceled' | 'cartBack' | 'maintenance' | null {
-  if (details.kind === 'cart_left_behind')
+  if (details.kind === 'cart_left_behind') {
     return booking &&
       !booking.uncollected_cart_ids.includes(details.planned_cart_id)
       ? 'cartBack'
       : null;
+  }
   if (details.kind === 'stop_blocked') {
     const status = bookingStops.find(
       ({ id }) => id === details.stop_id

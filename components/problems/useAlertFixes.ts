@@ -88,8 +88,9 @@ export function useAlertFixes(): AlertFixes {
       fix: openFix.fix,
       onClose: () => setOpenFix(null),
       onSaved() {
-        if (isFinalFix(openFix.alert.details, openFix.fix))
+        if (isFinalFix(openFix.alert.details, openFix.fix)) {
           void sendFix(openFix.alert, 'resolve');
+        }
       },
     },
   };

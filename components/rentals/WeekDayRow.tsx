@@ -55,14 +55,15 @@ export function WeekDayRow({
         />
       ));
     }
-    if (visits.length > 0)
+    if (visits.length > 0) {
       return visits.map((visit) => (
         <VisitChip
           key={visit.key}
           visit={visit}
         />
       ));
-    if (status === 'loading')
+    }
+    if (status === 'loading') {
       return (
         <Skeleton
           width={140}
@@ -70,6 +71,7 @@ export function WeekDayRow({
           radius={radii.row}
         />
       );
+    }
     return (
       <Caption>
         {t(

@@ -71,9 +71,11 @@ export function useStopOwnership(): StopOwnership {
     });
     setPendingStopIds((ids) => ids.filter((id) => id !== stopId));
 
-    if (response.ok)
+    if (response.ok) {
       showToast({ title: translator.t(`route.success.${name}`) });
-    else showFailure(response.code);
+    } else {
+      showFailure(response.code);
+    }
   }
 
   return {

@@ -56,8 +56,9 @@ export function AddMemberForm(): ReactElement {
 
   function openMemberDetail(userId: string): void {
     allowLeaving();
-    if (navigation.isFocused())
+    if (navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('MemberDetail', { userId }));
+    }
   }
 
   async function inviteMember(

@@ -62,8 +62,9 @@ export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
       user_id: member.id,
       role: newRole,
     });
-    if (!response.ok)
+    if (!response.ok) {
       return setError('root', { message: formatMemberFailure(response) });
+    }
 
     showToast({ title: t('team.form.saved') });
     // A change of the signed-in user's role replaces the navigator.

@@ -26,8 +26,9 @@ export function usePasswordEmail(): PasswordEmailHandle {
       setIsSending(true);
       const result = await sessionManager.sendPasswordReset(email);
       setIsSending(false);
-      if (!result.ok)
+      if (!result.ok) {
         return { ok: false, message: t(`signIn.failures.${result.code}`) };
+      }
       return {
         ok: true,
         message: isDemo

@@ -14,8 +14,9 @@ export function LockScreenTapListener(): null {
   useEffect(
     () =>
       lockScreen.subscribeToTaps(() => {
-        if (hasVideosTab)
+        if (hasVideosTab) {
           navigation.navigate('Tabs', { screen: 'Videos' }, { pop: true });
+        }
       }),
     [hasVideosTab, lockScreen, navigation]
   );

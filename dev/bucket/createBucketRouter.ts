@@ -75,8 +75,9 @@ export function createBucketRouter(directory: string): Router {
       (partId) =>
         [...upload.parts.values()].find(({ id }) => id === partId) ?? []
     );
-    if (parts.length === 0 || parts.length < partIds.length)
+    if (parts.length === 0 || parts.length < partIds.length) {
       return sendError(response, 400, 'InvalidPart');
+    }
 
     objects.set(request.path, { parts, contentType: upload.contentType });
     uploads.delete(request.query.uploadId);
@@ -90,8 +91,9 @@ export function createBucketRouter(directory: string): Router {
     const upload = uploads.get(request.query.uploadId);
     if (!upload) return sendError(response, 404, 'NoSuchUpload');
     if (request.method === 'GET') return listParts(response, upload);
-    if (request.method === 'POST')
+    if (request.method === 'POST') {
       return completeUpload(request, response, upload);
+    }
 
     if (request.method === 'PUT') {
       const partNumber = Number(request.query.partNumber);

@@ -27,8 +27,9 @@ export async function isRequestAuthorized(
     datetime,
     signQuery: querySignature !== null,
   });
-  if (querySignature === null)
+  if (querySignature === null) {
     return request.get('Authorization') === (await signer.authHeader());
+  }
 
   const lifetimeMs = Number(url.searchParams.get('X-Amz-Expires')) * SECOND_MS;
   return (

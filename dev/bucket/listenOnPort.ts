@@ -9,7 +9,8 @@ export async function listenOnPort(
 ): Promise<string> {
   await once(server.listen(port, host), 'listening');
   const address = server.address();
-  if (address === null || typeof address === 'string')
+  if (address === null || typeof address === 'string') {
     throw new Error(`server on ${host}:${port} has no TCP address`);
+  }
   return `http://${host}:${address.port}`;
 }

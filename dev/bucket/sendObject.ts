@@ -26,11 +26,12 @@ async function* readRange(
 ): AsyncIterable<Buffer> {
   let offset = 0;
   for (const { path, bytes } of parts) {
-    if (start < offset + bytes && end >= offset)
+    if (start < offset + bytes && end >= offset) {
       yield* createReadStream(path, {
         start: Math.max(start - offset, 0),
         end: end - offset,
       });
+    }
     offset += bytes;
   }
 }
@@ -46,10 +47,11 @@ export async function sendObject(
   const range = Array.isArray(ranges) ? ranges[0] : undefined;
   const { start, end } = range ?? { start: 0, end: objectBytes - 1 };
 
-  if (range)
+  if (range) {
     response
       .status(206)
       .set('Content-Range', `bytes ${start}-${end}/${objectBytes}`);
+  }
   response
     .type(contentType)
     .set({ 'Accept-Ranges': 'bytes', 'Content-Length': end - start + 1 });

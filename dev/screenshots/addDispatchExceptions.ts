@@ -12,10 +12,12 @@ const OVERDUE_STOP_IDS = [
 const PENDING_VIDEO_PATTERN = /live-oak|tarpon|foxfire|eli-truck/;
 
 function addException(stop: Stop): Stop {
-  if (stop.id === BLOCKED_STOP_ID)
+  if (stop.id === BLOCKED_STOP_ID) {
     return { ...stop, blocked_reason: 'no_access' };
-  if (stop.id === LATE_STOP_ID)
+  }
+  if (stop.id === LATE_STOP_ID) {
     return { ...stop, window_start: '08:00', window_end: '09:00' };
+  }
   return OVERDUE_STOP_IDS.includes(stop.id)
     ? { ...stop, date: addCalendarDays(stop.date, -1) }
     : stop;

@@ -7,8 +7,9 @@ const UNTRACKED_SHIFT_ID = `${SAMPLE_USER_IDS.driver}-shift-2`;
 const FLAGGED_SHIFT_ID = `${SAMPLE_USER_IDS.driver}-shift-1`;
 
 function addException(shift: Shift): Shift {
-  if (shift.id === UNTRACKED_SHIFT_ID)
+  if (shift.id === UNTRACKED_SHIFT_ID) {
     return { ...shift, odometer: EMPTY_ODOMETER, miles: 0 };
+  }
   if (shift.id !== FLAGGED_SHIFT_ID || !shift.clock_out) return shift;
   return {
     ...shift,

@@ -35,8 +35,9 @@ export function createTabStep(
   return async (page) => {
     await tapTabs(page, ...tabNames);
     // Map pins can overlap, so a tap at their center could reach another one.
-    for (const name of buttonNames)
+    for (const name of buttonNames) {
       await page.getByRole('button', { name }).last().dispatchEvent('click');
+    }
     await waitForText(page, expectedText);
   };
 }

@@ -31,12 +31,14 @@ export async function sendWithFaults<T>(
 ): Promise<T> {
   const fault = getFault(conditions);
   if (fault === 'stalled') return new Promise(() => {});
-  if (fault === 'unreachable')
+  if (fault === 'unreachable') {
     throw new BackendError('network', 'server is unreachable');
+  }
 
   const response = await sendRequest();
-  if (fault === 'lost_response')
+  if (fault === 'lost_response') {
     throw new BackendError('network', 'response was lost');
+  }
   return response;
 }
 
@@ -85,8 +87,9 @@ export function addNetworkFaults(
       sendWithFaults(conditions, () => backend.fetchDocument(collection, id)),
     writeDocuments: (writes) =>
       sendWithFaults(conditions, async () => {
-        if (getFault(conditions) === 'denied')
+        if (getFault(conditions) === 'denied') {
           throw new BackendError('permission_denied', 'write was denied');
+        }
         await backend.writeDocuments(writes);
       }),
     executeCommand: (name, input) =>

@@ -57,8 +57,9 @@ export function createMemoryConnection(
       signIn: (email, password) =>
         sendWithFaults(conditions, async () => {
           const userId = await server.accountAdmin.findAccountId(email);
-          if (!userId || password !== TEST_PASSWORD)
+          if (!userId || password !== TEST_PASSWORD) {
             return { ok: false, code: 'wrong_credentials' };
+          }
           authState.setState({ userId });
           return { ok: true, userId };
         }),

@@ -25,8 +25,9 @@ export function createStandInLocationService(): LocationService {
       standInLocation.setState({ fixHandler });
       // A phone reports a permission change as a location error.
       standInPermissions.subscribe((permissions, previousPermissions) => {
-        if (permissions.location !== previousPermissions.location)
+        if (permissions.location !== previousPermissions.location) {
           fixHandler([]).catch(logError);
+        }
       });
     },
     getPermission: async () => standInPermissions.getState().location,

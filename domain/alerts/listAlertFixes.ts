@@ -54,8 +54,9 @@ function listBlockedStopFixes(
     { kind: 'assign', stop, booking },
     { kind: 'call_guest', phone: booking.guest_phone },
   ];
-  if (details.reason === 'wrong_address')
+  if (details.reason === 'wrong_address') {
     return [{ kind: 'edit_address', booking }, ...stopFixes];
+  }
   if (details.reason !== 'cart_problem') return stopFixes;
   return [
     ...(stop.type === 'dropoff' ? listReplacementFixes(subjects) : []),
@@ -118,18 +119,21 @@ export function listAlertFixes(
   subjects: AlertSubjects
 ): AlertFix[] {
   const fixes = listSpecificFixes(details, subjects);
-  if ('inspection_id' in details)
+  if ('inspection_id' in details) {
     fixes.push({ kind: 'watch_video', inspectionId: details.inspection_id });
+  }
   // `resolveAlert` refuses while a cart is left behind.
-  if (!fixes.some(({ kind }) => kind === 'reopen_pickup'))
+  if (!fixes.some(({ kind }) => kind === 'reopen_pickup')) {
     fixes.push({ kind: 'resolve' });
+  }
   return fixes;
 }
 
 /** Returns whether saving `fix` leaves nothing else to do about the alert. */
 export function isFinalFix(details: AlertDetails, fix: AlertFix): boolean {
   // A replaced cart can still need repair, or have a pickup to close.
-  if (fix.kind === 'replace_cart')
+  if (fix.kind === 'replace_cart') {
     return details.kind === 'cart_delivered_elsewhere';
+  }
   return fix.kind !== 'set_maintenance';
 }

@@ -42,8 +42,9 @@ export async function checkCartAvailability(
   const retiredCart = carts.find(
     (cart) => cart.retired && !previousCartIds.includes(cart.id)
   );
-  if (retiredCart)
+  if (retiredCart) {
     return { ok: false, code: 'cart_retired', cart_id: retiredCart.id };
+  }
 
   // Firestore rejects an array filter with no values.
   const otherBookings =

@@ -98,8 +98,9 @@ function applyEditToStop(
 ): Stop {
   if (!isStopUnfinished(stop)) return stop;
   const isCartBooked = after.cart_ids.includes(stop.cart_id);
-  if (!isCartBooked && before.cart_ids.includes(stop.cart_id))
+  if (!isCartBooked && before.cart_ids.includes(stop.cart_id)) {
     return cancelStop(stop);
+  }
 
   // The pickup of a replaced cart keeps its own date.
   const movedStop = isCartBooked

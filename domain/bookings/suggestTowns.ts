@@ -19,11 +19,12 @@ export function suggestTowns(
   const townsByKey = new Map<string, string>();
   for (const town of recentTowns) {
     const key = ` ${normalizeSearchText(town)}`;
-    if (key.includes(wordStart))
+    if (key.includes(wordStart)) {
       townsByKey.set(
         key,
         chooseTownSpelling(townsByKey.get(key) ?? town, town)
       );
+    }
   }
   return [...townsByKey.values()]
     .filter((town) => town !== text.trim())

@@ -44,8 +44,9 @@ export async function addMember(
       );
       return { ok: true, user_id: userId };
     }
-    if (member.company_id !== company.id)
+    if (member.company_id !== company.id) {
       return { ok: false, code: 'email_in_use' };
+    }
     return isRepeatedRequest(member, input)
       ? { ok: true, user_id: userId }
       : { ok: false, code: 'already_member', user_id: userId };

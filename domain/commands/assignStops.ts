@@ -65,11 +65,13 @@ export function assignStops(
       loadStops(transaction, company.id, input.stop_ids),
     ]);
     if (!driver || !stops) return NOT_FOUND;
-    if (!isActiveDriver(driver))
+    if (!isActiveDriver(driver)) {
       return { ok: false, code: 'driver_unavailable' };
+    }
     const unfinishedStops = stops.filter(isStopUnfinished);
-    if (unfinishedStops.length === 0)
+    if (unfinishedStops.length === 0) {
       return { ok: false, code: 'stops_finished' };
+    }
 
     const changedStops = unfinishedStops
       .filter((stop) => changesAssignment(stop, driver.id))

@@ -33,8 +33,9 @@ export function claimStop(
     if (!stop) return NOT_FOUND;
     // A concurrent deactivation reopens only the stops that the driver has by then.
     const driver = await transaction.get('users', caller.id);
-    if (!driver || !isActiveDriver(driver))
+    if (!driver || !isActiveDriver(driver)) {
       return { ok: false, code: 'forbidden' };
+    }
     if (stop.status === 'canceled') return { ok: false, code: 'stop_canceled' };
     if (stop.status === 'done') return { ok: false, code: 'stop_done' };
     if (stop.driver_id === caller.id) return { ok: true };

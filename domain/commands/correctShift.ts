@@ -106,8 +106,9 @@ export async function correctShift(
     ) {
       return { ok: false, code: 'start_date_changed' };
     }
-    if (await hasOverlappingShift(transaction, shift, times))
+    if (await hasOverlappingShift(transaction, shift, times)) {
       return { ok: false, code: 'shift_overlap' };
+    }
 
     const correction = {
       ...times,

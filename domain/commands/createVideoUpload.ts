@@ -89,17 +89,20 @@ export async function createVideoUpload(
   const currentUpload = getCurrentUpload(video);
   if (currentUpload) {
     const storedParts = await objectStorage.listParts(currentUpload);
-    if (storedParts)
+    if (storedParts) {
       return buildUploadPlan(objectStorage, video, currentUpload, storedParts);
-    if ((await objectStorage.getObjectBytes(key)) === video.bytes)
+    }
+    if ((await objectStorage.getObjectBytes(key)) === video.bytes) {
       return emptyPlan;
+    }
   } else {
     await removeStoredUpload(objectStorage, video);
   }
 
   const upload = await objectStorage.createUpload(key, contentType);
-  if (await recordUpload(context, video, upload))
+  if (await recordUpload(context, video, upload)) {
     return buildUploadPlan(objectStorage, video, upload, []);
+  }
 
   await objectStorage.abortUpload(upload);
   return createVideoUpload(context, input);

@@ -33,8 +33,9 @@ export function publishStops(
     const stops = await loadStops(transaction, company.id, input.stop_ids);
     if (!stops) return NOT_FOUND;
     const unfinishedStops = stops.filter(isStopUnfinished);
-    if (unfinishedStops.length === 0)
+    if (unfinishedStops.length === 0) {
       return { ok: false, code: 'stops_finished' };
+    }
 
     const assignedStops = unfinishedStops
       .filter((stop) => stop.status !== 'open')

@@ -43,8 +43,9 @@ export function reopenPickup(
     const { booking, stops } = rental;
     const hasPickup = findUnfinishedPickup(stops, cartId) !== undefined;
     const isUncollected = booking.uncollected_cart_ids.includes(cartId);
-    if (!hasPickup && !isUncollected)
+    if (!hasPickup && !isUncollected) {
       return { ok: false, code: 'cart_already_collected' };
+    }
 
     if (isUncollected) {
       const pickup = createBookingStop(booking, {

@@ -40,8 +40,9 @@ export function reorderRoute(
       .filter((stop) => stop.status !== 'canceled')
       .sort(compareStopsBySequence);
     applyStopOrder(route, input.stop_ids).forEach((stop, index) => {
-      if (stop.sequence !== index + 1)
+      if (stop.sequence !== index + 1) {
         transaction.update('stops', stop.id, { sequence: index + 1 });
+      }
     });
     return { ok: true };
   });

@@ -69,8 +69,9 @@ export function replaceCart(
       return { ok: false, code: 'cart_not_replaceable' };
     }
     const needsExchange = isCartCheckedIn(rental.stops, oldCartId);
-    if (needsExchange && booking.end_date < exchangeSchedule.date)
+    if (needsExchange && booking.end_date < exchangeSchedule.date) {
       return { ok: false, code: 'rental_overdue' };
+    }
 
     const availability = await checkCartAvailability(transaction, {
       booking,

@@ -73,8 +73,9 @@ export function rescheduleStop(
     if (isSameStopSchedule(stop, schedule)) return { ok: true };
 
     const movedBooking = applyStopSchedule(rental.booking, stop.type, schedule);
-    if (!bookingSchema.isValidSync(movedBooking))
+    if (!bookingSchema.isValidSync(movedBooking)) {
       return { ok: false, code: 'schedule_invalid' };
+    }
     // A reopened pickup can differ from the booking's schedule, and move back to it.
     const changesBooking =
       definesBookingDate(rental.booking, stop) &&

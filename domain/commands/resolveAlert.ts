@@ -35,8 +35,9 @@ export function resolveAlert(
     const { details } = alert;
     if (alert.resolved_at === null && details.kind === 'cart_left_behind') {
       const booking = await transaction.get('bookings', details.booking_id);
-      if (booking?.uncollected_cart_ids.includes(details.planned_cart_id))
+      if (booking?.uncollected_cart_ids.includes(details.planned_cart_id)) {
         return { ok: false, code: 'cart_not_collected' };
+      }
     }
     writeAlertResolution(context, transaction, alert);
     return { ok: true };

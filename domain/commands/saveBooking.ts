@@ -127,8 +127,9 @@ export async function saveBooking(
       input.booking_id
     );
     if (previous) {
-      if (previous.booking.status === 'canceled')
+      if (previous.booking.status === 'canceled') {
         return { ok: false, code: 'booking_canceled' };
+      }
       if (getChangedFields(previous.booking, details).length === 0) {
         return { ok: true, has_coordinates: previous.booking.lat !== null };
       }

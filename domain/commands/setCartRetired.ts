@@ -33,8 +33,9 @@ export function setCartRetired(
     const holders = await transaction.query(
       queryCartHolders(company.id, cartId)
     );
-    if (retired && holders.length > 0)
+    if (retired && holders.length > 0) {
       return { ok: false, code: 'cart_in_use' };
+    }
 
     transaction.update('carts', cartId, { retired });
     return { ok: true };

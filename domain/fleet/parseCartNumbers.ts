@@ -52,10 +52,12 @@ function expandEntry(entry: string): CartNumbersResult {
   const cartCount = Number(lastDigits) - Number(firstDigits) + 1;
   const hasSamePrefix =
     lastPrefix === '' || lastPrefix.toLowerCase() === prefix.toLowerCase();
-  if (!(hasSamePrefix && cartCount >= 1))
+  if (!(hasSamePrefix && cartCount >= 1)) {
     return { ok: false, code: 'range_invalid' };
-  if (cartCount > MAX_CARTS_PER_REQUEST)
+  }
+  if (cartCount > MAX_CARTS_PER_REQUEST) {
     return { ok: false, code: 'too_many_carts' };
+  }
 
   return {
     ok: true,
@@ -74,12 +76,15 @@ export function parseCartNumbers(text: string): CartNumbersResult {
   for (const entry of splitEntries(text)) {
     const result = expandEntry(entry);
     if (!result.ok) return result;
-    if (!result.numbers.every(isValidCartNumber))
+    if (!result.numbers.every(isValidCartNumber)) {
       return { ok: false, code: 'number_invalid' };
-    for (const number of result.numbers)
+    }
+    for (const number of result.numbers) {
       numbersByKey.set(normalizeCartNumber(number), number);
-    if (numbersByKey.size > MAX_CARTS_PER_REQUEST)
+    }
+    if (numbersByKey.size > MAX_CARTS_PER_REQUEST) {
       return { ok: false, code: 'too_many_carts' };
+    }
   }
   return numbersByKey.size > 0
     ? { ok: true, numbers: [...numbersByKey.values()] }

@@ -22,8 +22,9 @@ function listOtherBookingAlerts({
   cartHolders,
 }: AppliedInspection): AlertDetails[] {
   const { booking, cart, company, stop } = target;
-  if (stop.status === 'done' || booking.held_cart_ids.includes(cart.id))
+  if (stop.status === 'done' || booking.held_cart_ids.includes(cart.id)) {
     return [];
+  }
 
   const isDropoff = stop.type === 'dropoff';
   const lastAffectedDate = isDropoff
@@ -89,10 +90,12 @@ export function listCartAlerts(applied: AppliedInspection): AlertDetails[] {
     ...listLeftBehindAlerts(applied),
   ];
 
-  if (stop.type === 'dropoff' && stop.status === 'canceled')
+  if (stop.type === 'dropoff' && stop.status === 'canceled') {
     alerts.push({ ...references, kind: 'delivered_after_cancel' });
+  }
   // A report reaches the office even when the stop was already done.
-  if (hasProblemReport(applied.inspection))
+  if (hasProblemReport(applied.inspection)) {
     alerts.push({ ...references, kind: 'cart_problem', problems, note });
+  }
   return alerts;
 }

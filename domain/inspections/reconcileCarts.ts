@@ -63,10 +63,11 @@ function followDeliveredCart(
     pickups.find((stop) => stop.status === 'canceled') ??
     pickups[0];
   const changedStops = [dropoff];
-  if (pickup)
+  if (pickup) {
     changedStops.push(
       pickup.status === 'canceled' ? createOpenStop(pickup) : pickup
     );
+  }
 
   const { booking } = rental;
   return {

@@ -17,9 +17,11 @@ export function findLimitFailure(
   durationS: number,
   bytes: number
 ): VideoFailure | null {
-  if (durationS < MIN_VIDEO_DURATION_S)
+  if (durationS < MIN_VIDEO_DURATION_S) {
     return { code: 'too_short', duration_s: durationS };
-  if (durationS > MAX_VIDEO_DURATION_S)
+  }
+  if (durationS > MAX_VIDEO_DURATION_S) {
     return { code: 'too_long', duration_s: durationS };
+  }
   return bytes > MAX_VIDEO_BYTES ? { code: 'too_large', bytes } : null;
 }

@@ -21,8 +21,9 @@ async function settleUpload(
   await removeStoredUpload(objectStorage, video);
   await services.database.runTransaction(async (transaction) => {
     const latestVideo = await transaction.get('videos', video.id);
-    if (latestVideo?.upload_id === video.upload_id)
+    if (latestVideo?.upload_id === video.upload_id) {
       transaction.update('videos', video.id, { upload_open: false });
+    }
   });
 }
 

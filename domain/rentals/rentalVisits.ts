@@ -57,15 +57,18 @@ export function listRentalVisits(
 
   for (const stop of stops) {
     const booking = bookingsById[stop.booking_id];
-    if (booking && stop.status !== 'canceled')
+    if (booking && stop.status !== 'canceled') {
       addVisit(booking, stop.type, stop).stops.push(stop);
+    }
   }
   for (const booking of Object.values(bookingsById)) {
     if (booking.status === 'canceled') continue;
-    if (booking.start_date >= firstDate && booking.start_date <= lastDate)
+    if (booking.start_date >= firstDate && booking.start_date <= lastDate) {
       addVisit(booking, 'dropoff', getStopSchedule(booking, 'dropoff'));
-    if (booking.end_date >= firstDate && booking.end_date <= lastDate)
+    }
+    if (booking.end_date >= firstDate && booking.end_date <= lastDate) {
       addVisit(booking, 'pickup', getStopSchedule(booking, 'pickup'));
+    }
   }
   return [...visitsByKey.values()].sort(compareVisits);
 }

@@ -56,8 +56,9 @@ export function detectArrivals(
   fix: LocationPoint
 ): { arrivedStops: Stop[]; departures: Departures } {
   const arrivedStops: Stop[] = [];
-  if (fix.accuracy_m > MAX_POSITION_ACCURACY_M)
+  if (fix.accuracy_m > MAX_POSITION_ACCURACY_M) {
     return { arrivedStops, departures };
+  }
 
   let nextDepartures = departures;
   for (const target of targets) {

@@ -54,8 +54,9 @@ export function isRecordingCurrent(
 /** Keeps the last fix as a sample, unless it already is one. */
 export function sampleLastFix(recording: Recording): Recording {
   const { lastFix, lastSample, odometer, pendingPoints } = recording;
-  if (!lastFix || lastFix.recorded_at === lastSample?.recorded_at)
+  if (!lastFix || lastFix.recorded_at === lastSample?.recorded_at) {
     return recording;
+  }
   return {
     ...recording,
     odometer: advanceOdometer(odometer, lastFix),

@@ -14,7 +14,8 @@ export function removePointsAfterClockOut(
     const points = batch.points.filter(
       (point) => isValidPoint(point) && point.recorded_at <= clock_out
     );
-    if (points.length < batch.points.length)
+    if (points.length < batch.points.length) {
       transaction.update('points', batch.id, { points });
+    }
   }
 }

@@ -64,8 +64,9 @@ async function updateFlagAlert(
   flag: ShiftFlag | null,
   now: Date
 ): Promise<void> {
-  if (flag && flag !== shift.flag)
+  if (flag && flag !== shift.flag) {
     transaction.set('alerts', createFlagAlert(shift, flag, now));
+  }
   if (flag || !shift.flag) return;
 
   const alert = await transaction.get(

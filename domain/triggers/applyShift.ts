@@ -43,8 +43,9 @@ async function applyClockIn(
   const index = shifts.indexOf(shift);
 
   const closedPreviousShift = closeOverlap(shifts[index - 1], shift);
-  if (closedPreviousShift)
+  if (closedPreviousShift) {
     await writeShift(transaction, closedPreviousShift, now);
+  }
 
   const newShift = closeOverlap(shift, shifts[index + 1]) ?? shift;
   await writeShift(
@@ -63,9 +64,11 @@ export function applyShift(
     const now = clock.getNow();
     const shift = await transaction.get('shifts', shiftId);
     if (!shift) return;
-    if (!shift.applied_at) await applyClockIn(transaction, shift, now);
-    else if (isShiftOutdated(shift, now))
+    if (!shift.applied_at) {
+      await applyClockIn(transaction, shift, now);
+    } else if (isShiftOutdated(shift, now)) {
       await writeShift(transaction, shift, now);
+    }
 
     if (shift.clock_out === null) return;
     const batches = await transaction.query(

@@ -28,8 +28,9 @@ async function processCartInspection(
     'stops',
     stop_id
   );
-  if (!stop || INSPECTION_KIND_BY_STOP_TYPE[stop.type] !== inspection.kind)
+  if (!stop || INSPECTION_KIND_BY_STOP_TYPE[stop.type] !== inspection.kind) {
     return [];
+  }
   const target = await loadCompletionTarget(transaction, stop, cart_id);
   if (!target) return [];
 

@@ -11,8 +11,9 @@ function claimPush(
 ): Promise<{ userId: string; message: PushMessage } | null> {
   return database.runTransaction(async (transaction) => {
     const notification = await transaction.get('notifications', notificationId);
-    if (!notification || notification.pushed_at || notification.read_at)
+    if (!notification || notification.pushed_at || notification.read_at) {
       return null;
+    }
     const user = await transaction.get('users', notification.user_id);
     if (!user?.active || !user.notifications_enabled) return null;
     const { push_token: token, push_platform: platform } = user;
@@ -36,11 +37,12 @@ function removeToken(
   return database.runTransaction(async (transaction) => {
     const user = await transaction.get('users', userId);
     // The user can register a new token while the push is in flight.
-    if (user?.push_token === token)
+    if (user?.push_token === token) {
       transaction.update('users', userId, {
         push_token: null,
         push_platform: null,
       });
+    }
   });
 }
 
@@ -52,8 +54,9 @@ export async function pushNotification(
   const claim = await claimPush(services, notificationId);
   if (!claim) return;
   const outcome = await services.pushSender.sendPush(claim.message);
-  if (outcome === 'unregistered')
+  if (outcome === 'unregistered') {
     await removeToken(services.database, claim.userId, claim.message.token);
+  }
 }
 
 export const pushNotificationTrigger: Trigger = {

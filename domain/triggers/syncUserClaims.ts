@@ -22,8 +22,9 @@ export async function syncUserClaims(
   // Claims are outside any transaction, so this write may have replaced the
   // newer claims of a concurrent invocation.
   const currentClaims = await readClaims(services.database, userId);
-  if (currentClaims?.role !== claims?.role)
+  if (currentClaims?.role !== claims?.role) {
     await syncUserClaims(services, userId);
+  }
 }
 
 export const syncUserClaimsTrigger: Trigger = {

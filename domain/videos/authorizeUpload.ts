@@ -36,10 +36,12 @@ export async function authorizeUpload(
   );
   if (!video) return NOT_FOUND;
   if (video.user_id !== caller.id) return { ok: false, code: 'forbidden' };
-  if (video.state === 'discarded' || video.file_id !== key.file_id)
+  if (video.state === 'discarded' || video.file_id !== key.file_id) {
     return { ok: false, code: 'video_changed' };
-  if (video.bytes > MAX_VIDEO_BYTES)
+  }
+  if (video.bytes > MAX_VIDEO_BYTES) {
     return { ok: false, code: 'video_too_large' };
+  }
   if (!objectStorage) return { ok: false, code: 'storage_not_configured' };
   return { ok: true, video, objectStorage };
 }

@@ -18,8 +18,9 @@ function markVideoUploaded(
 ): Promise<FinalizeResult> {
   return database.runTransaction(async (transaction) => {
     const video = await transaction.get('videos', id);
-    if (video?.file_id !== file_id || video.state === 'discarded')
+    if (video?.file_id !== file_id || video.state === 'discarded') {
       return { ok: false, code: 'video_changed' };
+    }
 
     transaction.update('videos', id, {
       state: 'uploaded',
@@ -44,8 +45,9 @@ export async function finalizeUpload(
   // Null when an earlier call joined the parts and failed before its write.
   const storedParts = await objectStorage.listParts(upload);
   if (storedParts) {
-    if (getMissingParts(video.bytes, storedParts).length > 0)
+    if (getMissingParts(video.bytes, storedParts).length > 0) {
       return PARTS_MISSING;
+    }
     const partCount = splitIntoParts(video.bytes).length;
     await objectStorage.completeUpload(upload, storedParts.slice(0, partCount));
   }

@@ -61,8 +61,9 @@ function applyFailure(
   if (error === 'disk-full' && hasStoredNewParts) return INITIAL_UPLOAD_STATE;
 
   const attemptCount = hasStoredNewParts ? 0 : previousCount + 1;
-  if (error !== 'network' || attemptCount >= MAX_UPLOAD_ATTEMPTS)
+  if (error !== 'network' || attemptCount >= MAX_UPLOAD_ATTEMPTS) {
     return { name: 'needs_user', error };
+  }
 
   const retryAt = getRetryInstant(getRetryDelayMs(attemptCount));
   return { name: 'failed', attemptCount, error, retryAt };
@@ -76,8 +77,9 @@ export function transitionUpload(
 ): UploadState {
   if (state.name === 'uploaded') return state;
   if (event.type === 'confirmed') return { name: 'uploaded' };
-  if (event.type === 'retry_requested')
+  if (event.type === 'retry_requested') {
     return state.name === 'uploading' ? state : INITIAL_UPLOAD_STATE;
+  }
   if (state.name === 'needs_user') return state;
 
   const { name, attemptCount } = state;

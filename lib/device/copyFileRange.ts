@@ -30,8 +30,9 @@ export function copyFileRange(
         const chunk = reader.readBytes(
           Math.min(remainingBytes, COPY_CHUNK_BYTES)
         );
-        if (chunk.length === 0)
+        if (chunk.length === 0) {
           throw new Error(`source ends before byte ${offset + bytes}`);
+        }
         writer.writeBytes(chunk);
         remainingBytes -= chunk.length;
       }

@@ -64,33 +64,40 @@ export function createBackgroundExecution(): BackgroundExecution {
 
   async function applyWork(): Promise<void> {
     if (!currentWork) return stopService();
-    if (BackgroundService.isRunning())
+    if (BackgroundService.isRunning()) {
       return BackgroundService.updateNotification(
         buildServiceOptions(currentWork)
       );
+    }
     // Android refuses to start a foreground service from the background.
-    if (Platform.OS === 'ios' || AppState.currentState === 'active')
+    if (Platform.OS === 'ios' || AppState.currentState === 'active') {
       await runWithTimeout(
         systemClock,
         START_TIMEOUT_MS,
         startService(currentWork)
       );
+    }
   }
 
   /** Both systems end the task at a time limit, and `isRunning` stays true. */
   async function resumeWork(backgroundDurationMs: number): Promise<void> {
     // Android is active for an instant before the camera opens, which is long
     // enough to stop a running service but not to start it again.
-    if (Platform.OS === 'ios' || backgroundDurationMs >= ANDROID_TIME_LIMIT_MS)
+    if (
+      Platform.OS === 'ios' ||
+      backgroundDurationMs >= ANDROID_TIME_LIMIT_MS
+    ) {
       await stopService();
+    }
     await applyWork();
   }
 
   AppState.addEventListener('change', (state) => {
     const previousStateDurationMs = Date.now() - stateChangedAtMs;
     stateChangedAtMs = Date.now();
-    if (state === 'active')
+    if (state === 'active') {
       runExclusive(() => resumeWork(previousStateDurationMs)).catch(logError);
+    }
   });
 
   return {

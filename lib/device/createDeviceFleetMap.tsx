@@ -57,8 +57,9 @@ export function createDeviceFleetMap({
 
     useImperativeHandle(ref, () => ({
       fitToPositions(positions) {
-        if (positions.length > 0)
+        if (positions.length > 0) {
           mapRef.current?.animateToRegion(getRegion(positions));
+        }
       },
     }));
 

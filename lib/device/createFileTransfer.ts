@@ -51,8 +51,9 @@ export function createFileTransfer(): FileTransfer {
     async sendPart(request) {
       // iOS moves the document directory on an update, so resolve it each time.
       const videoFile = new File(Paths.document, request.localUri);
-      if (!videoFile.exists || Number(videoFile.size) !== request.fileBytes)
+      if (!videoFile.exists || Number(videoFile.size) !== request.fileBytes) {
         return { error: 'missing-file' };
+      }
 
       const fileName = randomUUID();
       const partFile = new File(getPartDirectory(request.localUri), fileName);

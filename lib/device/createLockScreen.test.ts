@@ -20,8 +20,9 @@ function buildTapResponse(data) {
 
 async function showPercents(...percents) {
   const lockScreen = createLockScreen();
-  for (const percent of percents)
+  for (const percent of percents) {
     await lockScreen.setContent(buildLockScreenContent(percent));
+  }
   return lockScreen;
 }
 

@@ -85,8 +85,9 @@ it('reports only stop pushes to onReceive', () => {
   const [listener] =
     Notifications.addNotificationReceivedListener.mock.lastCall;
 
-  for (const content of [UPLOAD_CONTENT, {}, { data: null }, STOP_PUSH])
+  for (const content of [UPLOAD_CONTENT, {}, { data: null }, STOP_PUSH]) {
     listener(buildDeviceNotification(content));
+  }
 
   expect(handler.mock.calls).toEqual([[STOP_PUSH]]);
 });

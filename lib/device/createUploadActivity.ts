@@ -61,8 +61,9 @@ export function createUploadActivity(): UploadActivity {
 
       const props = buildActivityProps(content);
       const staleDate = new Date(Date.now() + STALE_DELAY_MS);
-      if (!activity)
+      if (!activity) {
         return props.unsentCount > 0 && startActivity(props, staleDate);
+      }
 
       if (props.unsentCount > 0) {
         await activity.update(props, staleDate);

@@ -78,8 +78,9 @@ export async function captureVideoFile(
   try {
     const video = await core.services.videoCapture.openSource(source);
     if (video === 'canceled') return { status: 'canceled' };
-    if (video === 'denied')
+    if (video === 'denied') {
       return { status: 'failed', failure: { code: 'denied', source } };
+    }
     return await importVideo(core, video, source);
   } catch (error) {
     logError(error);
@@ -105,8 +106,9 @@ export function createRetryingCapture(core: SessionCore): CaptureVideoFile {
     const result = unsavedVideo
       ? await importVideo(core, unsavedVideo, request.source)
       : await captureVideoFile(core, request);
-    if (result.status === 'failed' && result.unsavedVideo)
+    if (result.status === 'failed' && result.unsavedVideo) {
       unsavedVideos.set(requestKey, result.unsavedVideo);
+    }
     return result;
   };
 }

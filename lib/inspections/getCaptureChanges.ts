@@ -6,8 +6,9 @@ import type { CaptureResult } from './captureVideoFile';
 export function getCaptureChanges(
   result: CaptureResult
 ): Partial<InspectionDraft> {
-  if (result.status === 'captured')
+  if (result.status === 'captured') {
     return { video: result.file, video_failure: null };
+  }
   // A denial is not stored, because the phone's settings can end it at any time.
   const hasFailed =
     result.status === 'failed' && result.failure.code !== 'denied';

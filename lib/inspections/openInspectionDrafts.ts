@@ -68,8 +68,9 @@ export async function openInspectionDrafts(
   async function deleteVideo(
     draft: InspectionDraft | undefined
   ): Promise<void> {
-    if (draft?.video)
+    if (draft?.video) {
       await videoFiles.deleteFile(draft.video.local_uri).catch(logError);
+    }
   }
 
   /** Keeps the video, which now belongs to the upload queue. */
@@ -86,8 +87,9 @@ export async function openInspectionDrafts(
       await runExclusive(async () => {
         if (isSubmitted(draft)) return;
         await storage.writeValue(`${KEY_PREFIX}${draft.id}`, draft);
-        if (previousDraft?.video?.file_id !== draft.video?.file_id)
+        if (previousDraft?.video?.file_id !== draft.video?.file_id) {
           await deleteVideo(previousDraft);
+        }
       });
       store.setState({ hasWriteFailed: false });
     } catch (error) {
@@ -139,8 +141,9 @@ export async function openInspectionDrafts(
     if (draftIds.length === 0) return;
     const recovery = await recoverCapture(core, draftIds);
     const draft = recovery && getDraft(recovery.targetId);
-    if (draft)
+    if (draft) {
       await saveDraft({ ...draft, ...getCaptureChanges(recovery.result) });
+    }
   }
 
   async function removeSubmittedDrafts(): Promise<void> {
@@ -156,13 +159,15 @@ export async function openInspectionDrafts(
   recoverVideo().catch(logError);
   const unsubscribes = [
     deviceStatus.subscribe((status, previousStatus) => {
-      if (status.isForeground && !previousStatus.isForeground)
+      if (status.isForeground && !previousStatus.isForeground) {
         recoverVideo().catch(logError);
+      }
     }),
     // After a sign-in, only the first sync shows which drafts were submitted.
     data.subscribe(({ inspections }, previousState) => {
-      if (inspections !== previousState.inspections)
+      if (inspections !== previousState.inspections) {
         void removeSubmittedDrafts();
+      }
     }),
   ];
 

@@ -33,8 +33,9 @@ export function startPushRegistration({
   let isActive = !services.isDemo;
 
   async function checkPermission(): Promise<void> {
-    if (!data.getState().user.notifications_enabled)
+    if (!data.getState().user.notifications_enabled) {
       return permission.setState({ isRefused: false });
+    }
     // A background task can launch the app with no screen to prompt on.
     if (!deviceStatus.getState().isForeground) return;
 
@@ -74,11 +75,12 @@ export function startPushRegistration({
   }
 
   function syncRegistration(): void {
-    if (isActive)
+    if (isActive) {
       runExclusive(checkPermission)
         .catch(logError)
         .then(registerToken)
         .catch(logError);
+    }
   }
 
   const unsubscribes = [
@@ -88,8 +90,9 @@ export function startPushRegistration({
     data.subscribe(({ user }, previousState) => {
       if (
         user.notifications_enabled !== previousState.user.notifications_enabled
-      )
+      ) {
         syncRegistration();
+      }
     }),
   ];
   syncRegistration();

@@ -50,8 +50,9 @@ export function watchNotifications(
       .addIds(Object.keys(notifications))
       .flatMap((id) => notifications[id] ?? [])
       .filter((notification) => notification.read_at === null);
-    if (newNotifications.length > 0 && !isFirstSync && shouldAnnounce())
+    if (newNotifications.length > 0 && !isFirstSync && shouldAnnounce()) {
       handlers.onSync(newNotifications);
+    }
   }
 
   async function subscribeToSources(): Promise<void> {
@@ -68,8 +69,9 @@ export function watchNotifications(
         handlers.onTap(push);
       }),
       services.push.onReceive((push) => {
-        if (acceptPush(receivedLog, push) && shouldAnnounce())
+        if (acceptPush(receivedLog, push) && shouldAnnounce()) {
           handlers.onPush(push);
+        }
       }),
       data.subscribe(() => reportSyncedNotifications(receivedLog))
     );

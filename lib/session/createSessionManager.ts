@@ -119,8 +119,9 @@ export function createSessionManager(services: AppServices): SessionManager {
 
   function launchStoredSession(): Promise<void> {
     return runExclusive(async () => {
-      if (!session)
+      if (!session) {
         await launchSession(() => appStorage.readValue(PROFILE_KEY));
+      }
     });
   }
 
@@ -185,8 +186,9 @@ export function createSessionManager(services: AppServices): SessionManager {
   runExclusive(() => deleteDemoFiles(services)).catch(logError);
   registerBackgroundHandlers(services, async () => {
     // A launch in the background has no user to press Retry.
-    if (store.getState().status === 'storage_error')
+    if (store.getState().status === 'storage_error') {
       await launchStoredSession();
+    }
     return runExclusive(async () => store.getState());
   });
 

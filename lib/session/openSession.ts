@@ -82,13 +82,15 @@ export async function openSession(
         if (
           state.today !== previousState.today ||
           state.company.timezone !== previousState.company.timezone
-        )
+        ) {
           serverSync.setRange(state, state.today);
+        }
       }),
       // Firestore has no connectivity monitor on React Native.
       deviceStatus.subscribe((status, previousStatus) => {
-        if (status.isConnected && !previousStatus.isConnected)
+        if (status.isConnected && !previousStatus.isConnected) {
           backend.resetConnection().catch(logError);
+        }
       })
     );
     return {

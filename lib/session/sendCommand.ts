@@ -29,8 +29,9 @@ export async function sendCommand<N extends CommandName>(
   name: N,
   input: CommandInput<N>
 ): Promise<CommandResponse<N>> {
-  if (!deviceStatus.getState().isConnected)
+  if (!deviceStatus.getState().isConnected) {
     return { ok: false, code: 'offline' };
+  }
   try {
     return await runWithTimeout(
       clock,

@@ -22,8 +22,9 @@ export function watchAccount(
   let profile = initialProfile;
 
   function compareProfile({ user, company }: Profile): void {
-    if (shallow(user, profile.user) && shallow(company, profile.company))
+    if (shallow(user, profile.user) && shallow(company, profile.company)) {
       return;
+    }
     profile = { user, company };
     if (!user.active) return handlers.onAccessEnd('deactivated');
 

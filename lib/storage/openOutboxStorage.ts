@@ -42,8 +42,9 @@ export async function openOutboxStorage(
   let isClosed = false;
 
   async function addEntry(record: OutboxRecord): Promise<void> {
-    if (isClosed)
+    if (isClosed) {
       throw new Error(`cannot add a ${record.kind} record to a closed outbox`);
+    }
     const now = clock.getNow().toISOString();
     const entry: OutboxEntry = {
       sequence: lastSequence + 1,

@@ -65,8 +65,9 @@ function listRecordChanges(
   if (
     record.kind === 'clock_out' &&
     documents.shifts[record.shift_id]?.clock_out
-  )
+  ) {
     return [];
+  }
 
   const changes = getRecordWrites(record).map((write) =>
     getWriteChanges(documents, write)
@@ -89,13 +90,15 @@ export function applyOutbox(
     for (const name of COLLECTION_NAMES) {
       const changedDocuments: CompanyDocument[] = changes[name] ?? [];
       if (changedDocuments.length === 0) continue;
-      if (documents[name] === serverDocuments[name])
+      if (documents[name] === serverDocuments[name]) {
         Object.assign(documents, { [name]: { ...serverDocuments[name] } });
+      }
       Object.assign(documents[name], indexById(changedDocuments));
     }
   }
 
-  for (const { record } of entries)
+  for (const { record } of entries) {
     listRecordChanges(documents, record, company).forEach(applyChanges);
+  }
   return documents;
 }

@@ -79,8 +79,9 @@ export async function openOutbox({
   /** A dependent can be refused just before the retry of `parent` takes effect. */
   async function retryDependents(parent: OutboxEntry): Promise<void> {
     for (const entry of getEntries('refused')) {
-      if (dependsOnEntry(entry, parent))
+      if (dependsOnEntry(entry, parent)) {
         await setEntryStatus(entry.sequence, 'pending');
+      }
     }
   }
 

@@ -60,8 +60,9 @@ export function startSupersededEntryCheck({
     );
     if (!changes) return;
     const documents = mergeDocuments(createDocumentMaps(), changes);
-    if (!isRecordReflected(documents, record))
+    if (!isRecordReflected(documents, record)) {
       await outbox.removeEntry(sequence);
+    }
   }
 
   return time.subscribe(({ now }) => {

@@ -17,8 +17,9 @@ export function subscribeWithRetry(
     failureCount += 1;
     cancelCurrent = clock.setTimer(() => {
       // A trigger sets the claims, so they can lag behind a role change.
-      if (error.kind === 'permission_denied')
+      if (error.kind === 'permission_denied') {
         backend.renewToken().catch(logError);
+      }
       cancelCurrent = subscribe(scheduleRetry);
     }, getBackoffDelayMs(failureCount));
   }

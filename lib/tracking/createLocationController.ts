@@ -40,8 +40,9 @@ export function createLocationController(
 
   async function startUpdates(): Promise<void> {
     // Android throws when its foreground service is started from the background.
-    if (updateState === 'running' || !deviceStatus.getState().isForeground)
+    if (updateState === 'running' || !deviceStatus.getState().isForeground) {
       return;
+    }
     updateState = 'unknown';
     await location.startUpdates({
       title: translator.t('clock.recordingNotice.title'),

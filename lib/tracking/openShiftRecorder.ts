@@ -143,8 +143,9 @@ export async function openShiftRecorder(
       ? !isRecordingCurrent(shift, recording)
       : syncedDate !== null;
     if (shift && isShiftOpen(shift) && !isObsolete) {
-      if (isBatchDue(recording, services.clock.getNow()))
+      if (isBatchDue(recording, services.clock.getNow())) {
         await enqueuePoints(recording);
+      }
       return;
     }
     await enqueuePoints(sampleLastFix(recording));
@@ -173,8 +174,9 @@ export async function openShiftRecorder(
     finishRecording: (shift) =>
       enqueuePoints(sampleLastFix(getRecording(shift))),
     async flushRecordings() {
-      for (const recording of Object.values(store.getState()))
+      for (const recording of Object.values(store.getState())) {
         await flushRecording(recording);
+      }
     },
   };
 }

@@ -61,8 +61,9 @@ export async function openShiftTracker(
   /** Returns the open shift when this phone is the one that records it. */
   function getTrackedShift(): Shift | null {
     const shift = getOpenShift();
-    if (!shift || isClosed || data.getState().user.role !== 'driver')
+    if (!shift || isClosed || data.getState().user.role !== 'driver') {
       return null;
+    }
     return isRecordingCurrent(shift, recorder.store.getState()[shift.id])
       ? shift
       : null;
@@ -126,8 +127,9 @@ export async function openShiftTracker(
       const shift = getTrackedShift();
       const { problem } = locationController.store.getState();
       // A restart can fail while the earlier registration still delivers fixes.
-      if (shift && (problem === null || problem === 'failed'))
+      if (shift && (problem === null || problem === 'failed')) {
         await recorder.recordFixes(shift, fixes);
+      }
     });
   }
 

@@ -23,18 +23,21 @@ export function createFileCleaner(
 
   async function deleteUploadFiles({ localUri }: Upload): Promise<void> {
     await videoStore.deleteTemporaryFiles(localUri);
-    if (!videoStore.storesFilesInPlace)
+    if (!videoStore.storesFilesInPlace) {
       await core.services.videoFiles.deleteFile(localUri);
+    }
   }
 
   /** Local data can be incomplete, so the server decides for a delivered video that is queued or absent. */
   async function isFileObsolete({ key, state }: Upload): Promise<boolean> {
     const { videos, syncedDate } = core.data.getState();
     const video = videos[key.video_id];
-    if (state.name === 'uploaded' || (video && video.state !== 'queued'))
+    if (state.name === 'uploaded' || (video && video.state !== 'queued')) {
       return true;
-    if (!syncedDate || getRecordStatus(core, key.video_id) !== 'delivered')
+    }
+    if (!syncedDate || getRecordStatus(core, key.video_id) !== 'delivered') {
       return false;
+    }
 
     const result = await sendCommand(core.services, 'completeVideoUpload', key);
     return result.ok || ['not_found', 'video_changed'].includes(result.code);
@@ -50,13 +53,17 @@ export function createFileCleaner(
       return;
     }
 
-    if (core.data.getState().videos[upload.key.video_id]?.state === 'uploaded')
+    if (
+      core.data.getState().videos[upload.key.video_id]?.state === 'uploaded'
+    ) {
       uploadStorage.applyEvent(upload.id, { type: 'confirmed' });
+    }
     await deleteUploadFiles(upload);
     // The entry stays until a later launch, whose cached data could otherwise
     // list the video as unsent and report its file as missing.
-    if (restoredUploads.has(upload.id) && !isListedAsUnsent)
+    if (restoredUploads.has(upload.id) && !isListedAsUnsent) {
       uploadStorage.removeUpload(upload.id);
+    }
   }
 
   function deleteObsoleteFiles(): void {
@@ -64,8 +71,9 @@ export function createFileCleaner(
     for (const upload of uploadStorage.getUploads().values()) {
       const isListedAsUnsent = unsentIds.includes(upload.id);
       const isNeeded = isListedAsUnsent && upload.state.name !== 'uploaded';
-      if (!isNeeded && !handledIds.has(upload.id))
+      if (!isNeeded && !handledIds.has(upload.id)) {
         cleanUpUpload(upload, isListedAsUnsent).catch(logError);
+      }
     }
   }
 

@@ -32,10 +32,12 @@ function getUploadStatus(
   if (video.state === 'uploaded' || state?.name === 'uploaded') return 'sent';
   if (getRecordStatus(core, video.id) === 'refused') return 'record_refused';
   if (state?.name === 'needs_user') return STATUSES_BY_ERROR[state.error];
-  if (state?.name === 'failed' && state.error === 'not-configured')
+  if (state?.name === 'failed' && state.error === 'not-configured') {
     return 'not_configured';
-  if (!core.services.deviceStatus.getState().isConnected)
+  }
+  if (!core.services.deviceStatus.getState().isConnected) {
     return 'waiting_for_signal';
+  }
   if (state?.name === 'uploading') return 'sending';
   return state?.name === 'failed' ? 'retrying' : 'waiting';
 }

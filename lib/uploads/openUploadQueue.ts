@@ -58,8 +58,9 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
   }
 
   async function reconcileUploads(): Promise<void> {
-    for (const video of getUnsentVideos(core))
+    for (const video of getUnsentVideos(core)) {
       await registerVideo(video).catch(logError);
+    }
     if (isClosed) return;
     sender.updateAttempts();
     cleaner.deleteObsoleteFiles();
@@ -105,8 +106,9 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
       videos.map(({ id }) => id)
     );
     const video = videos.find(({ id }) => id === recovery?.targetId);
-    if (video && recovery?.result.status === 'captured')
+    if (video && recovery?.result.status === 'captured') {
       await replaceFile(video, recovery.result.file);
+    }
   }
 
   async function discardVideo(video: Video): Promise<void> {
@@ -115,8 +117,9 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     await registerVideo(video);
     await outbox.enqueueRecord({ kind: 'video_discarded', video_id: video.id });
     for (const upload of uploadStorage.getUploads().values()) {
-      if (upload.key.video_id === video.id)
+      if (upload.key.video_id === video.id) {
         await cleaner.deleteUploadFiles(upload);
+      }
     }
   }
 
@@ -126,8 +129,9 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     data.subscribe(updateQueue),
     services.deviceStatus.subscribe((status, previousStatus) => {
       updateQueue();
-      if (status.isForeground && !previousStatus.isForeground)
+      if (status.isForeground && !previousStatus.isForeground) {
         recoverReplacement().catch(logError);
+      }
     }),
     uploadStorage.store.subscribe(updateQueue),
     startStatusPublisher(core, store, sender.progress),

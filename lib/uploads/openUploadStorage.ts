@@ -71,8 +71,9 @@ export async function openUploadStorage(
     );
   }
 
-  for (const { id } of storedUploads)
+  for (const { id } of storedUploads) {
     applyEvent(id, { type: 'interrupted', hasStoredNewParts: false });
+  }
 
   return { store, getUploads, saveUpload, applyEvent, removeUpload };
 }

@@ -86,8 +86,9 @@ export function startStatusPublisher(
     const unsentIds = items
       .filter(({ status }) => status !== 'sent' && status !== 'discarded')
       .map(({ video }) => video.id);
-    if (unsentIds.some((videoId) => !listedVideoIds.has(videoId)))
+    if (unsentIds.some((videoId) => !listedVideoIds.has(videoId))) {
       listedVideoIds = new Set(unsentIds);
+    }
     return items.filter(({ video }) => listedVideoIds.has(video.id));
   }
 
@@ -127,9 +128,11 @@ export function startStatusPublisher(
     cancelProgressTimer?.();
     const delayMs =
       publishedAtMs + PROGRESS_INTERVAL_MS - clock.getNow().getTime();
-    if (delayMs > 0)
+    if (delayMs > 0) {
       cancelProgressTimer = clock.setTimer(publishStatus, delayMs);
-    else publishStatus();
+    } else {
+      publishStatus();
+    }
   }
 
   /** Repeats unchanged content, unless it is the final status. */

@@ -54,9 +54,11 @@ export function startUploadAttempt(
   }
 
   function failAttempt(error: UploadErrorKind): void {
-    if (error === 'network' && !deviceStatus.getState().isConnected)
+    if (error === 'network' && !deviceStatus.getState().isConnected) {
       interruptAttempt();
-    else endAttempt({ type: 'failed', error, hasStoredNewParts });
+    } else {
+      endAttempt({ type: 'failed', error, hasStoredNewParts });
+    }
   }
 
   // Counting checks, not reading the clock, excludes time spent suspended. An

@@ -83,10 +83,12 @@ export function startUploadSender(
     }
 
     cancelRetryTimer?.();
-    if (nextDelayMs < Infinity)
+    if (nextDelayMs < Infinity) {
       cancelRetryTimer = clock.setTimer(startDueAttempts, nextDelayMs);
-    if (attempts.size === 0 || !isConnected)
+    }
+    if (attempts.size === 0 || !isConnected) {
       idleListeners.splice(0).forEach((listener) => listener());
+    }
   }
 
   function updateAttempts(): void {
@@ -105,8 +107,9 @@ export function startUploadSender(
   const unsubscribes = [
     deviceStatus.subscribe((status, previousStatus) => {
       if (status.isConnected && !previousStatus.isConnected) {
-        for (const uploadId of getUploads().keys())
+        for (const uploadId of getUploads().keys()) {
           applyEvent(uploadId, { type: 'reconnected' });
+        }
         // A request on the lost connection can take minutes to fail.
         if (!suspension.getState().isSuspending) restartAttempts();
       }

@@ -56,8 +56,9 @@ it('shows progress on the Lock Screen and ends as uploaded when the phone is loc
   );
 
   await runInAct(async () => {
-    for (const request of getPendingRequests().slice(0, 2))
+    for (const request of getPendingRequests().slice(0, 2)) {
       await request.completeTask();
+    }
     await app.phone.clock.advanceTime(PROGRESS_INTERVAL_MS);
     await waitForLockScreen('Cart 42 · Check In: Sending · 50%');
     await resumeUploader();

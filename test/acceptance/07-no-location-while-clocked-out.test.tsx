@@ -24,8 +24,9 @@ it('stores no points and reads no location during ten minutes of driving and a C
 
   location.calls = [];
   await pressByRole('button', 'Start Check In');
-  for (const name of ['Right cart', 'Unloaded', 'Cleaned', 'Plugged in'])
+  for (const name of ['Right cart', 'Unloaded', 'Cleaned', 'Plugged in']) {
     await pressByRole('checkbox', name);
+  }
   await pressByRole('button', 'Record video');
   await pressByRole('button', 'Submit Check In');
   await runInAct(() =>

@@ -24,8 +24,9 @@ async function sendPart(upload, partNumber, body) {
 
 async function storeObject(...bodies) {
   const upload = await createUpload();
-  for (const [index, body] of bodies.entries())
+  for (const [index, body] of bodies.entries()) {
     await sendPart(upload, index + 1, body);
+  }
   await storage.completeUpload(upload, await storage.listParts(upload));
   return upload;
 }

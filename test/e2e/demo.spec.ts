@@ -18,8 +18,9 @@ function recordServerRequests(page) {
   const urls = [];
 
   function recordUrl(source) {
-    if (!localPrefixes.some((prefix) => source.url().startsWith(prefix)))
+    if (!localPrefixes.some((prefix) => source.url().startsWith(prefix))) {
       urls.push(source.url());
+    }
   }
 
   page.on('request', recordUrl);

@@ -33,8 +33,9 @@ export async function signInBackend(
     company.getEmail(userId),
     TEST_PASSWORD
   );
-  if (!result.ok)
+  if (!result.ok) {
     throw new Error(`sign-in of ${userId} returned ${result.code}`);
+  }
   return connection.createBackend(result.userId);
 }
 

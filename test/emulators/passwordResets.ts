@@ -15,6 +15,7 @@ export async function completePasswordReset(resetLink) {
   const url = new URL(resetLink);
   url.searchParams.set('newPassword', TEST_PASSWORD);
   const response = await fetch(url);
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`password reset returned status ${response.status}`);
+  }
 }

@@ -27,15 +27,18 @@ export function createFakeVideoStore({
 
     async function uploadInSteps(localUri, key, onProgress, controls) {
       attempts.push({ localUri, key });
-      if (!(await videoFiles.resolveUri(localUri)))
+      if (!(await videoFiles.resolveUri(localUri))) {
         return { ok: false, error: 'missing-file' };
+      }
 
       const video = await database.get('videos', key.video_id);
       for (let step = 1; step <= STEP_COUNT; step++) {
-        if (stepDelayMs > 0)
+        if (stepDelayMs > 0) {
           await new Promise((resolve) => clock.setTimer(resolve, stepDelayMs));
-        if (failure || !video || controls.signal.aborted)
+        }
+        if (failure || !video || controls.signal.aborted) {
           return { ok: false, error: failure ?? 'network' };
+        }
         const sentBytes = (video.bytes * step) / STEP_COUNT;
         onProgress({ sentBytes, storedBytes: sentBytes });
       }

@@ -6,8 +6,9 @@ const FLUSH_ITERATION_COUNT = 10;
 
 /** Waits for pending promise chains and zero-delay timers. */
 export async function flushTasks() {
-  for (let index = 0; index < FLUSH_ITERATION_COUNT; index++)
+  for (let index = 0; index < FLUSH_ITERATION_COUNT; index++) {
     await setImmediate();
+  }
 }
 
 /** A clock that moves only in `advanceTime`. Zero-delay timers run by themselves. */

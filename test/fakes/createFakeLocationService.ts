@@ -22,8 +22,9 @@ export function createFakeLocationService() {
     },
     async requestPermission() {
       location.calls.push('requestPermission');
-      if (location.permission === 'undetermined')
+      if (location.permission === 'undetermined') {
         location.permission = location.promptAnswer;
+      }
     },
     async startUpdates() {
       location.calls.push('startUpdates');

@@ -29,8 +29,9 @@ export function createFakeVideoFiles() {
     listFiles: () => [...contentsByUri.keys()],
     async importFile(temporaryUri: string, localUri: string) {
       if (!contentsByUri.has(temporaryUri)) return false;
-      if (faults.isDiskFull)
+      if (faults.isDiskFull) {
         throw new Error(`ENOSPC: cannot write ${localUri}`);
+      }
       addFile(localUri, contentsByUri.get(temporaryUri));
       removeFile(temporaryUri);
       return true;

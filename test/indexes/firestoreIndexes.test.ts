@@ -30,8 +30,9 @@ function formatDifference(left, right) {
 it('declares every composite index that a query needs', () => {
   const missingJson = formatDifference(listRequiredIndexes(), indexes);
 
-  if (missingJson)
+  if (missingJson) {
     console.log(`Add to firestore.indexes.json:\n${missingJson}`);
+  }
   expect(missingJson).toBe('');
 });
 

@@ -75,8 +75,9 @@ describe.each([
       const fields = Object.fromEntries(
         Object.entries(record).filter(([name]) => name !== field)
       );
-      if (await getClient().canWrite(collection, fields, record.id))
+      if (await getClient().canWrite(collection, fields, record.id)) {
         optionalFields.push(field);
+      }
     }
 
     expect(optionalFields).toEqual([]);
@@ -88,8 +89,9 @@ describe.each([
 
     for (const field of Object.keys(record)) {
       const fields = { ...record, [field]: { nested: 1 } };
-      if (await getClient().canWrite(collection, fields, record.id))
+      if (await getClient().canWrite(collection, fields, record.id)) {
         untypedFields.push(field);
+      }
     }
 
     expect(untypedFields).toEqual([]);

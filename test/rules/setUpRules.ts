@@ -102,8 +102,9 @@ export function setUpRules() {
   }
 
   function getClient(callerId = 'driver-1') {
-    if (!clients.has(callerId))
+    if (!clients.has(callerId)) {
       clients.set(callerId, createClient(createContext(callerId).firestore()));
+    }
     return clients.get(callerId);
   }
 
@@ -111,8 +112,9 @@ export function setUpRules() {
     return environment.withSecurityRulesDisabled((context) => {
       const firestore = context.firestore();
       const batch = firestore.batch();
-      for (const document of documents)
+      for (const document of documents) {
         batch.set(firestore.collection(collection).doc(document.id), document);
+      }
       return batch.commit();
     });
   }
@@ -121,8 +123,9 @@ export function setUpRules() {
   async function listAllowedCallers(sendRequest) {
     const allowedCallers = [];
     for (const callerId of CALLERS) {
-      if (await sendRequest(getClient(callerId), callerId))
+      if (await sendRequest(getClient(callerId), callerId)) {
         allowedCallers.push(callerId);
+      }
     }
     return allowedCallers;
   }

@@ -29,11 +29,12 @@ export function addUpdateRules(backend, database) {
       database.runTransaction(async (transaction) => {
         for (const write of writes) {
           const { collection, id, fields } = write;
-          if (!(await isWriteAllowed(transaction, write)))
+          if (!(await isWriteAllowed(transaction, write))) {
             throw new BackendError(
               'permission_denied',
               `write to ${collection}/${id} was denied`
             );
+          }
           const stored = await transaction.get(collection, id);
           transaction.set(collection, { ...stored, ...fields });
         }

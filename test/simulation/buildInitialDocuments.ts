@@ -41,12 +41,13 @@ function buildCartStop(booking, cartId, type, driverId) {
     cart_id: cartId,
     type,
   });
-  if (stop.date < TODAY)
+  if (stop.date < TODAY) {
     return {
       ...stop,
       status: 'done',
       completed_at: `${stop.date}T15:00:00.000Z`,
     };
+  }
   return stop.date === TODAY
     ? { ...stop, status: 'assigned', driver_id: driverId, sequence: 1 }
     : stop;

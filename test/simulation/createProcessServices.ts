@@ -38,8 +38,9 @@ function createFileTransfer(phone, wrapRequest) {
   const { objectStorage } = phone.simulation.server;
 
   async function sendPart({ localUri, part }) {
-    if (!phone.services.videoFiles.readFile(localUri))
+    if (!phone.services.videoFiles.readFile(localUri)) {
       return { error: 'missing-file' };
+    }
     return sendWithFaults(phone.requestConditions, () =>
       objectStorage.putPart(part.url, part.bytes)
     ).then(

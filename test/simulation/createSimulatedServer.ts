@@ -49,8 +49,9 @@ export function createSimulatedServer({
     mutations.mutateTriggerServices?.(server) ?? server,
     (runTrigger) => {
       void deliverEvent(runTrigger);
-      if (chooser.chooseBoolean(DUPLICATE_TRIGGER_PROBABILITY))
+      if (chooser.chooseBoolean(DUPLICATE_TRIGGER_PROBABILITY)) {
         void deliverEvent(runTrigger);
+      }
     }
   );
   return server;

@@ -31,8 +31,9 @@ export async function createSimulation(timingSeed, mutations) {
     reportError(error) {
       if (
         !EXPECTED_ERROR_PATTERNS.some((pattern) => pattern.test(error.message))
-      )
+      ) {
         simulation.unexpectedErrors.push(error);
+      }
     },
   };
   const server = createSimulatedServer(simulation);

@@ -82,6 +82,7 @@ export function injectFault(phone, chooser, name) {
 
 export function clearFaults(phone) {
   phone.cancelStepCallbacks();
-  for (const setFault of Object.values(PERSISTENT_FAULTS))
+  for (const setFault of Object.values(PERSISTENT_FAULTS)) {
     setFault(phone, false);
+  }
 }

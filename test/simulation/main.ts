@@ -9,19 +9,21 @@ const PROGRESS_INTERVAL_DAYS = 500;
 const COUNTED_COLLECTIONS = ['inspections', 'shifts', 'points', 'alerts'];
 
 function parsePositiveInteger(name, text) {
-  if (!/^[1-9]\d{0,8}$/.test(text))
+  if (!/^[1-9]\d{0,8}$/.test(text)) {
     throw new Error(
       `--${name} must be an integer from 1 to 999999999, got "${text}"`
     );
+  }
   return Number(text);
 }
 
 function addDayTotals(totals, { database, faultCount }) {
   totals.days += 1;
   totals.faults += faultCount;
-  for (const collection of COUNTED_COLLECTIONS)
+  for (const collection of COUNTED_COLLECTIONS) {
     totals[collection] =
       (totals[collection] ?? 0) + database.listDocuments(collection).length;
+  }
 }
 
 async function runCommand() {
@@ -44,8 +46,9 @@ async function runCommand() {
     maxActionCount,
     onDayPassed(simulation) {
       addDayTotals(totals, simulation);
-      if (totals.days % PROGRESS_INTERVAL_DAYS === 0)
+      if (totals.days % PROGRESS_INTERVAL_DAYS === 0) {
         console.log(`${totals.days} days`);
+      }
     },
   });
   const durationS = Math.round(performance.now() / SECOND_MS);

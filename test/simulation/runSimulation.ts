@@ -32,9 +32,10 @@ export async function runSimulation({
     numRuns: dayCount,
     endOnFailure: !shouldShrink,
   });
-  if (failed)
+  if (failed) {
     throw new Error(
       `day ${numRuns} of seed ${seed} failed: ${errorInstance.message}`,
       { cause: errorInstance.cause }
     );
+  }
 }

@@ -46,10 +46,11 @@ export async function settleSimulation(simulation) {
   simulation.logEvent('settling');
   phones.forEach(clearFaults);
   await clock.advanceTime(ROUND_RUN_MS);
-  for (const phone of phones)
+  for (const phone of phones) {
     (phone.session?.outbox.retryRefused() ?? phone.signIn()).catch(
       simulation.reportError
     );
+  }
   await clock.advanceTime(ROUND_RUN_MS);
 
   for (let roundCount = 0; roundCount < MAX_ROUND_COUNT; roundCount++) {

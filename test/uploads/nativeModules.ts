@@ -80,8 +80,9 @@ jest.mock('expo-widgets', () => {
         mockSystem.activity?.isEnded === false ? [instance] : [],
       start(props, url, staleDate) {
         const { currentState } = require('react-native').AppState;
-        if (!mockSystem.areActivitiesEnabled || currentState !== 'active')
+        if (!mockSystem.areActivitiesEnabled || currentState !== 'active') {
           throw new Error('Live Activity request was refused');
+        }
         mockSystem.activity = { props, url, staleDate, isEnded: false };
       },
     }),

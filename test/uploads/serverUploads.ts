@@ -32,8 +32,9 @@ export function updateStoredVideo({ database }, fields) {
 /** Starts the upload and stores its first `partCount` parts. */
 export async function storeParts(context, partCount = Infinity) {
   const plan = await createVideoUpload(context, VIDEO_KEY);
-  for (const { url, bytes } of plan.missing_parts.slice(0, partCount))
+  for (const { url, bytes } of plan.missing_parts.slice(0, partCount)) {
     context.objectStorage.putPart(url, bytes);
+  }
   return getStoredUpload(context);
 }
 

@@ -24,18 +24,20 @@ declare module '@/dev/preview/types' {
 
 function requireSession(): Session {
   const state = window.cartside.sessionManager.store.getState();
-  if (state.status !== 'active')
+  if (state.status !== 'active') {
     throw new Error(`session status is ${state.status}, expected active`);
+  }
   return state.session;
 }
 
 async function driveToNextStop(): Promise<void> {
   const session = requireSession();
   const destination = findNextStop(session);
-  if (!destination)
+  if (!destination) {
     throw new Error(
       `user ${session.userId} has no assigned stop with coordinates`
     );
+  }
   await driveTruck(session, () => destination);
 }
 

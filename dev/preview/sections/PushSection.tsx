@@ -21,10 +21,12 @@ function PushList({ session }: { session: Session }): ReactNode {
   const unreadNotifications = Object.values(notifications).filter(
     (notification) => notification.read_at === null
   );
-  if (!user.notifications_enabled)
+  if (!user.notifications_enabled) {
     return <p>Notifications are off in Settings.</p>;
-  if (unreadNotifications.length === 0)
+  }
+  if (unreadNotifications.length === 0) {
     return <p>No pushes. Assign or publish a stop to send one.</p>;
+  }
 
   return unreadNotifications.slice(0, MAX_LISTED_COUNT).map((notification) => {
     const { title, body } = createStopPush(notification);
@@ -40,7 +42,8 @@ function PushList({ session }: { session: Session }): ReactNode {
 
 export function PushSection(): ReactNode {
   const state = useStore(window.cartside.sessionManager.store);
-  if (state.status !== 'active' || state.session.services.isDemo)
+  if (state.status !== 'active' || state.session.services.isDemo) {
     return <p>Sign in to receive pushes.</p>;
+  }
   return <PushList session={state.session} />;
 }

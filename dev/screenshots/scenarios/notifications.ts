@@ -34,12 +34,13 @@ async function sendNotifications(page: Page, count: number): Promise<void> {
             'notifications',
             'sample-notification-3'
           );
-          for (let index = 0; sample && index < copyCount; index++)
+          for (let index = 0; sample && index < copyCount; index++) {
             transaction.set('notifications', {
               ...sample,
               id: `copy-${index}`,
               read_at: null,
             });
+          }
         }
       ),
     count

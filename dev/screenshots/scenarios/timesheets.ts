@@ -21,8 +21,9 @@ async function openTimesheets(
   await page.getByRole('tab', { name: 'Team' }).tap();
   await page.getByRole('button', { name: /Timesheets/ }).tap();
   await page.getByRole('button', { name: 'Previous week' }).waitFor();
-  for (const name of buttonNames)
+  for (const name of buttonNames) {
     await page.getByRole('button', { name }).tap();
+  }
 }
 
 const ownerScenarios: ScreenshotScenario[] = [

@@ -164,11 +164,12 @@ export const scenarios: ScreenshotScenario[] = [
       await page.evaluate(
         async (documents) => {
           const state = window.cartside.sessionManager.store.getState();
-          if (state.status === 'active')
+          if (state.status === 'active') {
             await state.session.outbox.enqueueRecord({
               kind: 'inspection',
               ...documents,
             });
+          }
         },
         { inspection, video }
       );

@@ -82,8 +82,9 @@ export function createS3ObjectStorage({
     const body = await response.text();
     // CompleteMultipartUpload can report an error in the body of a 200 response.
     const errorCode = parseErrorCode(body);
-    if (response.status === HTTP_NOT_FOUND && errorCode !== 'NoSuchBucket')
+    if (response.status === HTTP_NOT_FOUND && errorCode !== 'NoSuchBucket') {
       return null;
+    }
     if (!response.ok || errorCode) {
       throw new Error(
         `S3 ${options.method} ${key} failed with status ${response.status} and code ${errorCode}`
@@ -94,10 +95,11 @@ export function createS3ObjectStorage({
 
   async function fetchBody(request: S3Request): Promise<string> {
     const response = await sendRequest(request);
-    if (!response)
+    if (!response) {
       throw new Error(
         `S3 ${request.method} ${request.key} failed with status 404`
       );
+    }
     return response.body;
   }
 

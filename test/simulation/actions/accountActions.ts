@@ -11,7 +11,8 @@ export function toggleNotifications(phone) {
 /** Confirms that the phone's pending videos are discarded. */
 export function signOut(phone) {
   const { removedFileUris } = phone.simulation;
-  for (const { video } of phone.getUploadItems())
+  for (const { video } of phone.getUploadItems()) {
     removedFileUris.add(video.local_uri);
+  }
   return phone.sessionManager.signOut();
 }

@@ -69,8 +69,9 @@ export async function submitInspection(phone, chooser) {
     tracker.getRecentPosition()
   );
   phone.logEvent(outcome, draft.id, draft.kind, draft.stop_id, draft.cart_id);
-  if (outcome === 'submitted')
+  if (outcome === 'submitted') {
     phone.submissions.push(data.getState().inspections[draft.id]);
+  }
 }
 
 export async function discardDraft(phone) {

@@ -4,8 +4,9 @@ import { sendCommand } from '@/lib/session/sendCommand';
 export async function sendLoggedCommand(phone, name, input) {
   const { services } = phone.session;
   let response = await sendCommand(services, name, input);
-  if (response.code === 'unreachable')
+  if (response.code === 'unreachable') {
     response = await sendCommand(services, name, input);
+  }
   phone.logEvent(name, input, response.code ?? 'ok');
   return response;
 }
