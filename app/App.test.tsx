@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildNotification } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 describe('tabs', () => {
   it.each([

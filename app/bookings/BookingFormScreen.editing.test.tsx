@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { cancelBooking } from '@/domain/commands/cancelBooking';
 import { saveBooking } from '@/domain/commands/saveBooking';
-import { enterText } from '@/test/bookingForm';
 import {
   buildActiveRental,
   buildBookedRental,
@@ -10,8 +9,9 @@ import {
 } from '@/test/builders/bookings';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { switchCaller } from '@/test/harness/createTestContext';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function openBooking(documents = buildBookedRental(), params = {}) {

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  bookCart,
-  enterText,
-  fillBookingForm,
-  fillGuestStep,
-} from '@/test/bookingForm';
 import { buildBooking, buildCart } from '@/test/builders';
 import { buildBookedRental } from '@/test/builders/bookings';
 import { pickDate, pickTime, pickValue } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import {
+  bookCart,
+  fillBookingForm,
+  fillGuestStep,
+} from '@/test/ui/bookingForm';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 function renderOwnerApp(documents) {
   return renderApp({ userId: 'owner-1', documents });

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { buildSearchTokens } from '@/domain/bookings/buildSearchTokens';
 import { SEARCH_DEBOUNCE_MS } from '@/hooks/useBookingSearch';
-import { enterText } from '@/test/bookingForm';
 import { buildBooking, buildCart } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 const BOOKINGS = [
   buildBooking(),

@@ -12,9 +12,9 @@ import {
   buildTruck,
 } from '@/test/builders';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
-import { pressByRole } from '@/test/pressByRole';
-import { runInAct } from '@/test/renderApp';
 import { openClockTab } from '@/test/ui/openClockTab';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { runInAct } from '@/test/ui/renderApp';
 
 function getInstantBefore(durationMs) {
   return new Date(Date.parse(NOW) - durationMs).toISOString();

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, buildAssignedStop, buildShift } from '@/test/builders';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
 import { openClockTab } from '@/test/ui/openClockTab';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 async function openShift(documents) {
   const app = await renderApp({ documents });

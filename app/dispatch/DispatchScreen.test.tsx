@@ -13,8 +13,8 @@ import {
 import { DRIVER_NAMES, TOWNS, buildBusyDay } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { switchCaller } from '@/test/harness/createTestContext';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 function renderDispatch(documents) {
   return renderApp({ userId: 'office-1', documents });

@@ -4,8 +4,8 @@ import { compareStopsBySequence } from '@/domain/stops/routeOrder';
 import { TODAY, buildAssignedStop, buildStop } from '@/test/builders';
 import { buildBusyDay } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 async function renderDriverRoute() {
   const documents = buildBusyDay(3);

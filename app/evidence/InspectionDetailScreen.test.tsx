@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { PLAYBACK_URL_LIFETIME_S } from '@/domain/commands/getPlaybackUrl';
 import { NOW, buildVideo } from '@/test/builders';
 import { buildDeliveredRental } from '@/test/builders/rentals';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderInspection(videoFields, options) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { NOW, buildInspection, buildTruck } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
+import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderTruckChecks() {

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { NOW, buildCart, buildStop } from '@/test/builders';
 import { buildBookedRental, buildNextBooking } from '@/test/builders/bookings';
 import { buildDeliveredRental } from '@/test/builders/rentals';
-import { pressByRole } from '@/test/pressByRole';
+import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderCart(documents, userId = 'office-1') {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/bookingForm';
 import { NOW, buildCart } from '@/test/builders';
 import { buildDeliveredRental } from '@/test/builders/rentals';
-import { pressByRole } from '@/test/pressByRole';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 /** Cart 42 is rented, 2 and 10 are at the yard, 51 has no position and 99 is retired. */

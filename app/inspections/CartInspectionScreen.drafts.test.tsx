@@ -8,10 +8,10 @@ import {
   pressCheckboxes,
   renderCheckIn,
   submitInspection,
-} from '@/test/inspectionActions';
-import { pressByRole } from '@/test/pressByRole';
-import { runInAct } from '@/test/renderApp';
-import { updateStop } from '@/test/routeActions';
+} from '@/test/ui/inspectionActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { runInAct } from '@/test/ui/renderApp';
+import { updateStop } from '@/test/ui/routeActions';
 
 jest.mock('@/lib/utils/logError');
 

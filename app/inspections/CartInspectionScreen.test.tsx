@@ -3,7 +3,6 @@ import { notificationAsync } from 'expo-haptics';
 import { screen } from '@testing-library/react-native';
 
 import { CART_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
-import { enterText } from '@/test/bookingForm';
 import {
   NOW,
   TODAY,
@@ -12,6 +11,7 @@ import {
   buildPickupStop,
   buildStop,
 } from '@/test/builders';
+import { enterText } from '@/test/ui/enterText';
 import {
   fillInspection,
   getSubmitButton,
@@ -19,9 +19,9 @@ import {
   pressCheckboxes,
   renderCheckIn,
   submitInspection,
-} from '@/test/inspectionActions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+} from '@/test/ui/inspectionActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

@@ -6,8 +6,8 @@ import {
   listDrafts,
   renderCheckIn,
   submitInspection,
-} from '@/test/inspectionActions';
-import { pressByRole } from '@/test/pressByRole';
+} from '@/test/ui/inspectionActions';
+import { pressByRole } from '@/test/ui/pressByRole';
 
 jest.mock('@/lib/utils/logError');
 

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { TRUCK_ITEM_LABELS } from '@/dev/browser/inspectionSteps';
-import { enterText } from '@/test/bookingForm';
 import { buildTruck } from '@/test/builders';
+import { enterText } from '@/test/ui/enterText';
 import {
   fillInspection,
   getSubmitButton,
   listDrafts,
   submitInspection,
-} from '@/test/inspectionActions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+} from '@/test/ui/inspectionActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const TWO_TRUCKS = [
   buildTruck(),

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { NOW, buildAssignedStop, buildNotification } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const documents = {
   stops: [buildAssignedStop()],

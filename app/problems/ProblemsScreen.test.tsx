@@ -13,8 +13,8 @@ import {
   buildLeftBehindDocuments,
 } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const DAMAGE = {
   ...INSPECTION_REFERENCES,

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/bookingForm';
 import { NOW, buildBooking, buildInspection } from '@/test/builders';
 import {
   buildDeliveredRental,
   buildLeftBehindRental,
 } from '@/test/builders/rentals';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderRental(documents = buildDeliveredRental(), userId = 'owner-1') {

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/bookingForm';
 import {
   TODAY,
   buildBooking,
   buildCart,
   buildPickupStop,
 } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderRentals(bookings, stops = []) {

@@ -3,8 +3,8 @@ import { Dimensions } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
 import { NOW, buildAssignedStop } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 function renderNarrowRoute(stop) {
   Dimensions.set({

@@ -9,9 +9,9 @@ import {
   buildShift,
   buildTruck,
 } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
-import { updateStop } from '@/test/routeActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { updateStop } from '@/test/ui/routeActions';
 
 const DONE_STOP = buildAssignedStop({ status: 'done', completed_at: NOW });
 

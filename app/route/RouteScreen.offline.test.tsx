@@ -8,8 +8,8 @@ import {
   ARRIVAL_RECORD,
   INSPECTION_RECORD,
   POINTS_RECORD,
-} from '@/test/outboxRecords';
-import { renderApp, runInAct } from '@/test/renderApp';
+} from '@/test/builders/outboxRecords';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 const BEFORE_MIDNIGHT = '2027-07-11T03:30:00.000Z';
 

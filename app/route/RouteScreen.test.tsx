@@ -2,10 +2,10 @@ import { screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time/durations';
 import { NOW, buildAssignedStop, buildStop } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
-import { swipeStop, updateStop } from '@/test/routeActions';
-import { buildRouteDocuments, buildSecondStop } from '@/test/routeDocuments';
+import { buildRouteDocuments, buildSecondStop } from '@/test/builders/route';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
+import { swipeStop, updateStop } from '@/test/ui/routeActions';
 
 function renderRoute(stops) {
   return renderApp({ documents: buildRouteDocuments(stops) });

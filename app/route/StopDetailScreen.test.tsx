@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { NOW, buildAssignedStop, buildStop } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
-import { buildRouteDocuments } from '@/test/routeDocuments';
+import { buildRouteDocuments } from '@/test/builders/route';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const ARRIVED_AT = '2027-07-10T13:38:00.000Z';
 const ARRIVED_STOP = buildAssignedStop({

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAssignedStop } from '@/test/builders';
-import { INSPECTION_RECORD } from '@/test/outboxRecords';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { INSPECTION_RECORD } from '@/test/builders/outboxRecords';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 async function renderUnsentCheckIn(fault) {
   const app = await renderApp({ documents: { stops: [buildAssignedStop()] } });

@@ -6,9 +6,9 @@ import {
   CLOCK_IN_RECORD,
   CLOCK_OUT_RECORD,
   INSPECTION_RECORD,
-} from '@/test/outboxRecords';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+} from '@/test/builders/outboxRecords';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 async function openSettings(options) {
   const app = await renderApp(options);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@/dev/logins';
 import { AUTH_TIMEOUT_MS } from '@/lib/session/authenticateUser';
-import { enterText } from '@/test/bookingForm';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 const DRIVER_EMAIL = 'driver-1@example.com';
 

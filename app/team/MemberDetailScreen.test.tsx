@@ -6,7 +6,7 @@ import {
   buildUser,
   buildVideo,
 } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
+import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 const OWNER = buildUser({

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop, buildUser } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 const OWNER = buildUser({

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText } from '@/test/bookingForm';
 import { buildShift } from '@/test/builders';
 import { pickDate, pickTime } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 async function openCorrection(clock_out = '2027-07-10T01:00:00.000Z') {
   const app = await renderApp({

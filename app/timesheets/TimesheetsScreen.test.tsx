@@ -3,8 +3,8 @@ import { parse } from 'papaparse';
 
 import { EMPTY_ODOMETER } from '@/domain/shifts/mileage';
 import { buildShift, buildUser } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const FRIDAY_SHIFT = buildShift({
   clock_in: '2027-07-09T12:00:00.000Z',

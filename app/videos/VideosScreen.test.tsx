@@ -5,9 +5,9 @@ import { UploadCard } from '@/components/videos/UploadCard';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { useUploadItems } from '@/hooks/useUploadItems';
 import { buildAssignedStop, buildTruck } from '@/test/builders';
-import { INSPECTION_RECORD } from '@/test/outboxRecords';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { INSPECTION_RECORD } from '@/test/builders/outboxRecords';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 import {
   buildNumberedVideo,
   buildUploadOptions,

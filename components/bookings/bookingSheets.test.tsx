@@ -7,10 +7,10 @@ import {
   buildBookedRental,
   buildNextBooking,
 } from '@/test/builders/bookings';
-import { createTestPhone } from '@/test/createTestPhone';
 import { FakeDateTimePicker, pickDate } from '@/test/fakes/FakeDateTimePicker';
-import { pressByRole } from '@/test/pressByRole';
-import { runInAct } from '@/test/renderApp';
+import { createTestPhone } from '@/test/harness/createTestPhone';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { runInAct } from '@/test/ui/renderApp';
 
 import { ReplaceCartSheet } from './ReplaceCartSheet';
 import { RescheduleStopSheet } from './RescheduleStopSheet';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildShift } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 async function clockInWith(locationFields) {
   const app = await renderApp({

@@ -9,8 +9,8 @@ import {
   buildNotification,
   buildUser,
 } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 const NOTIFICATION = buildNotification();
 const TITLE = 'New stop on your route';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTokenIssuingPush } from '@/test/builders/push';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const SWITCH_NAME = 'Notify me';
 const BANNER_TITLE = 'Notifications are blocked.';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { enterText } from '@/test/bookingForm';
 import { buildBooking, buildUser } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const GUIDE_TITLE = 'Set up your company';
 const OWNER = buildUser({ id: 'owner-1', role: 'owner' });

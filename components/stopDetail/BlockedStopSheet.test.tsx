@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
-import { enterText } from '@/test/bookingForm';
 import { buildAssignedStop } from '@/test/builders';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { enterText } from '@/test/ui/enterText';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 async function openSheet() {
   const app = await renderApp({ documents: { stops: [buildAssignedStop()] } });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { bookCart } from '@/test/bookingForm';
-import { createTestPhone } from '@/test/createTestPhone';
-import { fillInspection, submitInspection } from '@/test/inspectionActions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { createTestPhone } from '@/test/harness/createTestPhone';
+import { bookCart } from '@/test/ui/bookingForm';
+import { fillInspection, submitInspection } from '@/test/ui/inspectionActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 import { DEMO_TRANSFER_MS } from './createDemoVideoStorage';
 

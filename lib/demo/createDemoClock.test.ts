@@ -1,7 +1,7 @@
 import { NOW } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { createFakeClock, flushTasks } from '@/test/fakes/createFakeClock';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 import { createDemoClock } from './createDemoClock';
 

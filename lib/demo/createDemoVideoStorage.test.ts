@@ -1,9 +1,9 @@
 import { captureVideoFile } from '@/lib/inspections/captureVideoFile';
 import { sendCommand } from '@/lib/session/sendCommand';
 import { buildVideo } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { FAKE_DOCUMENT_DIRECTORY } from '@/test/fakes/createFakeVideoFiles';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 import { SAMPLE_VIDEO_URI } from '@/test/harness/createTestServer';
 
 import { DEMO_TRANSFER_MS } from './createDemoVideoStorage';

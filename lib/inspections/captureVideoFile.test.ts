@@ -1,5 +1,5 @@
 import { NOW } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 import { captureVideoFile, recoverCapture } from './captureVideoFile';
 

@@ -1,6 +1,6 @@
 import { createBlankDraft } from '@/domain/inspections/drafts';
 import { buildAssignedStop, buildInspection } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 jest.mock('@/lib/utils/logError');
 

@@ -3,9 +3,9 @@ import { assignStops } from '@/domain/commands/assignStops';
 import { PERSIST_DELAY_MS } from '@/lib/sync/startSnapshotPersistence';
 import { buildStop } from '@/test/builders';
 import { createTokenIssuingPush, getStoredToken } from '@/test/builders/push';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { switchCaller } from '@/test/harness/createTestContext';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 import { signInUser } from '@/test/harness/signInUser';
 
 import { TOKEN_TIMEOUT_MS } from './startPushRegistration';

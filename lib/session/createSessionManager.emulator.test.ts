@@ -10,10 +10,10 @@ import {
   buildNotification,
   buildVideo,
 } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { waitForValue } from '@/test/emulators/waitForValue';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 let company;
 let phone;

@@ -1,9 +1,9 @@
 import { TEST_PASSWORD } from '@/dev/logins';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
-import { createTestPhone } from '@/test/createTestPhone';
+import { ARRIVAL_RECORD } from '@/test/builders/outboxRecords';
 import { flushTasks } from '@/test/fakes/createFakeClock';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 import { signInUser } from '@/test/harness/signInUser';
-import { ARRIVAL_RECORD } from '@/test/outboxRecords';
 
 jest.mock('@/lib/utils/logError');
 

@@ -1,15 +1,15 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { buildAssignedStop, buildPickupStop } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
-import {
-  clockOutPhone,
-  createClockedInPhone,
-} from '@/test/harness/createClockedInPhone';
 import {
   ARRIVAL_RECORD,
   INSPECTION_RECORD,
   buildSettingsRecord,
-} from '@/test/outboxRecords';
+} from '@/test/builders/outboxRecords';
+import {
+  clockOutPhone,
+  createClockedInPhone,
+} from '@/test/harness/createClockedInPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 jest.mock('@/lib/utils/logError');
 

@@ -7,14 +7,14 @@ import {
   buildBooking,
   buildPickupStop,
 } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
-import { createTestServer } from '@/test/harness/createTestServer';
 import {
   CLOCK_IN_RECORD,
   CLOCK_OUT_RECORD,
   INSPECTION_RECORD,
   buildSettingsRecord,
-} from '@/test/outboxRecords';
+} from '@/test/builders/outboxRecords';
+import { createTestPhone } from '@/test/harness/createTestPhone';
+import { createTestServer } from '@/test/harness/createTestServer';
 
 const ROUTE_DOCUMENTS = { stops: [buildAssignedStop(), buildPickupStop()] };
 

@@ -4,7 +4,7 @@ import {
   CLOCK_OUT_RECORD,
   INSPECTION_RECORD,
   POINTS_RECORD,
-} from '@/test/outboxRecords';
+} from '@/test/builders/outboxRecords';
 
 import { groupPendingEntries, groupRefusedEntries } from './groupUnsentEntries';
 

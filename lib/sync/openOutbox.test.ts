@@ -4,8 +4,6 @@ import { HOUR_MS } from '@/domain/time/durations';
 import { BackendError } from '@/lib/services/backend';
 import { createVersionedStorage } from '@/lib/storage/createVersionedStorage';
 import { buildShift } from '@/test/builders';
-import { createFakeClock, flushTasks } from '@/test/fakes/createFakeClock';
-import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 import {
   ARRIVAL_RECORD,
   CLOCK_IN_RECORD,
@@ -13,7 +11,9 @@ import {
   INSPECTION_RECORD,
   POINTS_RECORD,
   buildSettingsRecord,
-} from '@/test/outboxRecords';
+} from '@/test/builders/outboxRecords';
+import { createFakeClock, flushTasks } from '@/test/fakes/createFakeClock';
+import { createFakeStorage } from '@/test/fakes/createFakeStorage';
 
 import { openOutbox } from './openOutbox';
 import { SEND_TIMEOUT_MS } from './sendRecord';

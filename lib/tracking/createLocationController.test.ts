@@ -1,7 +1,6 @@
 import { closeUserOpenShifts } from '@/domain/shifts/closeUserOpenShifts';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { buildShift, buildUser } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { buildDrive, buildFix, driveTrack } from '@/test/gps/tracks';
 import {
@@ -9,6 +8,7 @@ import {
   createClockedInPhone,
   listStoredPoints,
 } from '@/test/harness/createClockedInPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 function configureLocation(fields) {
   return {

@@ -1,13 +1,13 @@
 import { findOpenShift } from '@/domain/shifts/shiftTimes';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { buildFix, driveTrack } from '@/test/gps/tracks';
 import {
   clockOutPhone,
   createClockedInPhone,
 } from '@/test/harness/createClockedInPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 function getOpenShift(phone) {
   return findOpenShift(phone.getData().shifts, 'driver-1');

@@ -1,7 +1,6 @@
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { buildDrive, buildParkedFixes, driveTrack } from '@/test/gps/tracks';
 import {
@@ -9,6 +8,7 @@ import {
   createClockedInPhone,
   listStoredPoints,
 } from '@/test/harness/createClockedInPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 const DRIVE = buildDrive({ miles: 2 });
 const FIRST_MILE = DRIVE.slice(0, 25);

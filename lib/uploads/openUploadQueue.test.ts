@@ -1,10 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { captureVideoFile } from '@/lib/inspections/captureVideoFile';
 import { buildAssignedStop } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
+import { INSPECTION_RECORD } from '@/test/builders/outboxRecords';
 import { flushTasks } from '@/test/fakes/createFakeClock';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 import { signInUser } from '@/test/harness/signInUser';
-import { INSPECTION_RECORD } from '@/test/outboxRecords';
 import {
   buildNumberedVideo,
   buildUploadOptions,

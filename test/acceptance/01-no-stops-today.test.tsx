@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '@/dev/logins';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 it('shows "No stops today" when a driver with no stops signs in on a fresh install', async () => {
   const company = await createEmulatorCompany();

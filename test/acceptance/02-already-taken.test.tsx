@@ -4,9 +4,9 @@ import { buildStop } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { signInBackend } from '@/test/emulators/createEmulatorConnection';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
-import { fireSwipeAction } from '@/test/routeActions';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { fireSwipeAction } from '@/test/ui/routeActions';
 
 it('shows "Already taken" to the second driver, and the stop belongs to the first', async () => {
   const company = await createEmulatorCompany({ stops: [buildStop()] });

@@ -6,7 +6,7 @@ import {
   getSubmitButton,
   pressCheckboxes,
   renderCheckIn,
-} from '@/test/inspectionActions';
+} from '@/test/ui/inspectionActions';
 
 it.each(CART_ITEM_LABELS)(
   'disables Submit until "%s" is checked',

@@ -8,8 +8,8 @@ import {
   fillInspection,
   renderCheckIn,
   submitInspection,
-} from '@/test/inspectionActions';
-import { runInAct } from '@/test/renderApp';
+} from '@/test/ui/inspectionActions';
+import { runInAct } from '@/test/ui/renderApp';
 
 let company;
 let app;

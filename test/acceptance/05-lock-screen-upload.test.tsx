@@ -8,7 +8,7 @@ import { buildVideo } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { waitForValue } from '@/test/emulators/waitForValue';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 import { hashStoredVideo } from '@/test/uploads/createBucketServer';
 import { createDeviceServices } from '@/test/uploads/createDeviceServices';
 import {

@@ -4,8 +4,8 @@ import { buildAssignedStop } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 it('stores no points and reads no location during ten minutes of driving and a Check In while clocked out', async () => {
   const company = await createEmulatorCompany({ stops: [buildAssignedStop()] });

@@ -5,8 +5,8 @@ import { buildAssignedStop, buildCompany } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { buildFix, driveTrack } from '@/test/gps/tracks';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp, runInAct } from '@/test/renderApp';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 it('shows an arrival time when a clocked-in driver comes within 150 m of a stop', async () => {
   const company = await createEmulatorCompany({ stops: [buildAssignedStop()] });

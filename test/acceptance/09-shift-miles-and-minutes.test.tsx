@@ -5,9 +5,9 @@ import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { waitForValue } from '@/test/emulators/waitForValue';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
-import { pressByRole } from '@/test/pressByRole';
-import { runInAct } from '@/test/renderApp';
 import { openClockTab } from '@/test/ui/openClockTab';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { runInAct } from '@/test/ui/renderApp';
 
 it('shows 2.0 miles and the correct minutes after a shift with a 2-mile path', async () => {
   const company = await createEmulatorCompany();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { bookCart } from '@/test/bookingForm';
 import { buildBookedRental } from '@/test/builders/bookings';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
-import { renderApp } from '@/test/renderApp';
+import { bookCart } from '@/test/ui/bookingForm';
+import { renderApp } from '@/test/ui/renderApp';
 
 it('names the cart when an owner books it on dates that are taken', async () => {
   const company = await createEmulatorCompany(buildBookedRental());

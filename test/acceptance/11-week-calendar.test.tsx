@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { addCalendarDays, getWeekStart } from '@/domain/time/calendarDates';
 import { formatCalendarDate } from '@/domain/time/formatDates';
-import { bookCart } from '@/test/bookingForm';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { bookCart } from '@/test/ui/bookingForm';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 function findChip(date) {
   return screen.findByLabelText(

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_COMPANY_ID } from '@/lib/demo/sample/sampleIds';
-import { bookCart } from '@/test/bookingForm';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { bookCart } from '@/test/ui/bookingForm';
+import { pressByRole } from '@/test/ui/pressByRole';
+import { renderApp } from '@/test/ui/renderApp';
 
 const GUEST_NAME = 'Nina Calloway';
 

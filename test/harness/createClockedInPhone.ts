@@ -1,5 +1,6 @@
-import { createTestPhone } from '@/test/createTestPhone';
 import { flushTasks } from '@/test/fakes/createFakeClock';
+
+import { createTestPhone } from './createTestPhone';
 
 /** Takes the options of `createTestPhone`, and clocks the driver in. */
 export async function createClockedInPhone(options = {}) {

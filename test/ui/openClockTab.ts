@@ -1,5 +1,5 @@
-import { pressByRole } from '@/test/pressByRole';
-import { renderApp } from '@/test/renderApp';
+import { pressByRole } from './pressByRole';
+import { renderApp } from './renderApp';
 
 /** Takes the options of `renderApp`, and opens Time Clock. */
 export async function openClockTab(options = {}) {

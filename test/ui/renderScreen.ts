@@ -1,4 +1,4 @@
-import { renderApp } from '@/test/renderApp';
+import { renderApp } from './renderApp';
 
 /** Renders the app as `owner-1`, unless `options` name another user, and opens a screen. */
 export async function renderScreen(name, params, options = {}) {

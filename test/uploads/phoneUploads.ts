@@ -1,5 +1,5 @@
 import { buildVideo } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 /** Returns the `number`th video of the day. A lower number is older. */
 export function buildNumberedVideo(number, fields = {}) {

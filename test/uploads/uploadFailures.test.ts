@@ -6,10 +6,10 @@ import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 import { createDeviceVideoStore } from '@/lib/device/createDeviceVideoStore';
 import { createVideoFiles } from '@/lib/device/createVideoFiles';
 import { buildVideo } from '@/test/builders';
-import { createTestPhone } from '@/test/createTestPhone';
 import { waitForValue } from '@/test/emulators/waitForValue';
 import { fileSystem } from '@/test/fakes/nodeFileSystem';
 import { systemUploader } from '@/test/fakes/nodeUploadTask';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 import { createBucketServer, hashStoredVideo } from './createBucketServer';
 import {

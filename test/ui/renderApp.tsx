@@ -3,11 +3,10 @@ import { act, render } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { StandInFleetMap } from '@/dev/standIns/StandInFleetMap';
-
-import { createTestPhone } from './createTestPhone';
-import { FakeDateTimePicker } from './fakes/FakeDateTimePicker';
-import { FakeVideoPlayer } from './fakes/FakeVideoPlayer';
-import { flushTasks } from './fakes/createFakeClock';
+import { FakeDateTimePicker } from '@/test/fakes/FakeDateTimePicker';
+import { FakeVideoPlayer } from '@/test/fakes/FakeVideoPlayer';
+import { flushTasks } from '@/test/fakes/createFakeClock';
+import { createTestPhone } from '@/test/harness/createTestPhone';
 
 const views = {
   DateTimePicker: FakeDateTimePicker,

@@ -1,14 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 
-import { pickDate } from './fakes/FakeDateTimePicker';
+import { enterText } from './enterText';
 import { pressByRole } from './pressByRole';
-import { runInAct } from './renderApp';
-
-export async function enterText(label, text) {
-  await runInAct(() =>
-    fireEvent.changeText(screen.getByLabelText(label), text)
-  );
-}
 
 /** Opens the form from the Bookings tab and completes its first step. */
 export async function fillGuestStep({

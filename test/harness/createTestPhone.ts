@@ -1,9 +1,9 @@
 import { subscribeToTriggerEvents } from '@/lib/demo/subscribeToTriggerEvents';
 import { createSessionManager } from '@/lib/session/createSessionManager';
-import { createTestServer } from '@/test/harness/createTestServer';
+import { createFakeClock, flushTasks } from '@/test/fakes/createFakeClock';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
 
-import { createFakeClock, flushTasks } from './fakes/createFakeClock';
-import { createFakeServices } from './fakes/createFakeServices';
+import { createTestServer } from './createTestServer';
 
 function startTestServer(documents, now) {
   const server = createTestServer(documents, createFakeClock(now));

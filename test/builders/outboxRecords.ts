@@ -5,7 +5,7 @@ import {
   buildShift,
   buildStopEvent,
   buildVideo,
-} from '@/test/builders';
+} from './index';
 
 export const INSPECTION_RECORD = {
   kind: 'inspection',

@@ -1,4 +1,4 @@
-import { buildAssignedStop, buildBooking, buildCart } from '@/test/builders';
+import { buildAssignedStop, buildBooking, buildCart } from './index';
 
 /** The driver's second stop today: picking up cart 17 at 88 Heron Point Drive. */
 export function buildSecondStop(fields = {}) {

@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { runInAct } from './renderApp';
+
+export async function enterText(label, text) {
+  await runInAct(() =>
+    fireEvent.changeText(screen.getByLabelText(label), text)
+  );
+}
