@@ -22,6 +22,11 @@ const sharedOptions = {
   modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/functions/dist/'],
 };
 
+const emulatorOptions = {
+  setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/corruptFrameRetry.ts'],
+};
+
 /** Creates a project without the React Native preset, which is slow to load. */
 function createNodeProject(options) {
   return {
@@ -43,7 +48,12 @@ function createNodeProject(options) {
 }
 
 function createNativeProject(preset, options) {
-  const { setupFiles = [], moduleNameMapper, ...otherOptions } = options;
+  const {
+    setupFiles = [],
+    setupFilesAfterEnv = [],
+    moduleNameMapper,
+    ...otherOptions
+  } = options;
   return {
     ...sharedOptions,
     preset: `jest-expo/${preset.haste.defaultPlatform}`,
@@ -64,7 +74,10 @@ function createNativeProject(preset, options) {
       ...moduleNameMapper,
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', ...setupFiles],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/reactNative.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/reactNative.ts',
+      ...setupFilesAfterEnv,
+    ],
     ...otherOptions,
   };
 }
@@ -79,7 +92,7 @@ function createScreenProject(preset) {
 
 function createAcceptanceProject(preset, options) {
   return createNativeProject(preset, {
-    setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+    ...emulatorOptions,
     moduleNameMapper: {
       // firebase-admin would get the browser build, which is an ES module.
       '^uuid$': require.resolve('uuid'),
@@ -115,7 +128,7 @@ module.exports = {
     createNodeProject({
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/rules/**/*.test.ts', '**/*.emulator.test.ts'],
-      setupFiles: ['<rootDir>/test/setup/emulators.ts'],
+      ...emulatorOptions,
     }),
     createAcceptanceProject(iosPreset, {
       displayName: 'acceptance',
