@@ -18,6 +18,38 @@ describe('samplePoints', () => {
     expect(samplePoints(fixes)).toEqual([fixes[0], fixes[2], fixes[4]]);
   });
 
+  it('keeps the corner of a turn between two samples', () => {
+    const fixes = [
+      buildFix(),
+      buildFix({ elapsedS: 5, northM: 40 }),
+      buildFix({ elapsedS: 10, northM: 80 }),
+      buildFix({ elapsedS: 15, northM: 80, eastM: 40 }),
+      buildFix({ elapsedS: 20, northM: 80, eastM: 80 }),
+    ];
+
+    expect(samplePoints(fixes)).toEqual([fixes[0], fixes[2], fixes[4]]);
+  });
+
+  it('does not take an inaccurate fix for a turn', () => {
+    const fixes = [
+      buildFix(),
+      buildFix({ elapsedS: 5, eastM: 80, accuracyM: 51 }),
+      buildFix({ elapsedS: 10, northM: 120 }),
+    ];
+
+    expect(samplePoints(fixes)).toEqual([fixes[0], fixes[2]]);
+  });
+
+  it('does not take an outlier for a turn while parked', () => {
+    const fixes = [
+      buildFix(),
+      buildFix({ elapsedS: 15, eastM: 80 }),
+      buildFix({ elapsedS: 30 }),
+    ];
+
+    expect(samplePoints(fixes)).toEqual([fixes[0], fixes[2]]);
+  });
+
   it('keeps the last fix', () => {
     const fixes = buildParkedFixes(10);
 

@@ -8,6 +8,7 @@ const SAMPLE_DISTANCE_M = 100;
 const MAX_ACCURACY_M = 50;
 const MAX_SPEED_MPH = 80;
 const MIN_STEP_M = 30;
+const MIN_TURN_DETOUR_M = 5;
 
 export const EMPTY_ODOMETER: Odometer = {
   distance_m: 0,
@@ -56,18 +57,59 @@ export function isSampleDue(
   );
 }
 
-/** Keeps a point every 30 s or 100 m, whichever comes first, and the last point. */
+/**
+ * Returns the one of `fixes` that adds the most to the straight line between
+ * `from` and `to`, or null when none adds more than `MIN_TURN_DETOUR_M`.
+ */
+function findTurn(
+  from: LocationPoint,
+  to: LocationPoint,
+  fixes: readonly LocationPoint[]
+): LocationPoint | null {
+  const straightM = getDistanceM(from, to);
+  let turn: LocationPoint | null = null;
+  let longestPathM = straightM + MIN_TURN_DETOUR_M;
+  for (const fix of fixes) {
+    const stepM = getDistanceM(from, fix);
+    const pathM = stepM + getDistanceM(fix, to);
+    const isCountable = fix.accuracy_m <= MAX_ACCURACY_M && stepM >= MIN_STEP_M;
+    // While the phone is parked, the longest path runs through the worst outlier.
+    const isMoving = straightM >= MIN_STEP_M + fix.accuracy_m;
+    if (isCountable && isMoving && pathM > longestPathM) {
+      turn = fix;
+      longestPathM = pathM;
+    }
+  }
+  return turn;
+}
+
+/** Returns the last of `unsampledFixes`, preceded by their turn if they have one. */
+export function selectSamples(
+  lastSample: LocationPoint | null,
+  unsampledFixes: readonly LocationPoint[]
+): LocationPoint[] {
+  const lastFix = unsampledFixes.at(-1);
+  if (!lastFix) return [];
+  const turn = lastSample && findTurn(lastSample, lastFix, unsampledFixes);
+  return turn ? [turn, lastFix] : [lastFix];
+}
+
+/**
+ * Keeps a point every 30 s or 100 m, whichever comes first, and the last point.
+ * A turn between two of those is kept too, so that the sum does not cut corners.
+ */
 export function samplePoints(
   points: readonly LocationPoint[]
 ): LocationPoint[] {
   const samples: LocationPoint[] = [];
   const sortedPoints = sortPoints(points);
+  let unsampledFixes: LocationPoint[] = [];
   for (const point of sortedPoints) {
-    if (
-      isSampleDue(samples.at(-1) ?? null, point) ||
-      point === sortedPoints.at(-1)
-    ) {
-      samples.push(point);
+    const lastSample = samples.at(-1) ?? null;
+    unsampledFixes.push(point);
+    if (isSampleDue(lastSample, point) || point === sortedPoints.at(-1)) {
+      samples.push(...selectSamples(lastSample, unsampledFixes));
+      unsampledFixes = [];
     }
   }
   return samples;

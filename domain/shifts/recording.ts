@@ -4,7 +4,12 @@ import type { Instant } from '@/domain/time/types';
 import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 
 import { type Departures, MAX_POSITION_ACCURACY_M } from './arrival';
-import { EMPTY_ODOMETER, advanceOdometer, isSampleDue } from './mileage';
+import {
+  EMPTY_ODOMETER,
+  advanceOdometer,
+  isSampleDue,
+  selectSamples,
+} from './mileage';
 import { findNextTakeover } from './takeovers';
 import type { LocationPoint, Odometer, Shift } from './types';
 
@@ -19,6 +24,8 @@ export interface Recording {
   odometer: Odometer;
   lastFix: LocationPoint | null;
   lastSample: LocationPoint | null;
+  /** The fixes after `lastSample`, which span less than 30 s. */
+  unsampledFixes: LocationPoint[];
   /** Samples that are not in the outbox yet. */
   pendingPoints: LocationPoint[];
   departures: Departures;
@@ -35,6 +42,7 @@ export function createRecording(
     odometer,
     lastFix: null,
     lastSample: null,
+    unsampledFixes: [],
     pendingPoints: [],
     departures: {},
   };
@@ -51,23 +59,27 @@ export function isRecordingCurrent(
   );
 }
 
-/** Keeps the last fix as a sample, unless it already is one. */
+/** Samples the last fix and any turn before it, unless it already is a sample. */
 export function sampleLastFix(recording: Recording): Recording {
-  const { lastFix, lastSample, odometer, pendingPoints } = recording;
-  if (!lastFix || lastFix.recorded_at === lastSample?.recorded_at) {
-    return recording;
-  }
+  const { lastFix, lastSample, unsampledFixes, odometer } = recording;
+  const samples = selectSamples(lastSample, unsampledFixes);
+  if (samples.length === 0) return recording;
   return {
     ...recording,
-    odometer: advanceOdometer(odometer, lastFix),
+    odometer: samples.reduce(advanceOdometer, odometer),
     lastSample: lastFix,
-    pendingPoints: [...pendingPoints, lastFix],
+    unsampledFixes: [],
+    pendingPoints: [...recording.pendingPoints, ...samples],
   };
 }
 
 /** The incremental form of `samplePoints`. `fix` must be later than `recording.lastFix`. */
 export function addFix(recording: Recording, fix: LocationPoint): Recording {
-  const recordingWithFix = { ...recording, lastFix: fix };
+  const recordingWithFix = {
+    ...recording,
+    lastFix: fix,
+    unsampledFixes: [...recording.unsampledFixes, fix],
+  };
   return isSampleDue(recording.lastSample, fix)
     ? sampleLastFix(recordingWithFix)
     : recordingWithFix;

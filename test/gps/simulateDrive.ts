@@ -13,6 +13,7 @@ const ERROR_CORRELATION = 0.95;
 
 /** Each road has bends of `bendRadiusM`, and ends in a right-angle turn. */
 export const ROAD_PROFILES = {
+  suburb: { speedMph: 25, meanLengthM: 600, bendRadiusM: 400 },
   town: { speedMph: 30, meanLengthM: 1500, bendRadiusM: 400 },
   country: { speedMph: 50, meanLengthM: 5000, bendRadiusM: 350 },
   highway: { speedMph: 75, meanLengthM: 20_000, bendRadiusM: 1200 },
