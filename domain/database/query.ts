@@ -1,6 +1,6 @@
 import type { CollectionName, Documents } from './collections';
 
-export type FieldValue = string | number | boolean | null;
+type FieldValue = string | number | boolean | null;
 
 export type QueryFilter<Field extends string = string> =
   | readonly [Field, '==', FieldValue]

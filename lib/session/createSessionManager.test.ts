@@ -4,18 +4,12 @@ import { ARRIVAL_RECORD } from '@/test/builders/outboxRecords';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { createTestPhone } from '@/test/harness/createTestPhone';
 import { signInUser } from '@/test/harness/signInUser';
+import { updateDocument } from '@/test/harness/updateDocument';
 
 jest.mock('@/lib/utils/logError');
 
 function getSessionState(phone) {
   return phone.sessionManager.store.getState();
-}
-
-async function updateDriver(phone, fields) {
-  await phone.database.runTransaction(async (transaction) =>
-    transaction.update('users', 'driver-1', fields)
-  );
-  await flushTasks();
 }
 
 describe('sign-in', () => {
@@ -49,7 +43,7 @@ describe('sign-in', () => {
 
   it('returns deactivated for an inactive user', async () => {
     const phone = await createTestPhone({ userId: null });
-    await updateDriver(phone, { active: false });
+    await updateDocument(phone, 'users', 'driver-1', { active: false });
 
     expect(await signInUser(phone, 'driver-1')).toEqual({
       ok: false,
@@ -77,7 +71,7 @@ describe('account changes', () => {
   it('signs a deactivated user out', async () => {
     const phone = await createTestPhone();
 
-    await updateDriver(phone, { active: false });
+    await updateDocument(phone, 'users', 'driver-1', { active: false });
 
     expect(getSessionState(phone)).toEqual({
       status: 'signed_out',
@@ -100,7 +94,7 @@ describe('account changes', () => {
   it("syncs the new role's data after a role change", async () => {
     const phone = await createTestPhone();
 
-    await updateDriver(phone, { role: 'office' });
+    await updateDocument(phone, 'users', 'driver-1', { role: 'office' });
 
     expect(phone.getData().users).toHaveProperty('owner-1');
   });

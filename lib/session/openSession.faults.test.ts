@@ -10,6 +10,7 @@ import {
   createClockedInPhone,
 } from '@/test/harness/createClockedInPhone';
 import { createTestPhone } from '@/test/harness/createTestPhone';
+import { updateDocument } from '@/test/harness/updateDocument';
 
 jest.mock('@/lib/utils/logError');
 
@@ -47,12 +48,6 @@ async function createPhoneWithStalledListeners() {
 async function deliverRecord(phone, record) {
   await phone.session.outbox.enqueueRecord(record);
   await phone.clock.advanceTime(SECOND_MS);
-}
-
-function updateDocument({ database }, collection, id, fields) {
-  return database.runTransaction(async (transaction) =>
-    transaction.update(collection, id, fields)
-  );
 }
 
 describe('a delivered record that no listener has reported', () => {

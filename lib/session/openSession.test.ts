@@ -15,6 +15,7 @@ import {
 } from '@/test/builders/outboxRecords';
 import { createTestPhone } from '@/test/harness/createTestPhone';
 import { createTestServer } from '@/test/harness/createTestServer';
+import { updateDocument } from '@/test/harness/updateDocument';
 
 const ROUTE_DOCUMENTS = { stops: [buildAssignedStop(), buildPickupStop()] };
 
@@ -89,9 +90,9 @@ describe('the synced range', () => {
     });
     const phone = await createSyncedPhone({ documents: { stops: [stop] } });
 
-    await phone.database.runTransaction(async (transaction) =>
-      transaction.update('companies', stop.company_id, { timezone: 'UTC' })
-    );
+    await updateDocument(phone, 'companies', stop.company_id, {
+      timezone: 'UTC',
+    });
     await phone.clock.advanceTime(PERSIST_DELAY_MS);
 
     expect(phone.getData().stops).toEqual({ [stop.id]: stop });

@@ -11,7 +11,7 @@ import type { SessionServices } from './types';
 const COMMAND_TIMEOUT_MS = 20_000;
 
 /** After `unreachable` the command may have run; repeating it is harmless. */
-export interface TransportFailure {
+interface TransportFailure {
   ok: false;
   code: 'offline' | 'unreachable' | 'server_error';
 }

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { updateDocument } from '@/test/harness/updateDocument';
+
 import { runInAct } from './renderApp';
 
 /** Runs the swipe action of `card` as a screen reader does. */
@@ -15,9 +17,5 @@ export async function swipeStop(name, actionName) {
 
 /** Changes a stop on the in-memory server, as the office would. */
 export function updateStop(app, stopId, fields) {
-  return runInAct(() =>
-    app.database.runTransaction(async (transaction) =>
-      transaction.update('stops', stopId, fields)
-    )
-  );
+  return runInAct(() => updateDocument(app, 'stops', stopId, fields));
 }

@@ -2,6 +2,7 @@ import { createVideoUpload } from '@/domain/commands/createVideoUpload';
 import { PART_BYTES } from '@/domain/videos/videoParts';
 import { buildVideo } from '@/test/builders';
 import { createTestContext } from '@/test/harness/createTestContext';
+import { updateDocument } from '@/test/harness/updateDocument';
 
 export const VIDEO_KEY = { video_id: 'video-1', file_id: 'file-1' };
 export const OBJECT_KEY = 'company-1/video-1/file-1.mp4';
@@ -23,10 +24,8 @@ function getStoredUpload(server) {
   return { key: upload_key, uploadId: upload_id };
 }
 
-export function updateStoredVideo({ database }, fields) {
-  return database.runTransaction(async (transaction) =>
-    transaction.update('videos', VIDEO_KEY.video_id, fields)
-  );
+export function updateStoredVideo(server, fields) {
+  return updateDocument(server, 'videos', VIDEO_KEY.video_id, fields);
 }
 
 /** Starts the upload and stores its first `partCount` parts. */
