@@ -3,6 +3,7 @@ import type { Instant } from '@/domain/time/types';
 
 const MAX_UPLOAD_ATTEMPTS = 5;
 const RETRY_DELAYS_MS = [30 * SECOND_MS, 2 * MINUTE_MS, 10 * MINUTE_MS];
+export const MAX_RETRY_DELAY_MS = HOUR_MS;
 
 export type UploadErrorKind =
   'network' | 'auth' | 'missing-file' | 'disk-full' | 'not-configured';
@@ -41,7 +42,7 @@ export const INITIAL_UPLOAD_STATE: UploadState = {
 
 /** Returns the delay before the next attempt, given `attemptCount` failed attempts. */
 function getRetryDelayMs(attemptCount: number): number {
-  return RETRY_DELAYS_MS[Math.max(attemptCount - 1, 0)] ?? HOUR_MS;
+  return RETRY_DELAYS_MS[Math.max(attemptCount - 1, 0)] ?? MAX_RETRY_DELAY_MS;
 }
 
 function applyFailure(
@@ -54,7 +55,7 @@ function applyFailure(
   }
 
   if (error === 'not-configured') {
-    const retryAt = getRetryInstant(HOUR_MS);
+    const retryAt = getRetryInstant(MAX_RETRY_DELAY_MS);
     return { name: 'failed', attemptCount: previousCount, error, retryAt };
   }
   // The parts that were stored have freed their temporary files.

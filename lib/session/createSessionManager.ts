@@ -21,6 +21,7 @@ import { openSession } from './openSession';
 import { prepareSignOut } from './prepareSignOut';
 import type { Profile } from './profile';
 import { registerBackgroundHandlers } from './registerBackgroundHandlers';
+import { retryRefusedWork } from './retryRefusedWork';
 import type { Session, SessionState, SignOutReason } from './types';
 import { watchAccount } from './watchAccount';
 
@@ -95,13 +96,14 @@ export function createSessionManager(services: AppServices): SessionManager {
           appStorage.writeValue(PROFILE_KEY, changedProfile)
         ),
       onRoleChange: (changedProfile) =>
-        queueTransition(() =>
-          launchSession(async () => {
-            backend.renewToken().catch(logError);
+        queueTransition(async () => {
+          backend.renewToken().catch(logError);
+          await launchSession(async () => {
             await closeSession()?.removeCache();
             return changedProfile;
-          })
-        ),
+          });
+          if (session) retryRefusedWork(session);
+        }),
     });
     setState({ status: 'active', session });
   }
@@ -160,13 +162,8 @@ export function createSessionManager(services: AppServices): SessionManager {
       logError(error);
       return { ok: false, code: 'storage_error' };
     }
-    retryRefusedRecords().catch(logError);
+    if (session) retryRefusedWork(session);
     return { ok: true };
-  }
-
-  /** The server accepts records that it refused while the user was deactivated. */
-  async function retryRefusedRecords(): Promise<void> {
-    await session?.outbox.retryRefused();
   }
 
   async function signOut(): Promise<void> {

@@ -59,6 +59,8 @@ export function createFileCleaner(
       uploadStorage.applyEvent(upload.id, { type: 'confirmed' });
     }
     await deleteUploadFiles(upload);
+    // Before a suspension, the parts of one video can use all free disk space.
+    uploadStorage.retryUploads('disk-full');
     // The entry stays until a later launch, whose cached data could otherwise
     // list the video as unsent and report its file as missing.
     if (restoredUploads.has(upload.id) && !isListedAsUnsent) {

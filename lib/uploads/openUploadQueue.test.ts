@@ -17,6 +17,8 @@ import {
   updateStoredVideo,
 } from '@/test/uploads/serverUploads';
 
+jest.mock('@/lib/utils/logError');
+
 const VIDEO = buildNumberedVideo(1);
 
 async function submitInspection(fault) {
@@ -35,8 +37,6 @@ async function expireSignIn(phone) {
   phone.services.server.authState.setState({ userId: null });
   await flushTasks();
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('the file on the phone', () => {
   it('is deleted only after the server confirms the upload', async () => {
@@ -82,7 +82,6 @@ describe('the file on the phone', () => {
   });
 
   it('is sent although the queue cannot write its state', async () => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
     const phone = await createUploadPhone({ failure: 'network' });
     phone.services.keyValueStorage.faults.failsWrites = true;
     phone.services.videoStore.setFailure(null);
@@ -90,6 +89,19 @@ describe('the file on the phone', () => {
     await phone.clock.advanceTime(MINUTE_MS);
 
     expect(getStoredVideo(phone).state).toBe('uploaded');
+  });
+
+  it('frees the disk space that another video was waiting for', async () => {
+    const phone = await createUploadPhone({
+      videos: [VIDEO, buildNumberedVideo(2)],
+      failure: 'disk-full',
+    });
+    phone.services.videoStore.setFailure(null);
+
+    phone.session.uploads.retryUpload(getUploadItem(phone).uploadId);
+    await phone.clock.advanceTime(SECOND_MS);
+
+    expect(getUploadItem(phone, 'video-2').status).toBe('sent');
   });
 });
 
@@ -115,16 +127,16 @@ describe('the record of the video', () => {
 });
 
 describe('a replacement', () => {
+  const MISSING_FILE_OPTIONS = { videos: [], missingVideos: [VIDEO] };
+
+  function recordReplacement({ session }) {
+    return captureVideoFile(session, { source: 'camera', targetId: VIDEO.id });
+  }
+
   it('is recovered when the app was ended behind the camera', async () => {
-    const phone = await createUploadPhone({
-      videos: [],
-      missingVideos: [VIDEO],
-    });
+    const phone = await createUploadPhone(MISSING_FILE_OPTIONS);
     phone.services.videoCapture.queueResult('stalled');
-    void captureVideoFile(phone.session, {
-      source: 'camera',
-      targetId: VIDEO.id,
-    });
+    void recordReplacement(phone);
     await phone.clock.advanceTime(MINUTE_MS);
     phone.services.videoCapture.setPendingVideo({ durationMs: 20_000 });
 
@@ -137,18 +149,24 @@ describe('a replacement', () => {
   });
 
   it('is deleted when the earlier file arrived meanwhile', async () => {
-    const phone = await createUploadPhone({
-      videos: [],
-      missingVideos: [VIDEO],
-    });
-    const { file } = await captureVideoFile(phone.session, {
-      source: 'camera',
-      targetId: VIDEO.id,
-    });
+    const phone = await createUploadPhone(MISSING_FILE_OPTIONS);
+    const { file } = await recordReplacement(phone);
     await updateStoredVideo(phone, { state: 'uploaded' });
-    await flushTasks();
 
     await phone.session.uploads.replaceFile(VIDEO, file);
+    await flushTasks();
+
+    expect(phone.services.videoFiles.listFiles()).toEqual([]);
+  });
+
+  it('is deleted when its outbox entry cannot be stored', async () => {
+    const phone = await createUploadPhone(MISSING_FILE_OPTIONS);
+    const { file } = await recordReplacement(phone);
+    phone.services.keyValueStorage.faults.failsWrites = true;
+
+    await expect(
+      phone.session.uploads.replaceFile(VIDEO, file)
+    ).rejects.toThrow('storage fault');
     await flushTasks();
 
     expect(phone.services.videoFiles.listFiles()).toEqual([]);

@@ -25,6 +25,8 @@ export interface UploadQueue {
   /** Starts the uploads that are due, and resolves when none is running. */
   sendPending(): Promise<void>;
   retryUpload(uploadId: string): void;
+  /** Queues every upload that the server refused again. */
+  retryRefused(): void;
   /** Rejects when the change cannot be stored. */
   replaceFile(video: Video, file: VideoFile): Promise<void>;
   /** Deletes this phone's unsent videos and records them as discarded. */
@@ -88,13 +90,16 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
   }
 
   async function replaceFile(video: Video, file: VideoFile): Promise<void> {
-    await outbox.enqueueRecord({
-      kind: 'video_replaced',
-      video_id: video.id,
-      file,
-    });
-    // The earlier file can arrive meanwhile, which leaves `file` to be deleted.
-    await runExclusive(() => registerVideo({ ...video, ...file }));
+    try {
+      await outbox.enqueueRecord({
+        kind: 'video_replaced',
+        video_id: video.id,
+        file,
+      });
+    } finally {
+      // `cleaner` deletes `file` when the write failed or the earlier file arrived.
+      await runExclusive(() => registerVideo({ ...video, ...file }));
+    }
   }
 
   /** Android can end the app while the camera records a replacement. */
@@ -147,6 +152,7 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     },
     retryUpload: (uploadId) =>
       uploadStorage.applyEvent(uploadId, { type: 'retry_requested' }),
+    retryRefused: () => uploadStorage.retryUploads('auth'),
     replaceFile,
     discardPendingVideos: () =>
       runExclusive(async () => {

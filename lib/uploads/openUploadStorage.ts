@@ -2,6 +2,7 @@ import { type StoreApi, createStore } from 'zustand/vanilla';
 
 import type { Clock } from '@/domain/services/clock';
 import {
+  type UploadErrorKind,
   type UploadEvent,
   transitionUpload,
 } from '@/domain/videos/transitionUpload';
@@ -22,6 +23,8 @@ export interface UploadStorage {
   getUploads(): ReadonlyMap<string, Upload>;
   saveUpload(upload: Upload): void;
   applyEvent(uploadId: string, event: UploadEvent, storedBytes?: number): void;
+  /** Queues every upload that needs the user because of `error`. */
+  retryUploads(error: UploadErrorKind): void;
   removeUpload(uploadId: string): void;
 }
 
@@ -62,6 +65,14 @@ export async function openUploadStorage(
     });
   }
 
+  function retryUploads(error: UploadErrorKind): void {
+    for (const { id, state } of getUploads().values()) {
+      if (state.name === 'needs_user' && state.error === error) {
+        applyEvent(id, { type: 'retry_requested' });
+      }
+    }
+  }
+
   function removeUpload(uploadId: string): void {
     const uploads = new Map(getUploads());
     uploads.delete(uploadId);
@@ -75,5 +86,12 @@ export async function openUploadStorage(
     applyEvent(id, { type: 'interrupted', hasStoredNewParts: false });
   }
 
-  return { store, getUploads, saveUpload, applyEvent, removeUpload };
+  return {
+    store,
+    getUploads,
+    saveUpload,
+    applyEvent,
+    retryUploads,
+    removeUpload,
+  };
 }

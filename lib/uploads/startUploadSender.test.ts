@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import {
   buildNumberedVideo,
@@ -11,7 +11,7 @@ import { STALL_TIMEOUT_MS } from './startUploadAttempt';
 import { SUSPENSION_CHECK_INTERVAL_MS } from './watchSuspension';
 
 const TWO_VIDEOS = [buildNumberedVideo(2), buildNumberedVideo(1)];
-const STALLED_STEP_MS = 24 * HOUR_MS;
+const STALLED_STEP_MS = DAY_MS;
 
 it('sends one video at a time, oldest first', async () => {
   const phone = await createUploadPhone({
@@ -72,6 +72,16 @@ describe('retries', () => {
     const phone = await createUploadPhone({ failure: 'network' });
     phone.services.videoStore.setFailure(null);
     phone.clock.setNow(getUploadItem(phone).retryAt);
+
+    await phone.services.backgroundTask.runTask();
+
+    expect(getUploadItem(phone).status).toBe('sent');
+  });
+
+  it('retries after the clock of the phone is set back a day', async () => {
+    const phone = await createUploadPhone({ failure: 'network' });
+    phone.services.videoStore.setFailure(null);
+    phone.clock.setNow(phone.clock.getNow().getTime() - DAY_MS);
 
     await phone.services.backgroundTask.runTask();
 

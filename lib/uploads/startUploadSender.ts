@@ -1,6 +1,7 @@
 import { type StoreApi, createStore } from 'zustand/vanilla';
 
 import type { CancelTimer } from '@/domain/services/clock';
+import { MAX_RETRY_DELAY_MS } from '@/domain/videos/transitionUpload';
 import type { VideoStore } from '@/lib/services/videoStore';
 import type { SessionCore } from '@/lib/session/types';
 
@@ -24,8 +25,10 @@ export interface UploadSender {
 
 /** Returns the time until `upload` is due, or Infinity when it is not waiting. */
 function getDelayMs({ state }: Upload, now: Date): number {
-  if (state.name === 'failed') return Date.parse(state.retryAt) - now.getTime();
-  return state.name === 'queued' ? 0 : Infinity;
+  if (state.name !== 'failed') return state.name === 'queued' ? 0 : Infinity;
+  const delayMs = Date.parse(state.retryAt) - now.getTime();
+  // A longer delay means that the phone's clock was set back.
+  return delayMs > MAX_RETRY_DELAY_MS ? 0 : delayMs;
 }
 
 /** Sends one video at a time, oldest first, and all of them before a suspension. */
