@@ -63,7 +63,7 @@ export function ShiftDetailScreen({
           message={t('clock.detail.incompleteMessage')}
         />
       )}
-      <ShiftChanges summary={summary} />
+      <ShiftChanges shift={summary.shift} />
       <ShiftRoute summary={summary} />
     </StackScreen>
   );

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
-import type { ShiftSummary } from '@/domain/shifts/shiftSummary';
+import { hasServerTimes } from '@/domain/shifts/shiftTimes';
+import type { Shift } from '@/domain/shifts/types';
 import { getCompanyDate } from '@/domain/time/companyTime';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
@@ -14,17 +15,17 @@ import { useData } from '@/hooks/useData';
 import { formatShiftRange } from './formatShiftText';
 
 interface ShiftChangesProps {
-  summary: ShiftSummary;
+  shift: Shift;
 }
 
 /** Lists the phone's times and each correction, when the paid times are not the phone's. */
 export function ShiftChanges({
-  summary: { shift, end },
+  shift,
 }: ShiftChangesProps): ReactElement | null {
   const { t } = useTranslation();
   const timeZone = useData((state) => state.company.timezone);
   const { clock_in, clock_out, corrections = [] } = shift;
-  if (corrections.length === 0 && end === clock_out) return null;
+  if (!hasServerTimes(shift)) return null;
 
   return (
     <Card>

@@ -5,7 +5,7 @@ import {
   formatMilesFigure,
 } from '@/domain/shifts/formatShifts';
 import { type ShiftSummary, getShiftNotes } from '@/domain/shifts/shiftSummary';
-import { getLastCorrection } from '@/domain/shifts/shiftTimes';
+import { getLastCorrection, hasServerTimes } from '@/domain/shifts/shiftTimes';
 import type { Timesheet } from '@/domain/shifts/timesheets';
 import { getCompanyDateTime } from '@/domain/time/companyTime';
 import type { Instant } from '@/domain/time/types';
@@ -25,7 +25,6 @@ function buildRow(
   const { t } = translator;
   const { shift, date, start, end, minutes, miles } = summary;
   const correction = getLastCorrection(shift);
-  const hasServerTimes = correction !== null || end !== shift.clock_out;
 
   function formatInstant(instant: Instant | null): string {
     if (!instant) return '';
@@ -48,10 +47,10 @@ function buildRow(
     [t('timesheets.csv.notes')]: getShiftNotes(summary)
       .map((note) => t(`clock.notes.${note}`))
       .join('; '),
-    [t('timesheets.csv.originalClockIn')]: hasServerTimes
+    [t('timesheets.csv.originalClockIn')]: hasServerTimes(shift)
       ? formatInstant(shift.clock_in)
       : '',
-    [t('timesheets.csv.originalClockOut')]: hasServerTimes
+    [t('timesheets.csv.originalClockOut')]: hasServerTimes(shift)
       ? formatInstant(shift.clock_out)
       : '',
     [t('timesheets.csv.correctedBy')]: correction?.corrected_by_name ?? '',

@@ -85,6 +85,45 @@ it('is not overwritten by a late clock-out from the phone', async () => {
   });
 });
 
+describe('when a clock-in from within the corrected times arrives late', () => {
+  async function createOverlapContext() {
+    const context = await createContext();
+    await correctShift(context, INPUT);
+    await context.database.runTransaction(async (transaction) =>
+      transaction.set(
+        'shifts',
+        buildShift({
+          id: 'shift-2',
+          clock_in: '2027-07-09T17:30:00.000Z',
+          clock_out: INPUT.clock_out,
+        })
+      )
+    );
+    await applyShift(context, 'shift-2');
+    return context;
+  }
+
+  it('ends and flags the shift instead of paying the overlap twice', async () => {
+    expect(await getShift(await createOverlapContext())).toMatchObject({
+      minutes: 360,
+      flag: 'second_clock_in',
+    });
+  });
+
+  it('can extend the shift again after the other one is voided', async () => {
+    const context = await createOverlapContext();
+    await correctShift(context, {
+      ...INPUT,
+      shift_id: 'shift-2',
+      clock_in: INPUT.clock_out,
+    });
+
+    await correctShift(context, INPUT);
+
+    expect(await getShift(context)).toMatchObject({ minutes: 510, flag: null });
+  });
+});
+
 it('stores a repeated correction once', async () => {
   const context = await createContext();
 

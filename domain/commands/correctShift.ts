@@ -91,11 +91,11 @@ export async function correctShift(
     );
     if (!shift) return NOT_FOUND;
 
-    const last = getLastCorrection(shift);
     if (
-      last?.reason === reason &&
-      last.clock_in === times.clock_in &&
-      last.clock_out === times.clock_out
+      getLastCorrection(shift)?.reason === reason &&
+      getShiftStart(shift) === times.clock_in &&
+      getShiftEnd(shift) === times.clock_out &&
+      !shift.closure
     ) {
       return { ok: true };
     }
@@ -119,7 +119,11 @@ export async function correctShift(
     };
     await writeShift(
       transaction,
-      { ...shift, corrections: [...(shift.corrections ?? []), correction] },
+      {
+        ...shift,
+        closure: null,
+        corrections: [...(shift.corrections ?? []), correction],
+      },
       now
     );
     return { ok: true };

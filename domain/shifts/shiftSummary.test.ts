@@ -87,6 +87,13 @@ describe('miles', () => {
     });
   });
 
+  it('is a complete 0 for a voided shift', () => {
+    expect(summarizePoints([], NOW)).toMatchObject({
+      miles: 0,
+      isMileageIncomplete: false,
+    });
+  });
+
   it('is incomplete when most fixes are rejected', () => {
     const points = [
       ...buildDrive({ miles: 1 }),

@@ -9,6 +9,7 @@ import {
   getShiftFlag,
   getShiftMinutes,
   getShiftStart,
+  hasServerTimes,
 } from './shiftTimes';
 import type { Odometer, Shift, ShiftFlag } from './types';
 
@@ -32,11 +33,12 @@ export interface ShiftSummary extends ShiftTotals {
 }
 
 function isMileageIncomplete(shift: Shift, odometer: Odometer): boolean {
+  const start = getShiftStart(shift);
   const end = getShiftEnd(shift);
   const { first_point_at, last_point_at } = odometer;
-  if (!first_point_at || !last_point_at) return end !== null;
+  if (!first_point_at || !last_point_at) return end !== null && end > start;
   const longestGapMs = Math.max(
-    Date.parse(first_point_at) - Date.parse(getShiftStart(shift)),
+    Date.parse(first_point_at) - Date.parse(start),
     odometer.longest_gap_ms,
     Date.parse(end ?? last_point_at) - Date.parse(last_point_at)
   );
@@ -52,13 +54,11 @@ function selectOdometer(
   localOdometer?: Odometer
 ): Odometer | undefined {
   if (!localOdometer || !shift.odometer) return localOdometer ?? shift.odometer;
-  const hasServerTimes =
-    getLastCorrection(shift) !== null || getShiftEnd(shift) !== shift.clock_out;
   const lastPointAt = localOdometer.last_point_at ?? '';
   const isLocalNewer = lastPointAt > (shift.odometer.last_point_at ?? '');
   const isPastClockOut =
     shift.clock_out !== null && lastPointAt > shift.clock_out;
-  return isLocalNewer && !hasServerTimes && !isPastClockOut
+  return isLocalNewer && !hasServerTimes(shift) && !isPastClockOut
     ? localOdometer
     : shift.odometer;
 }

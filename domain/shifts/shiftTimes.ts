@@ -17,12 +17,15 @@ export function getLastCorrection(shift: Shift): ShiftCorrection | null {
   return shift.corrections?.at(-1) ?? null;
 }
 
+function getClockOut(shift: Shift): Instant | null {
+  return getLastCorrection(shift)?.clock_out ?? shift.clock_out;
+}
+
 /** A clock-out that arrives late cancels the closure when it is the earlier of the two. */
-function getEffectiveClosure({
-  closure,
-  clock_out,
-}: Shift): ShiftClosure | null {
-  return closure && (clock_out === null || clock_out > closure.closed_at)
+function getEffectiveClosure(shift: Shift): ShiftClosure | null {
+  const { closure } = shift;
+  const clockOut = getClockOut(shift);
+  return closure && (clockOut === null || clockOut > closure.closed_at)
     ? closure
     : null;
 }
@@ -34,11 +37,12 @@ export function getShiftStart(shift: Shift): Instant {
 
 /** Returns the end of the paid time, or null while `shift` is open. */
 export function getShiftEnd(shift: Shift): Instant | null {
-  return (
-    getLastCorrection(shift)?.clock_out ??
-    getEffectiveClosure(shift)?.closed_at ??
-    shift.clock_out
-  );
+  return getEffectiveClosure(shift)?.closed_at ?? getClockOut(shift);
+}
+
+/** Returns whether a correction or a closure replaces the phone's times. */
+export function hasServerTimes(shift: Shift): boolean {
+  return (getLastCorrection(shift) ?? getEffectiveClosure(shift)) !== null;
 }
 
 export function isShiftOpen(shift: Shift): boolean {
@@ -79,9 +83,9 @@ export function getShiftMinutes(shift: Shift, now: Date): number {
 }
 
 export function getShiftFlag(shift: Shift, now: Date): ShiftFlag | null {
-  if (getLastCorrection(shift)) return null;
   const closure = getEffectiveClosure(shift);
   if (closure) return closure.reason;
+  if (getLastCorrection(shift)) return null;
   return getShiftDurationMs(shift, now) >= MAX_RECORDING_MS ? 'too_long' : null;
 }
 

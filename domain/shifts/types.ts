@@ -51,7 +51,8 @@ export interface Shift extends CompanyDocument {
   minutes?: number;
   miles?: number;
   odometer?: Odometer;
-  closure?: ShiftClosure;
+  /** A correction clears it, so it is newer than any of `corrections`. */
+  closure?: ShiftClosure | null;
   flag?: ShiftFlag | null;
   /** When the driver moved the recording to another phone, oldest first. */
   takeovers?: Instant[];

@@ -82,7 +82,7 @@ export const clock = {
   flags,
   flagDetails: {
     second_clock_in:
-      'This shift ended when another phone clocked in. The office can correct its times.',
+      'This shift ended when the driver clocked in again. The office can correct its times.',
     too_long:
       'A clock-out may have been forgotten. The office can correct the times.',
     deactivated:
