@@ -18,3 +18,33 @@ it.each(CASES)(
     expect(toInstant(date, time, timeZone)).toBe(instant);
   }
 );
+
+describe('with an engine that formats midnight as hour 24', () => {
+  // Formatters are cached by time zone, so this one is absent from CASES.
+  const timeZone = 'America/Chicago';
+  const { DateTimeFormat } = Intl;
+
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation(
+        (locale, options) =>
+          new DateTimeFormat(locale, { ...options, hourCycle: 'h24' })
+      );
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('reads the first hour of a day as 00', () => {
+    expect(getCompanyDateTime('2027-07-10T05:30:00.000Z', timeZone)).toEqual({
+      date: '2027-07-10',
+      time: '00:30',
+    });
+  });
+
+  it('converts the start of a day to its instant', () => {
+    expect(toInstant('2027-07-10', '00:00', timeZone)).toBe(
+      '2027-07-10T05:00:00.000Z'
+    );
+  });
+});

@@ -27,7 +27,11 @@ export function getCompanyDateTime(
   const [month, day, year, hour, minute] = getFormatter(timeZone)
     .format(new Date(instant))
     .split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  return {
+    date: `${year}-${month}-${day}`,
+    // Hermes on Android maps `h23` to ICU's `kk` pattern, whose hours are 1 to 24.
+    time: `${hour === '24' ? '00' : hour}:${minute}`,
+  };
 }
 
 export function getCompanyDate(
