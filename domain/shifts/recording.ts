@@ -15,6 +15,7 @@ import type { LocationPoint, Odometer, Shift } from './types';
 
 const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 /** The phone's state for one shift. Its size does not grow with the shift's length. */
 export interface Recording {
@@ -85,11 +86,17 @@ export function addFix(recording: Recording, fix: LocationPoint): Recording {
     : recordingWithFix;
 }
 
+/** Returns whether `point` is further ahead of `now` than a fix's clock can be. */
+export function isFuturePoint(point: LocationPoint, now: Date): boolean {
+  return Date.parse(point.recorded_at) > now.getTime() + MAX_CLOCK_SKEW_MS;
+}
+
 export function isBatchDue({ pendingPoints }: Recording, now: Date): boolean {
   const [firstPoint] = pendingPoints;
   if (!firstPoint) return false;
   return (
     pendingPoints.length >= MAX_POINTS_PER_BATCH ||
+    isFuturePoint(firstPoint, now) ||
     now.getTime() - Date.parse(firstPoint.recorded_at) >= BATCH_INTERVAL_MS
   );
 }
@@ -101,7 +108,7 @@ export function getRecentPosition(
 ): Coordinates | null {
   if (!lastFix || lastFix.accuracy_m > MAX_POSITION_ACCURACY_M) return null;
   const ageMs = now.getTime() - Date.parse(lastFix.recorded_at);
-  return ageMs < MAX_POSITION_AGE_MS
+  return Math.abs(ageMs) < MAX_POSITION_AGE_MS
     ? { lat: lastFix.lat, lng: lastFix.lng }
     : null;
 }

@@ -94,6 +94,40 @@ it.each([
   expect(listStoredPoints(phone)).toEqual(samplePoints(DRIVE));
 });
 
+describe('after a clock that was three hours ahead is set back', () => {
+  const futureFix = buildFix({ elapsedS: 3 * 3600 });
+
+  async function createResetPhone() {
+    const phone = await createClockedInPhone();
+    await driveTrack(phone, [futureFix]);
+    phone.clock.setNow(NOW);
+    return phone;
+  }
+
+  it('sends the pending points', async () => {
+    const phone = await createResetPhone();
+
+    await phone.setForeground(false);
+    await phone.setForeground(true);
+
+    expect(listStoredPoints(phone)).toEqual([futureFix]);
+  });
+
+  it('records the following fixes', async () => {
+    const phone = await createResetPhone();
+
+    await driveTrack(phone, DRIVE);
+
+    expect((await clockOutPhone(phone)).miles).toBe(2);
+  });
+
+  it('has no recent position', async () => {
+    const { session } = await createResetPhone();
+
+    expect(session.tracker.getRecentPosition()).toBeNull();
+  });
+});
+
 it('drops a fix delivered after clock-out', async () => {
   const phone = await createClockedInPhone();
   await phone.clock.advanceTime(MINUTE_MS);

@@ -6,21 +6,19 @@ import {
   addFix,
   createRecording,
   isBatchDue,
+  isFuturePoint,
   isRecordingCurrent,
   sampleLastFix,
 } from '@/domain/shifts/recording';
 import { filterShiftPoints, isShiftOpen } from '@/domain/shifts/shiftTimes';
 import { filterTakeoverPoints } from '@/domain/shifts/takeovers';
 import type { LocationPoint, Shift } from '@/domain/shifts/types';
-import { MINUTE_MS } from '@/domain/time/durations';
 import { MAX_POINTS_PER_BATCH } from '@/domain/validation/limits';
 import type { SessionCore } from '@/lib/session/types';
 
 import { recordArrivals } from './recordArrivals';
 
 const KEY_PREFIX = 'recordings/';
-/** A fix timed far in the future would make every following fix look stale. */
-const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 
 /** By shift id. A closed shift keeps its recording, to show its miles offline. */
 export type Recordings = Record<string, Recording>;
@@ -50,7 +48,12 @@ export async function openShiftRecorder(
   );
 
   function getRecording(shift: Shift): Recording {
-    return store.getState()[shift.id] ?? createRecording(shift);
+    const recording = store.getState()[shift.id] ?? createRecording(shift);
+    const { lastFix, takeoverAt, pendingPoints } = recording;
+    // After the clock is set back, `lastFix` would make every new fix look stale.
+    return lastFix && isFuturePoint(lastFix, services.clock.getNow())
+      ? { ...createRecording(shift, takeoverAt), pendingPoints }
+      : recording;
   }
 
   function saveRecording(recording: Recording): Promise<void> {
@@ -105,11 +108,10 @@ export async function openShiftRecorder(
   ): LocationPoint[] {
     const { lastFix, takeoverAt } = getRecording(shift);
     const lastFixAt = lastFix?.recorded_at ?? '';
-    const maxTimeMs = services.clock.getNow().getTime() + MAX_CLOCK_SKEW_MS;
+    const now = services.clock.getNow();
     const ownFixes = filterTakeoverPoints(shift, fixes, takeoverAt);
     return sortPoints(filterShiftPoints(shift, ownFixes)).filter(
-      ({ recorded_at }) =>
-        recorded_at > lastFixAt && Date.parse(recorded_at) <= maxTimeMs
+      (fix) => fix.recorded_at > lastFixAt && !isFuturePoint(fix, now)
     );
   }
 
