@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { StandInFleetMap } from '@/dev/standIns/StandInFleetMap';
 import { NOW, buildCart } from '@/test/builders';
 import { buildDeliveredRental } from '@/test/builders/rentals';
 import { enterText } from '@/test/ui/enterText';
@@ -49,6 +52,35 @@ describe('map', () => {
       lat: 33.9166,
       lng: -78.1611,
     });
+  });
+
+  it('pans the selected pin into the area above its card', async () => {
+    const panIntoRange = jest.fn();
+    function FleetMap({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ panIntoRange }));
+      return <StandInFleetMap {...props} />;
+    }
+    await renderFleet({ views: { FleetMap } });
+    await pressByRole('button', 'Cart 42, Rented');
+
+    fireEvent(screen.getByTestId('uncovered-map-area'), 'layout', {
+      nativeEvent: { layout: { y: 60, height: 100 } },
+    });
+
+    expect(panIntoRange).toHaveBeenCalledWith(
+      expect.objectContaining({ lat: 33.9166, lng: -78.1611 }),
+      132,
+      140
+    );
+  });
+
+  it('closes the card when it fits the map to the fleet', async () => {
+    await renderFleet();
+    await pressByRole('button', 'Cart 42, Rented');
+
+    await pressByRole('button', 'Fit map to the fleet');
+
+    expect(screen.queryByText('View rental')).toBeNull();
   });
 
   it('shows the number of carts on a shared pin', async () => {

@@ -1,6 +1,11 @@
 import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import {
+  type LayoutRectangle,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconFocusCentered from '@tabler/icons-react-native/IconFocusCentered';
@@ -35,6 +40,8 @@ import { type StatusFilterProps, StatusFilters } from './StatusFilters';
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
+/** How far the largest pins extend from their position, in points. */
+const PIN_EXTENT = { above: 72, below: 20 };
 
 interface FleetMapViewProps extends StatusFilterProps {
   FleetMap: ComponentType<FleetMapProps>;
@@ -124,10 +131,56 @@ export function FleetMapView({
     }
   }
 
+  function fitToCarts(filter: FleetStatus | null): void {
+    // The card would cover some of the fitted pins.
+    setSelectedCartId(null);
+    mapRef.current?.fitToPositions(listPositions(filter));
+  }
+
   function changeStatus(nextStatus: FleetStatus | null): void {
     onStatusChange(nextStatus);
-    mapRef.current?.fitToPositions(listPositions(nextStatus));
+    fitToCarts(nextStatus);
   }
+
+  function revealSelectedPin({ y, height }: LayoutRectangle): void {
+    if (!selectedGroup) return;
+    const maxY = y + height - PIN_EXTENT.below;
+    const minY = Math.min(y + PIN_EXTENT.above, maxY);
+    mapRef.current?.panIntoRange(selectedGroup, minY, maxY);
+  }
+
+  const filters = (
+    <>
+      <StatusFilters
+        carts={carts}
+        status={status}
+        onStatusChange={changeStatus}
+        variant="floating"
+      />
+      {unplottedCarts.length > 0 && (
+        <View style={styles.unplotted}>
+          <FilterChip
+            label={unplottedText}
+            variant="floating"
+            onPress={() =>
+              setSheet({ title: unplottedText, carts: unplottedCarts })
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+  const controls = (
+    <View style={styles.controls}>
+      <MapAttribution />
+      <IconButton
+        icon={IconFocusCentered}
+        label={t('fleet.map.fit')}
+        variant="floating"
+        onPress={() => fitToCarts(status)}
+      />
+    </View>
+  );
 
   return (
     <>
@@ -141,46 +194,16 @@ export function FleetMapView({
         onMarkerPress={selectMarker}
         onMapPress={() => setSelectedCartId(null)}
       />
-      <View
-        style={[styles.overlay, styles.filters, hidesFilters && styles.hidden]}
-      >
-        <StatusFilters
-          carts={carts}
-          status={status}
-          onStatusChange={changeStatus}
-          variant="floating"
+      <View style={[styles.overlay, { bottom: bottomInset }]}>
+        {hidesFilters ? controls : filters}
+        <View
+          // A new key reports the layout again for a card of the same height.
+          key={selectedCartId}
+          testID="uncovered-map-area"
+          style={styles.uncoveredArea}
+          onLayout={({ nativeEvent }) => revealSelectedPin(nativeEvent.layout)}
         />
-        {unplottedCarts.length > 0 && (
-          <View style={styles.unplotted}>
-            <FilterChip
-              label={unplottedText}
-              variant="floating"
-              onPress={() =>
-                setSheet({ title: unplottedText, carts: unplottedCarts })
-              }
-            />
-          </View>
-        )}
-      </View>
-      <View
-        style={[
-          styles.overlay,
-          styles.footer,
-          hidesFilters && styles.tallFooter,
-          { bottom: bottomInset },
-        ]}
-      >
-        <View style={styles.controls}>
-          <MapAttribution />
-          <IconButton
-            icon={IconFocusCentered}
-            label={t('fleet.map.fit')}
-            variant="floating"
-            onPress={() =>
-              mapRef.current?.fitToPositions(listPositions(status))
-            }
-          />
-        </View>
+        {!hidesFilters && controls}
         {selectedCart && selectedGroup && (
           <MapCartCard
             cart={selectedCart}
@@ -209,15 +232,20 @@ export function FleetMapView({
 const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
+    top: 0,
     left: spacing.md + spacing.xxs,
     right: spacing.md + spacing.xxs,
+    justifyContent: 'flex-end',
+    paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
-  filters: { top: spacing.sm },
-  hidden: { display: 'none' },
   unplotted: { alignSelf: 'flex-start' },
-  footer: { gap: spacing.sm },
-  tallFooter: { top: spacing.sm, justifyContent: 'space-between' },
-  // The platform's own legal label is at the left.
-  controls: { alignSelf: 'flex-end', flexDirection: 'row', gap: spacing.sm },
+  uncoveredArea: { flex: 1, pointerEvents: 'none' },
+  controls: {
+    // The platform's own legal label is at the left.
+    alignSelf: 'flex-end',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+  },
 });

@@ -33,13 +33,23 @@ export function StandInFleetMap({
   ref,
 }: FleetMapProps): ReactElement {
   const [fittedPositions, setFittedPositions] = useState(initialPositions);
+  const [pinAreaHeight, setPinAreaHeight] = useState(0);
+  const [panY, setPanY] = useState(0);
+  const pinAreaTop = insets.top + SELECTED_PIN_SIZE;
   const { land, water, road } = MAP_COLORS[scheme];
   const lats = [...new Set(fittedPositions.map(({ lat }) => lat))];
   const lngs = [...new Set(fittedPositions.map(({ lng }) => lng))];
 
   useImperativeHandle(ref, () => ({
     fitToPositions(positions) {
-      if (positions.length > 0) setFittedPositions(positions);
+      if (positions.length === 0) return;
+      setFittedPositions(positions);
+      setPanY(0);
+    },
+    panIntoRange({ lat }, minY, maxY) {
+      const y =
+        pinAreaTop + pinAreaHeight * (1 - getRankPercent(lat, lats) / 100);
+      setPanY(Math.min(Math.max(panY, minY - y), maxY - y));
     },
   }));
 
@@ -73,7 +83,15 @@ export function StandInFleetMap({
           />
         </Svg>
       </Pressable>
-      <View style={[styles.pinArea, { top: insets.top + SELECTED_PIN_SIZE }]}>
+      <View
+        style={[
+          styles.pinArea,
+          { top: pinAreaTop, transform: [{ translateY: panY }] },
+        ]}
+        onLayout={({ nativeEvent }) =>
+          setPinAreaHeight(nativeEvent.layout.height)
+        }
+      >
         {markers.map((marker) => {
           const isSelected = marker.id === selectedMarkerId;
           const pinSize = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;

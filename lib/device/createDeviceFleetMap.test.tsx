@@ -4,6 +4,8 @@ import { Platform, Text } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { flushTasks } from '@/test/fakes/createFakeClock';
+
 import { createDeviceFleetMap } from './createDeviceFleetMap';
 
 jest.mock('react-native-maps', () => ({
@@ -26,25 +28,38 @@ const MARKER = {
   label: 'Cart 42',
 };
 
-function renderMap(scheme = 'light', marker = MARKER) {
+/** Shows `MARKER` at y = 300, at a scale of 1,000 points a degree. */
+function createNativeMapMock() {
+  return {
+    animateToRegion: jest.fn(),
+    animateCamera: jest.fn(),
+    getCamera: async () => ({ center: { latitude: 34.1, longitude: -78.2 } }),
+    pointForCoordinate: async () => ({ x: 50, y: 300 }),
+    coordinateForPoint: async ({ y }) => ({ latitude: 34 + (300 - y) / 1000 }),
+  };
+}
+
+function renderMap(otherProps = {}) {
   const FleetMap = createDeviceFleetMap(CONFIG);
   const props = {
     ref: createRef(),
     onMarkerPress: jest.fn(),
     onMapPress: jest.fn(),
   };
-  const animateToRegion = jest.fn();
+  const nativeMap = createNativeMapMock();
   render(
     <FleetMap
-      markers={[marker]}
+      markers={[MARKER]}
       initialPositions={[MARKER]}
       insets={{ top: 0, bottom: 0 }}
-      scheme={scheme}
+      selectedMarkerId={null}
+      scheme="light"
       {...props}
+      {...otherProps}
     />,
-    { createNodeMock: () => ({ animateToRegion }) }
+    { createNodeMock: () => nativeMap }
   );
-  return { ...props, animateToRegion };
+  return { ...props, ...nativeMap };
 }
 
 describe('createDeviceFleetMap', () => {
@@ -62,7 +77,7 @@ describe('createDeviceFleetMap', () => {
   });
 
   it('replaces the base map with the tiles of the color scheme', () => {
-    renderMap('dark');
+    renderMap({ scheme: 'dark' });
 
     expect(screen.root).toHaveProp(
       'mapType',
@@ -75,7 +90,7 @@ describe('createDeviceFleetMap', () => {
   });
 
   it('renders a custom pin inside its marker', () => {
-    renderMap('light', { ...MARKER, customPin: <Text>41</Text> });
+    renderMap({ markers: [{ ...MARKER, customPin: <Text>41</Text> }] });
 
     expect(screen.getByLabelText('Cart 42')).toHaveTextContent('41');
   });
@@ -88,6 +103,44 @@ describe('createDeviceFleetMap', () => {
 
     expect(onMarkerPress).toHaveBeenCalledWith('cart-42');
     expect(onMapPress).not.toHaveBeenCalled();
+  });
+
+  it('dims an unselected marker on Android', () => {
+    renderMap({ selectedMarkerId: 'cart-51' });
+
+    expect(screen.getByLabelText('Cart 42')).toHaveProp(
+      'opacity',
+      Platform.OS === 'android' ? 0.5 : 1
+    );
+  });
+
+  it.each([
+    ['south', 100, 200, 34],
+    ['north', 350, 500, 34.15],
+  ])(
+    'pans %s to show a position between y = %i and %i',
+    async (_, minY, maxY, expectedLatitude) => {
+      const { ref, animateCamera } = renderMap();
+
+      ref.current.panIntoRange(MARKER, minY, maxY);
+      await flushTasks();
+
+      expect(animateCamera).toHaveBeenCalledWith({
+        center: {
+          latitude: expect.closeTo(expectedLatitude),
+          longitude: -78.2,
+        },
+      });
+    }
+  );
+
+  it('does not pan for a position that is in the range', async () => {
+    const { ref, animateCamera } = renderMap();
+
+    ref.current.panIntoRange(MARKER, 100, 400);
+    await flushTasks();
+
+    expect(animateCamera).not.toHaveBeenCalled();
   });
 
   it('fits a single position at street zoom, and ignores an empty list', () => {

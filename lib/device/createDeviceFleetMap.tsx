@@ -13,12 +13,14 @@ import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
 import type { Coordinates } from '@/domain/geo/types';
 import type { MapConfig } from '@/lib/config/readAppConfig';
 import type { FleetMapProps } from '@/lib/services/fleetMap';
+import { logError } from '@/lib/utils/logError';
 
 /** About 1 km. `fitToCoordinates` would show a single position at maximum zoom. */
 const MIN_SPAN_DEG = 0.01;
 /** Leaves a margin for the pins at the edges. */
 const SPAN_FACTOR = 1.3;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const UNSELECTED_OPACITY = 0.5;
 
 function getRegion(positions: readonly Coordinates[]): Region {
   const lats = positions.map(({ lat }) => lat);
@@ -31,6 +33,28 @@ function getRegion(positions: readonly Coordinates[]): Region {
     latitudeDelta: Math.max((north - south) * SPAN_FACTOR, MIN_SPAN_DEG),
     longitudeDelta: Math.max((east - west) * SPAN_FACTOR, MIN_SPAN_DEG),
   };
+}
+
+// Changing `mapPadding` instead would move Android's camera without an animation.
+async function panMapIntoRange(
+  map: MapView,
+  { lat, lng }: Coordinates,
+  minY: number,
+  maxY: number
+): Promise<void> {
+  const { x, y } = await map.pointForCoordinate({
+    latitude: lat,
+    longitude: lng,
+  });
+  if (y >= minY && y <= maxY) return;
+
+  const [{ center }, target] = await Promise.all([
+    map.getCamera(),
+    map.coordinateForPoint({ x, y: y < minY ? minY : maxY }),
+  ]);
+  map.animateCamera({
+    center: { ...center, latitude: center.latitude + lat - target.latitude },
+  });
 }
 
 /** Returns null without a tile URL, or on Android without the key that its map view needs to mount. */
@@ -46,6 +70,7 @@ export function createDeviceFleetMap({
   return function DeviceFleetMap({
     markers,
     initialPositions,
+    selectedMarkerId,
     insets,
     scheme,
     onMarkerPress,
@@ -54,11 +79,18 @@ export function createDeviceFleetMap({
   }: FleetMapProps): ReactElement {
     const mapRef = useRef<MapView>(null);
     const [initialRegion] = useState(() => getRegion(initialPositions));
+    // iOS enlarges the selected pin, and Android does not distinguish it.
+    const dimsOtherMarkers = isAndroid && selectedMarkerId !== null;
 
     useImperativeHandle(ref, () => ({
       fitToPositions(positions) {
         if (positions.length > 0) {
           mapRef.current?.animateToRegion(getRegion(positions));
+        }
+      },
+      panIntoRange(position, minY, maxY) {
+        if (mapRef.current) {
+          panMapIntoRange(mapRef.current, position, minY, maxY).catch(logError);
         }
       },
     }));
@@ -98,6 +130,11 @@ export function createDeviceFleetMap({
             pinColor={color}
             accessibilityLabel={label}
             anchor={customPin && CENTER_ANCHOR}
+            opacity={
+              dimsOtherMarkers && id !== selectedMarkerId
+                ? UNSELECTED_OPACITY
+                : 1
+            }
             zIndex={customPin ? 1 : 0}
             onPress={() => onMarkerPress(id)}
           >

@@ -15,6 +15,11 @@ export interface FleetMarker extends Coordinates {
 export interface FleetMapHandle {
   /** Moves the camera to show `positions`. An empty list leaves it unchanged. */
   fitToPositions(positions: readonly Coordinates[]): void;
+  /**
+   * Pans vertically, only as far as needed, until `position` is between `minY`
+   * and `maxY` points from the top of the map. `minY` must not exceed `maxY`.
+   */
+  panIntoRange(position: Coordinates, minY: number, maxY: number): void;
 }
 
 /** A map that fills its parent. */
