@@ -2,7 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { NOW, buildCart, buildStop } from '@/test/builders';
 import { buildBookedRental, buildNextBooking } from '@/test/builders/bookings';
-import { buildDeliveredRental } from '@/test/builders/rentals';
+import {
+  buildDeliveredRental,
+  buildLeftBehindRental,
+} from '@/test/builders/rentals';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
@@ -74,6 +77,15 @@ describe('CartDetail', () => {
     expect(
       screen.getByRole('button', { name: 'Mark recovered' })
     ).toBeOnTheScreen();
+  });
+
+  it('recovers a cart that a pickup left behind', async () => {
+    await renderCart(buildLeftBehindRental());
+
+    await pressByRole('button', 'Mark recovered');
+    await pressByRole('button', 'Mark recovered');
+
+    expect(screen.getByText('Available')).toBeOnTheScreen();
   });
 
   it('retires a cart', async () => {

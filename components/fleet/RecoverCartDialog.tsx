@@ -29,6 +29,7 @@ export function RecoverCartDialog({
     const response = await execute({
       cart_id: cartId,
       status: cart?.status === 'maintenance' ? 'maintenance' : 'available',
+      is_recovered: true,
     });
     if (!response.ok) {
       return showToast({

@@ -7,8 +7,8 @@ import {
 
 import { setCartStatus } from './setCartStatus';
 
-async function applyStatus(context, status) {
-  await setCartStatus(context, { cart_id: 'cart-42', status });
+async function applyStatus(context, status, fields) {
+  await setCartStatus(context, { cart_id: 'cart-42', status, ...fields });
   return context.database.get('carts', 'cart-42');
 }
 
@@ -49,13 +49,44 @@ describe('setCartStatus', () => {
     }
   );
 
-  it('returns a cart left behind to the yard and completes its booking', async () => {
+  it('does not recover a cart left behind when maintenance is set and cleared', async () => {
     const context = createOwnerContext({
       ...buildLeftBehindRental(),
       companies,
     });
 
+    await applyStatus(context, 'maintenance');
+
     expect(await applyStatus(context, 'available')).toMatchObject({
+      status: 'rented',
+      last_lat: 33.9166,
+    });
+    expect(context.database.listDocuments('bookings')).toMatchObject([
+      { status: 'active', uncollected_cart_ids: ['cart-42'] },
+    ]);
+  });
+
+  it('moves a recovered cart that stays in maintenance to the yard', async () => {
+    const context = createOwnerContext({
+      ...buildLeftBehindRental(),
+      carts: [buildCart({ status: 'maintenance' })],
+      companies,
+    });
+
+    expect(
+      await applyStatus(context, 'maintenance', { is_recovered: true })
+    ).toMatchObject({ status: 'maintenance', last_lat: 34 });
+  });
+
+  it('returns a recovered cart to the yard and completes its booking', async () => {
+    const context = createOwnerContext({
+      ...buildLeftBehindRental(),
+      companies,
+    });
+
+    expect(
+      await applyStatus(context, 'available', { is_recovered: true })
+    ).toMatchObject({
       status: 'available',
       last_lat: 34,
     });

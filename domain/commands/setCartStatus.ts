@@ -1,6 +1,7 @@
-import { type InferType, object, string } from 'yup';
+import { type InferType, boolean, object, string } from 'yup';
 
 import { isCartCheckedIn } from '@/domain/bookings/bookingProgress';
+import type { Booking } from '@/domain/bookings/types';
 import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
 import { idSchema } from '@/domain/database/idSchema';
 import type { CartStatus } from '@/domain/fleet/types';
@@ -21,17 +22,18 @@ const schema = object({
   status: string()
     .required()
     .oneOf(['available', 'maintenance'] as const),
+  /** Confirms that a cart that a pickup left behind is back. */
+  is_recovered: boolean(),
 });
 
 type SetCartStatusResult = { ok: true; status: CartStatus } | NotFound;
 
 /** Returns whether `cartId` is checked in and still has a pickup to come. */
-async function isCartWithGuest(
+async function isCartOnRental(
   reader: DatabaseReader,
-  companyId: string,
+  holders: readonly Booking[],
   cartId: string
 ): Promise<boolean> {
-  const holders = await reader.query(queryCartHolders(companyId, cartId));
   const stopLists = await Promise.all(
     holders
       .filter(
@@ -39,14 +41,16 @@ async function isCartWithGuest(
           booking.status !== 'booked' &&
           !booking.uncollected_cart_ids.includes(cartId)
       )
-      .map((booking) => reader.query(queryBookingStops(companyId, booking.id)))
+      .map((booking) =>
+        reader.query(queryBookingStops(booking.company_id, booking.id))
+      )
   );
   return stopLists.some((stops) => isCartCheckedIn(stops, cartId));
 }
 
 /**
  * Sets or clears maintenance, and recovers a cart that a pickup left behind.
- * A cart that a guest still rents becomes `rented` instead of `available`.
+ * A cart that a guest still has becomes `rented` instead of `available`.
  */
 export function setCartStatus(
   { clock, company, database }: CommandContext,
@@ -61,25 +65,34 @@ export function setCartStatus(
     );
     if (!cart) return NOT_FOUND;
 
-    const isWithGuest = await isCartWithGuest(transaction, company.id, cart.id);
-    const status =
-      input.status === 'available' && isWithGuest ? 'rented' : input.status;
-    await releaseUncollectedCart(transaction, company.id, cart.id);
-    // Advancing `status_changed_at` would override an inspection that is still unsent.
-    if (status === cart.status) return { ok: true, status };
+    const holders = await transaction.query(
+      queryCartHolders(company.id, cart.id)
+    );
+    const wasLeftBehind = holders.some((booking) =>
+      booking.uncollected_cart_ids.includes(cart.id)
+    );
+    const isWithGuest =
+      (wasLeftBehind && !input.is_recovered) ||
+      (await isCartOnRental(transaction, holders, cart.id));
+    if (input.is_recovered) {
+      await releaseUncollectedCart(transaction, company.id, cart.id);
+    }
 
     const now = clock.getNow().toISOString();
-    const returnsToYard =
-      cart.status === 'rented' && !isWithGuest && company.yard_lat !== null;
-    transaction.update('carts', cart.id, {
-      status,
-      status_changed_at: now,
-      ...(returnsToYard && {
+    const status =
+      input.status === 'available' && isWithGuest ? 'rented' : input.status;
+    // Advancing `status_changed_at` would override an inspection that is still unsent.
+    if (status !== cart.status) {
+      transaction.update('carts', cart.id, { status, status_changed_at: now });
+    }
+    const wasWithGuest = cart.status === 'rented' || wasLeftBehind;
+    if (wasWithGuest && !isWithGuest && company.yard_lat !== null) {
+      transaction.update('carts', cart.id, {
         last_lat: company.yard_lat,
         last_lng: company.yard_lng,
         last_seen_at: now,
-      }),
-    });
+      });
+    }
     return { ok: true, status };
   });
 }
