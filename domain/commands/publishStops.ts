@@ -50,7 +50,9 @@ export function publishStops(
       notifyOpenStops(context, transaction, {
         stops: openStops,
         excludedUserId: caller.id,
-        notifiedUserIds: assignedStops.flatMap((stop) => stop.driver_id ?? []),
+        previousDriverIds: assignedStops.flatMap(
+          (stop) => stop.driver_id ?? []
+        ),
       }),
     ]);
     return { ok: true, stop_count: unfinishedStops.length };
