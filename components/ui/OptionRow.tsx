@@ -25,6 +25,8 @@ interface OptionRowProps {
   markPosition?: 'leading' | 'trailing';
   disabled?: boolean;
   'aria-label'?: string;
+  /** Rendered under the hint, such as a `BadgeRow`. */
+  children?: ReactNode;
 }
 
 export function OptionRow({
@@ -39,6 +41,7 @@ export function OptionRow({
   markPosition = 'trailing',
   disabled = false,
   'aria-label': accessibleName,
+  children,
 }: OptionRowProps): ReactElement {
   const { colors } = useTheme();
 
@@ -76,6 +79,7 @@ export function OptionRow({
           {label}
         </AppText>
         <Caption>{hint}</Caption>
+        {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {markPosition === 'trailing' && <SelectionMark checked={checked} />}
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   text: { flex: 1 },
+  extra: { paddingTop: spacing.xs },
   trailing: { maxWidth: '50%' },
   disabled: { opacity: 0.55 },
 });
