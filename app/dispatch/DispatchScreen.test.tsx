@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { claimStop } from '@/domain/commands/claimStop';
-import { HOUR_MS } from '@/domain/time/durations';
+import { MINUTE_MS } from '@/domain/time/durations';
 import {
   buildAssignedStop,
   buildBooking,
@@ -109,12 +109,26 @@ it('moves an unfinished stop under Overdue at midnight', async () => {
   const app = await renderApp({
     userId: 'office-1',
     documents: { stops: [buildStop()] },
-    now: '2027-07-11T03:30:00.000Z',
+    now: '2027-07-11T03:59:00.000Z',
   });
 
-  await app.advanceTime(HOUR_MS);
+  await app.advanceTime(MINUTE_MS);
 
   expect(screen.getByText('Overdue · 1')).toBeOnTheScreen();
+});
+
+it('follows today once a chosen day has begun', async () => {
+  const app = await renderApp({
+    userId: 'office-1',
+    now: '2027-07-11T03:59:00.000Z',
+  });
+  await chooseDate('2027-07-11');
+
+  await app.advanceTime(MINUTE_MS);
+  app.phone.clock.setNow('2027-07-12T03:59:00.000Z');
+  await app.advanceTime(MINUTE_MS);
+
+  expect(screen.getByText(/^Mon, Jul 12/)).toBeOnTheScreen();
 });
 
 it('loads the booking of a distant stop that is on neither of its dates', async () => {

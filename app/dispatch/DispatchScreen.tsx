@@ -20,13 +20,10 @@ export function DispatchScreen(): ReactElement {
   const isConnected = useIsConnected();
   // Null follows `today` across midnight.
   const [chosenDate, setChosenDate] = useState<CalendarDate | null>(null);
+  if (chosenDate === today) setChosenDate(null);
   const { day, loadState } = useDispatchDay(chosenDate ?? today);
   const isReady = loadState.status === 'ready';
   const isStale = isReady && !isConnected;
-
-  function changeDate(date: CalendarDate): void {
-    setChosenDate(date === today ? null : date);
-  }
 
   function getSubtitle(): string {
     const date = formatDateFromToday(day.date, today);
@@ -45,7 +42,7 @@ export function DispatchScreen(): ReactElement {
       actions={
         <DayPicker
           date={day.date}
-          onChange={changeDate}
+          onChange={setChosenDate}
         />
       }
       layout={isReady ? 'fill' : 'scroll'}
@@ -55,7 +52,7 @@ export function DispatchScreen(): ReactElement {
             {!day.isToday && (
               <DayStepper
                 date={day.date}
-                onChange={changeDate}
+                onChange={setChosenDate}
               />
             )}
             {isStale && <StaleDataBanner />}
