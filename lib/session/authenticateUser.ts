@@ -22,10 +22,6 @@ interface AuthOptions {
   clock: Clock;
 }
 
-function normalizeEmail(email: string): string {
-  return email.trim().toLowerCase();
-}
-
 async function runAuthRequest<T>(
   { server, clock }: AuthOptions,
   sendRequest: (server: ServerConnection) => Promise<T>
@@ -47,7 +43,7 @@ export function authenticateUser(
   password: string
 ): Promise<AuthenticationResult> {
   return runAuthRequest<AuthenticationResult>(options, async (server) => {
-    const result = await server.auth.signIn(normalizeEmail(email), password);
+    const result = await server.auth.signIn(email, password);
     if (!result.ok) return result;
 
     const backend = server.createBackend(result.userId);
@@ -62,11 +58,11 @@ export function authenticateUser(
   });
 }
 
-export function requestPasswordReset(
+export function sendResetEmail(
   options: AuthOptions,
   email: string
 ): Promise<{ ok: true } | SignInFailure> {
   return runAuthRequest(options, (server) =>
-    server.auth.sendPasswordReset(normalizeEmail(email))
+    server.auth.sendPasswordReset(email)
   );
 }

@@ -1,4 +1,3 @@
-import { TEST_PASSWORD } from '@/dev/logins';
 import { SAMPLE_USER_IDS } from '@/lib/demo/sample/sampleIds';
 import { ARRIVAL_RECORD } from '@/test/builders/outboxRecords';
 import { flushTasks } from '@/test/fakes/createFakeClock';
@@ -13,10 +12,11 @@ function getSessionState(phone) {
 }
 
 describe('sign-in', () => {
-  it('accepts an email with stray spaces and capitals', async () => {
+  it('opens a session that lasts across a restart', async () => {
     const phone = await createTestPhone({ userId: null });
 
-    await phone.sessionManager.signIn(' Driver-1@Example.com ', TEST_PASSWORD);
+    await signInUser(phone, 'driver-1');
+    await phone.restartApp();
 
     expect(phone.session.userId).toBe('driver-1');
   });

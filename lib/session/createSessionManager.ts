@@ -15,7 +15,7 @@ import { logError } from '@/lib/utils/logError';
 import {
   type SignInFailure,
   authenticateUser,
-  requestPasswordReset,
+  sendResetEmail,
 } from './authenticateUser';
 import { openSession } from './openSession';
 import { prepareSignOut } from './prepareSignOut';
@@ -172,9 +172,10 @@ export function createSessionManager(services: AppServices): SessionManager {
   }
 
   async function openDemo(role: DemoRole): Promise<void> {
-    demo ??= createDemo(services);
+    const nextDemo = demo ?? createDemo(services);
     closeSession();
-    session = await demo.openSession(role);
+    session = await nextDemo.openSession(role);
+    demo = nextDemo;
     setState({ status: 'active', session });
   }
 
@@ -194,7 +195,7 @@ export function createSessionManager(services: AppServices): SessionManager {
     retryLaunch: launchStoredSession,
     signIn: (email, password) => runExclusive(() => signIn(email, password)),
     sendPasswordReset: async (email) =>
-      demo ? { ok: true } : requestPasswordReset(services, email),
+      demo ? { ok: true } : sendResetEmail(services, email),
     signOut: () => runExclusive(signOut),
     openDemo: (role) => runExclusive(() => openDemo(role)),
     close: closeSession,
