@@ -5,10 +5,12 @@ import IconMailCheck from '@tabler/icons-react-native/IconMailCheck';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { formatFieldError } from '@/components/team/formatTeamErrors';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { useAppRuntime } from '@/contexts/appContext';
@@ -31,7 +33,7 @@ export function PasswordResetSheet({
     control,
     handleSubmit,
     setError,
-    formState: { isSubmitting },
+    formState: { errors, isSubmitting },
   } = useForm({
     resolver: yupResolver(resetRequestSchema),
     defaultValues: { email: initialEmail },
@@ -40,7 +42,7 @@ export function PasswordResetSheet({
   const sendResetLink = handleSubmit(async ({ email }) => {
     const result = await sessionManager.sendPasswordReset(email);
     if (result.ok) setRecipient(email);
-    else setError('email', { message: t(`signIn.failures.${result.code}`) });
+    else setError('root', { message: t(`signIn.failures.${result.code}`) });
   });
 
   return (
@@ -80,9 +82,11 @@ export function PasswordResetSheet({
             name="email"
             label={t('signIn.emailLabel')}
             placeholder={t('signIn.emailPlaceholder')}
+            formatError={formatFieldError}
             returnKeyType="send"
             onSubmitEditing={() => sendResetLink()}
           />
+          <FailureBanner message={errors.root?.message} />
         </>
       )}
     </BottomSheet>

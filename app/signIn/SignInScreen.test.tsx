@@ -18,10 +18,13 @@ async function submitCredentials(
 }
 
 describe('sign-in', () => {
-  it('accepts an email with capitals and surrounding spaces', async () => {
+  it.each([
+    ['capitals and surrounding spaces', '  Driver-1@Example.com '],
+    ['direction marks', `\u202a${DRIVER_EMAIL}\u202c`],
+  ])('accepts an email with %s', async (_description, email) => {
     await renderApp({ userId: null });
 
-    await submitCredentials('  Driver-1@Example.com ');
+    await submitCredentials(email);
 
     expect(await screen.findByRole('tab', { name: 'Route' })).toBeOnTheScreen();
   });

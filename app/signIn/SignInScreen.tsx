@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDemo } from '@/components/shell/useDemo';
+import { formatFieldError } from '@/components/team/formatTeamErrors';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
@@ -69,6 +70,7 @@ export function SignInScreen({
           name="email"
           label={t('signIn.emailLabel')}
           placeholder={t('signIn.emailPlaceholder')}
+          formatError={formatFieldError}
           textContentType="username"
           returnKeyType="next"
           submitBehavior="submit"

@@ -1,12 +1,10 @@
 import { object, string } from 'yup';
 
+import { emailSchema } from '@/domain/users/emailSchema';
 import { translator } from '@/translation';
 
 export const credentialsSchema = object({
-  email: string()
-    .trim()
-    .required(translator.t('signIn.emailRequired'))
-    .email(translator.t('signIn.emailInvalid')),
+  email: emailSchema,
   password: string().required(translator.t('signIn.passwordRequired')),
 });
 

@@ -1,13 +1,10 @@
 import { type InferType, object, string } from 'yup';
 
 import { toE164 } from '@/domain/phone/phoneNumbers';
-import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { shortTextSchema } from '@/domain/validation/shortTextSchema';
 
+import { emailSchema } from './emailSchema';
 import { ROLES } from './types';
-
-/** yup accepts `kim@example`, which no mail reaches. */
-const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z0-9-]+$/;
 
 /** The fields that a user can change. Error messages are codes, which the forms translate. */
 export const profileDetailsSchema = object({
@@ -24,20 +21,7 @@ export const profileDetailsSchema = object({
 });
 
 export const memberDetailsSchema = profileDetailsSchema.shape({
-  email: string()
-    .transform((value: unknown) =>
-      // Contacts apps wrap copied text in invisible direction marks.
-      typeof value === 'string'
-        ? value
-            .replace(/\p{Cf}/gu, '')
-            .trim()
-            .toLowerCase()
-        : value
-    )
-    .required('email_invalid')
-    .max(MAX_NAME_LENGTH, 'text_too_long')
-    .email('email_invalid')
-    .matches(TOP_LEVEL_DOMAIN_PATTERN, 'email_invalid'),
+  email: emailSchema,
   role: string().oneOf(ROLES).required(),
 });
 

@@ -67,7 +67,7 @@ it("refuses the email of another company's driver", async () => {
 });
 
 it('names each invalid option', async () => {
-  const { stderr } = await runCreateCompany('june', {
+  const { stderr } = await runCreateCompany('june@example', {
     name: ' ',
     timezone: 'America/Oak_Island',
   }).catch((error) => error);

@@ -6,6 +6,7 @@ import { ValidationError, object, string } from 'yup';
 
 import { createCompany } from '@/domain/company/createCompany';
 import { resolveTimeZone } from '@/domain/time/resolveTimeZone';
+import { emailSchema } from '@/domain/users/emailSchema';
 import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { createFirebaseServices } from '@/functions/src/firebase/createFirebaseServices';
 
@@ -21,7 +22,11 @@ const optionsSchema = object({
     .transform(resolveTimeZone)
     .required('--timezone must be an IANA name, such as America/New_York'),
   'owner-name': requiredText.label('--owner-name'),
-  'owner-email': requiredText.lowercase().email().label('--owner-email'),
+  'owner-email': requiredText.label('--owner-email').test({
+    message: '--owner-email must be a valid email',
+    skipAbsent: true,
+    test: (email) => emailSchema.isValidSync(email),
+  }),
 });
 
 async function runCommand(): Promise<void> {
@@ -38,7 +43,7 @@ async function runCommand(): Promise<void> {
   if (values.help) return console.log(USAGE);
 
   const options = optionsSchema.validateSync(values, { abortEarly: false });
-  const ownerEmail = options['owner-email'];
+  const ownerEmail = emailSchema.cast(options['owner-email']);
   const app = initializeApp({ projectId: options.project });
   const result = await createCompany(createFirebaseServices(app), {
     name: options.name,

@@ -6,8 +6,6 @@ export const signIn = {
   submit: 'Sign in',
   tryDemo: 'Try the demo',
   accountNote: 'Your company creates your account.',
-  emailRequired: 'Enter your email.',
-  emailInvalid: 'Enter an email like you@company.com.',
   passwordRequired: 'Enter your password.',
   failures: {
     wrong_credentials: 'That email and password don’t match.',

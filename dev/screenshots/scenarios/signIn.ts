@@ -73,7 +73,7 @@ const signedOutScenarios: ScreenshotScenario[] = [
     name: 'field-errors',
     async prepareScreen(page) {
       await page.getByRole('button', { name: 'Sign in' }).tap();
-      await page.getByText('Enter your email.').waitFor();
+      await page.getByText('Enter your password.').waitFor();
     },
   },
   { name: 'submitting', fault: 'stalled', prepareScreen: submitCredentials },
