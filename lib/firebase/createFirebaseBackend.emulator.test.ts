@@ -11,6 +11,8 @@ import {
 import { startFailingServer } from '@/test/emulators/startFailingServer';
 import { waitForValue } from '@/test/emulators/waitForValue';
 
+jest.mock('@/lib/utils/logError');
+
 let company;
 let failingServer;
 

@@ -1,6 +1,10 @@
 import { FirebaseError } from 'firebase/app';
 
+import { logError } from '@/lib/utils/logError';
+
 import { toBackendError } from './toBackendError';
+
+jest.mock('@/lib/utils/logError');
 
 it.each([
   ['permission-denied', 'permission_denied'],
@@ -19,4 +23,12 @@ it.each([
 
 it('treats an error without a Firebase code as retryable', () => {
   expect(toBackendError(new TypeError('fetch failed')).kind).toBe('network');
+});
+
+it('logs the error of a query that lacks an index', () => {
+  const error = new FirebaseError('failed-precondition', 'requires an index');
+
+  toBackendError(error);
+
+  expect(logError).toHaveBeenLastCalledWith(error);
 });

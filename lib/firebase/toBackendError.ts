@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 
 import { BackendError, type BackendErrorKind } from '@/lib/services/backend';
+import { logError } from '@/lib/utils/logError';
 
 /** Any other code is retryable. */
 const ERROR_KINDS: Record<string, BackendErrorKind> = {
@@ -20,5 +21,7 @@ export function toBackendError(error: unknown): BackendError {
     return new BackendError('network', String(error));
   }
   const kind = ERROR_KINDS[error.code.replace('functions/', '')];
+  // A missing index or an undeployed function is for a developer to fix.
+  if (kind === 'rejected') logError(error);
   return new BackendError(kind ?? 'network', `${error.code}: ${error.message}`);
 }
