@@ -25,6 +25,10 @@ function createPendingPromise() {
   return new Promise(() => {});
 }
 
+function launchInBackground({ deviceStatus }) {
+  deviceStatus.setState({ isForeground: false });
+}
+
 describe('the token', () => {
   it('is stored with its platform at every launch', async () => {
     const phone = await createPhone();
@@ -72,6 +76,17 @@ describe('the token', () => {
     await phone.setForeground(true);
 
     expect(enqueueRecord).not.toHaveBeenCalled();
+  });
+
+  it("is not replaced by a background launch on the user's other phone", async () => {
+    const phone = await createPhone();
+
+    await createPhone(
+      { server: phone.server, beforeLaunch: launchInBackground },
+      { register: async () => OTHER_TOKEN }
+    );
+
+    expect(await getStoredToken(phone)).toBe(STAND_IN_PUSH_TOKEN.token);
   });
 
   it('is cleared at sign-out', async () => {
@@ -147,10 +162,7 @@ it('requests neither permission nor a token in the demo', async () => {
 it('delays the permission prompt of a background launch until the foreground', async () => {
   const requestPermission = jest.fn(async () => true);
   const phone = await createPhone(
-    {
-      beforeLaunch: ({ deviceStatus }) =>
-        deviceStatus.setState({ isForeground: false }),
-    },
+    { beforeLaunch: launchInBackground },
     { requestPermission }
   );
   expect(requestPermission).not.toHaveBeenCalled();

@@ -36,9 +36,6 @@ export function startPushRegistration({
     if (!data.getState().user.notifications_enabled) {
       return permission.setState({ isRefused: false });
     }
-    // A background task can launch the app with no screen to prompt on.
-    if (!deviceStatus.getState().isForeground) return;
-
     const isGranted = await (hasRequestedPermission
       ? push.hasPermission()
       : push.requestPermission());
@@ -75,7 +72,9 @@ export function startPushRegistration({
   }
 
   function syncRegistration(): void {
-    if (isActive) {
+    // A background launch has no screen to prompt on, and would replace the
+    // token of the phone that the user opened last.
+    if (isActive && deviceStatus.getState().isForeground) {
       runExclusive(checkPermission)
         .catch(logError)
         .then(registerToken)
