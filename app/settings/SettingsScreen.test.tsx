@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { palettes } from '@/constants/theme';
-import { buildAssignedStop, buildShift } from '@/test/builders';
+import { buildAssignedStop, buildShift, buildUser } from '@/test/builders';
 import {
   CLOCK_IN_RECORD,
   CLOCK_OUT_RECORD,
@@ -16,9 +16,9 @@ async function openSettings(options) {
   return app;
 }
 
-async function openSignOutWithUnsentRecords(...records) {
+async function openSignOutWithUnsentRecords(records, role = 'driver') {
   const app = await openSettings({
-    documents: { stops: [buildAssignedStop()] },
+    documents: { users: [buildUser({ role })], stops: [buildAssignedStop()] },
     beforeLaunch: ({ videoFiles }) =>
       videoFiles.addFile(INSPECTION_RECORD.video.local_uri),
   });
@@ -50,6 +50,20 @@ describe('Settings', () => {
     expect(screen.queryAllByText('Company settings')).toHaveLength(
       expectedCount
     );
+  });
+
+  it("links to a promoted driver's refused clock-in", async () => {
+    const app = await openSettings({
+      documents: { users: [buildUser({ role: 'office' })] },
+    });
+    await runInAct(() => app.services.server.setFault('denied'));
+    await runInAct(() =>
+      app.phone.session.outbox.enqueueRecord(CLOCK_IN_RECORD)
+    );
+
+    await pressByRole('button', /needs? attention/);
+
+    expect(screen.getByText(/^Clock In/)).toBeOnTheScreen();
   });
 
   it('applies the chosen theme to native dialogs', async () => {
@@ -99,13 +113,13 @@ describe('sign-out', () => {
   });
 
   it('says that unsent hours stay on the phone', async () => {
-    await openSignOutWithUnsentRecords(CLOCK_IN_RECORD, CLOCK_OUT_RECORD);
+    await openSignOutWithUnsentRecords([CLOCK_IN_RECORD, CLOCK_OUT_RECORD]);
 
     expect(screen.getByText(/stay on this phone/)).toBeOnTheScreen();
   });
 
   it('keeps a pending video when the user cancels', async () => {
-    const app = await openSignOutWithUnsentRecords(INSPECTION_RECORD);
+    const app = await openSignOutWithUnsentRecords([INSPECTION_RECORD]);
     expect(screen.getByText('Discard 1 unsent video?')).toBeOnTheScreen();
 
     await pressByRole('button', 'Cancel');
@@ -114,12 +128,27 @@ describe('sign-out', () => {
   });
 
   it('discards a pending video when the user confirms', async () => {
-    const app = await openSignOutWithUnsentRecords(INSPECTION_RECORD);
+    const app = await openSignOutWithUnsentRecords([INSPECTION_RECORD]);
     const { data } = app.phone.session;
 
     await pressByRole('button', 'Discard and sign out');
 
     expect(data.getState().videos['video-1'].state).toBe('discarded');
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+});
+
+describe('sign-out of a driver who was promoted to office', () => {
+  it('is not blocked by an unsent clock-in', async () => {
+    await openSignOutWithUnsentRecords([CLOCK_IN_RECORD], 'office');
+
+    expect(screen.getByText('Sign out?')).toBeOnTheScreen();
+  });
+
+  it('has no link to the Videos tab', async () => {
+    await openSignOutWithUnsentRecords([INSPECTION_RECORD], 'office');
+
+    expect(screen.getByText('Discard 1 unsent video?')).toBeOnTheScreen();
+    expect(screen.queryByText('Go to My Videos')).toBeNull();
   });
 });

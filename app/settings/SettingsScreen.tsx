@@ -8,6 +8,7 @@ import IconLogout from '@tabler/icons-react-native/IconLogout';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
+import { OutboxStatusBanner } from '@/components/outbox/OutboxStatusBanner';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutDialog } from '@/components/settings/SignOutDialog';
 import { ThemeSelector } from '@/components/settings/ThemeSelector';
@@ -21,6 +22,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsOwner } from '@/hooks/useIsOwner';
+import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -28,10 +30,13 @@ export function SettingsScreen(): ReactElement {
   const { appVersion, isDemo } = useSession().services;
   const { exitDemo } = useDemo();
   const isOwner = useIsOwner();
+  const { refusedCount } = useUnsentCounts();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
     <StackScreen title={t('settings.title')}>
+      {/* A promoted driver has no other screen that shows refused records. */}
+      {refusedCount > 0 && <OutboxStatusBanner />}
       <ProfileCard />
       {isOwner && (
         <Card>

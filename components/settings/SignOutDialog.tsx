@@ -11,6 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useAppRuntime } from '@/contexts/appContext';
+import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
@@ -24,6 +25,8 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sessionManager } = useAppRuntime();
+  // A promoted driver can have an unsent clock-in or video, but no tab for either.
+  const hasDriverTabs = !useHasOfficeRole();
   const openShift = useOpenShift();
   const { pendingCount } = useUploadCounts();
   const unsent = useUnsentCounts();
@@ -48,7 +51,7 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
     onClose();
   }
 
-  if (openShift) {
+  if (openShift && hasDriverTabs) {
     return (
       <ConfirmDialog
         visible
@@ -69,10 +72,12 @@ export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
           title: t('settings.signOut.videosTitle', { count: videoCount }),
           message: t('settings.signOut.videosMessage', { count: videoCount }),
           confirmLabel: t('settings.signOut.discardVideos'),
-          secondaryAction: {
-            label: t('settings.signOut.openVideos'),
-            onPress: () => openTab('Videos'),
-          },
+          secondaryAction: hasDriverTabs
+            ? {
+                label: t('settings.signOut.openVideos'),
+                onPress: () => openTab('Videos'),
+              }
+            : undefined,
           destructive: true,
         }
       : {
