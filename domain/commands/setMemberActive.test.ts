@@ -79,6 +79,15 @@ it('notifies the other drivers of the reopened stops that are due by tomorrow', 
   ]);
 });
 
+it('does not notify the caller of the reopened stops', async () => {
+  const { database } = await deactivateDriver({
+    users: [{ ...OWNER, notifications_enabled: true }, buildUser()],
+    stops: [buildAssignedStop()],
+  });
+
+  expect(database.listDocuments('notifications')).toEqual([]);
+});
+
 it('closes and flags an open shift', async () => {
   const { database } = await deactivateDriver({ shifts: [buildShift()] });
 

@@ -96,6 +96,8 @@ export async function notifyOpenStops(
     excludedUserId: string;
     /** Users who get another notification about the same action. */
     notifiedUserIds?: string[];
+    /** The drivers who lost the stops, who are not notified either. */
+    previousDriverIds?: string[];
   }
 ): Promise<void> {
   const [stop] = request.stops;
@@ -110,7 +112,9 @@ export async function notifyOpenStops(
     .filter(
       (userId) =>
         userId !== request.excludedUserId &&
-        !request.notifiedUserIds?.includes(userId)
+        !(request.previousDriverIds ?? request.notifiedUserIds)?.includes(
+          userId
+        )
     );
   await writeNotifications(services, transaction, {
     ...request,

@@ -28,7 +28,7 @@ async function reopenDriverStops(
   transaction: Transaction,
   driverId: string
 ): Promise<void> {
-  const { clock, company } = context;
+  const { caller, clock, company } = context;
   const stops = await transaction.query(
     queryDriverUnfinishedStops(company.id, driverId)
   );
@@ -42,7 +42,8 @@ async function reopenDriverStops(
   );
   await notifyOpenStops(context, transaction, {
     stops: openStops.filter((stop) => stop.date <= tomorrow),
-    excludedUserId: driverId,
+    excludedUserId: caller.id,
+    previousDriverIds: [driverId],
   });
 }
 
