@@ -25,6 +25,8 @@ it.each([
   [' CANCUN ', ['America/Cancun']],
   ['australia/sydney', ['Australia/Sydney']],
   ['America/Costa Rica ', ['America/Costa_Rica']],
+  ['Eastern Standard Time', ['America/New_York']],
+  ['PST', ['America/Los_Angeles']],
   ['Mars/Olympus', []],
 ])('finds the zones for %j', (searchText, expectedTimeZones) => {
   expect(listTimeZones(searchText)).toEqual(expectedTimeZones);

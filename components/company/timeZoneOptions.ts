@@ -7,17 +7,17 @@ import { translator } from '@/translation';
 
 // Hermes has no Intl.supportedValuesOf, so the zones cannot be enumerated.
 const LISTED_TIME_ZONES = [
-  ['America/New_York', 'eastern'],
-  ['America/Chicago', 'central'],
-  ['America/Denver', 'mountain'],
-  ['America/Phoenix', 'arizona'],
-  ['America/Los_Angeles', 'pacific'],
-  ['America/Anchorage', 'alaska'],
-  ['Pacific/Honolulu', 'hawaii'],
-  ['America/Puerto_Rico', 'puertoRico'],
-  ['America/Halifax', 'atlantic'],
-  ['America/Cancun', 'cancun'],
-  ['America/Belize', 'centralAmerica'],
+  { name: 'America/New_York', key: 'eastern', abbreviations: 'EST EDT' },
+  { name: 'America/Chicago', key: 'central', abbreviations: 'CST CDT' },
+  { name: 'America/Denver', key: 'mountain', abbreviations: 'MST MDT' },
+  { name: 'America/Phoenix', key: 'arizona', abbreviations: 'MST' },
+  { name: 'America/Los_Angeles', key: 'pacific', abbreviations: 'PST PDT' },
+  { name: 'America/Anchorage', key: 'alaska', abbreviations: 'AKST AKDT' },
+  { name: 'Pacific/Honolulu', key: 'hawaii', abbreviations: 'HST' },
+  { name: 'America/Puerto_Rico', key: 'puertoRico', abbreviations: 'AST' },
+  { name: 'America/Halifax', key: 'atlantic', abbreviations: 'AST ADT' },
+  { name: 'America/Cancun', key: 'cancun', abbreviations: 'EST' },
+  { name: 'America/Belize', key: 'centralAmerica', abbreviations: 'CST' },
 ] as const;
 
 export interface TimeZoneOption {
@@ -27,8 +27,14 @@ export interface TimeZoneOption {
   hint: string;
 }
 
+function findListedTimeZone(
+  timeZone: string
+): (typeof LISTED_TIME_ZONES)[number] | undefined {
+  return LISTED_TIME_ZONES.find(({ name }) => name === timeZone);
+}
+
 export function getTimeZoneOption(timeZone: string): TimeZoneOption {
-  const [, key] = LISTED_TIME_ZONES.find(([name]) => name === timeZone) ?? [];
+  const key = findListedTimeZone(timeZone)?.key;
   return key
     ? {
         timeZone,
@@ -36,6 +42,15 @@ export function getTimeZoneOption(timeZone: string): TimeZoneOption {
         hint: translator.t(`company.timeZones.${key}.hint`),
       }
     : { timeZone, label: timeZone.replace(/_/g, ' '), hint: '' };
+}
+
+/** Includes the words of "Eastern Time" and "EST", which the list does not show. */
+function getSearchableText({ timeZone, label, hint }: TimeZoneOption): string {
+  const abbreviations = findListedTimeZone(timeZone)?.abbreviations;
+  const suffixes = translator.t('company.timeZoneSuffixes');
+  return normalizeSearchText(
+    [timeZone, label, hint, abbreviations, suffixes].join(' ')
+  );
 }
 
 /**
@@ -51,11 +66,11 @@ export function listTimeZoneOptions(
 
   const searchWords = splitSearchWords(searchText);
   const timeZones = new Set([
-    ...LISTED_TIME_ZONES.map(([name]) => name),
+    ...LISTED_TIME_ZONES.map(({ name }) => name),
     selectedTimeZone,
   ]);
   return [...timeZones].map(getTimeZoneOption).filter((option) => {
-    const text = normalizeSearchText(Object.values(option).join(' '));
+    const text = getSearchableText(option);
     return searchWords.every((word) => text.includes(word));
   });
 }

@@ -6,6 +6,7 @@ export const company = {
   timeZoneChange:
     'Booked dates and windows stay as written. Past shifts will show in the new time zone.',
   timeZoneSearch: 'Search time zones',
+  timeZoneSuffixes: 'standard daylight time',
   otherTimeZone:
     'Somewhere else? Search for its full name, like Europe/Lisbon.',
   yard: 'Yard address (optional)',
