@@ -1,6 +1,7 @@
 import { COLLECTION_NAMES } from '@/domain/database/collections';
 import {
   COMPANY_ID,
+  NOW,
   buildAssignedStop,
   buildBooking,
   buildCart,
@@ -21,6 +22,14 @@ import { MEMBERS, OFFICE_MEMBERS, setUpRules } from './setUpRules';
 const { getClient, listAllowedCallers, storeDocuments } = setUpRules();
 
 const DRIVER_AND_OFFICE = ['driver-1', ...OFFICE_MEMBERS];
+const SHARED_COLLECTIONS = [
+  'alerts',
+  'bookings',
+  'carts',
+  'companies',
+  'stops',
+  'trucks',
+];
 
 /** A document that has an owner belongs to driver-1. */
 const CASES = [
@@ -35,7 +44,7 @@ const CASES = [
   { collection: 'inspections', document: buildInspection(), readers: MEMBERS },
   {
     collection: 'notifications',
-    document: buildNotification(),
+    document: buildNotification({ read_at: NOW }),
     readers: ['driver-1'],
   },
   {
@@ -89,13 +98,28 @@ describe.each(CASES)('$collection', ({ collection, document, readers }) => {
     expect(await getClient('owner').canQuery(collection, {})).toBe(false);
   });
 
-  it('denies everyone the unlisted field plan', async () => {
+  it("allows a write only by the document's owner, if it has one", async () => {
+    const expected = SHARED_COLLECTIONS.includes(collection)
+      ? []
+      : ['driver-1'];
+
     expect(
       await listAllowedCallers((client) =>
-        client.canWrite(collection, { plan: 'pro' }, document.id)
+        client.canWrite(collection, document)
       )
-    ).toEqual([]);
+    ).toEqual(expected);
   });
+
+  it.each([{ plan: 'pro' }, { role: 'owner' }, { company_id: 'company-2' }])(
+    'denies everyone a write of %j',
+    async (fields) => {
+      expect(
+        await listAllowedCallers((client) =>
+          client.canWrite(collection, fields, document.id)
+        )
+      ).toEqual([]);
+    }
+  );
 
   it('denies everyone a delete', async () => {
     expect(
@@ -117,18 +141,7 @@ it.each(selectCases(['notifications', 'points', 'shifts', 'stop_events']))(
   }
 );
 
-it.each(
-  selectCases([
-    'alerts',
-    'bookings',
-    'carts',
-    'companies',
-    'notifications',
-    'stops',
-    'trucks',
-    'users',
-  ])
-)(
+it.each(selectCases([...SHARED_COLLECTIONS, 'notifications', 'users']))(
   'denies everyone a new document in $collection',
   async ({ collection, document }) => {
     const newDocument = { ...document, id: 'new-document' };
@@ -136,21 +149,6 @@ it.each(
     expect(
       await listAllowedCallers((client) =>
         client.canWrite(collection, newDocument)
-      )
-    ).toEqual([]);
-  }
-);
-
-it.each(
-  selectCases(['alerts', 'bookings', 'carts', 'companies', 'stops', 'trucks'])
-)(
-  'denies everyone even an identical write to $collection',
-  async ({ collection, document }) => {
-    await storeDocuments(collection, [document]);
-
-    expect(
-      await listAllowedCallers((client) =>
-        client.canWrite(collection, document)
       )
     ).toEqual([]);
   }

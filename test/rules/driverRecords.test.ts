@@ -52,14 +52,16 @@ describe.each([
     expect(allowedCallers).toEqual(['driver-1']);
   });
 
-  it.each([{ company_id: 'company-2' }, { plan: 'pro' }, { applied_at: NOW }])(
-    'denies creating one with %j',
-    async (fields) => {
-      expect(await getClient().canWrite(collection, buildRecord(fields))).toBe(
-        false
-      );
-    }
-  );
+  it.each([
+    { company_id: 'company-2' },
+    { plan: 'pro' },
+    { applied_at: NOW },
+    { id: 'record 1' },
+  ])('denies creating one with %j', async (fields) => {
+    expect(await getClient().canWrite(collection, buildRecord(fields))).toBe(
+      false
+    );
+  });
 
   it('denies an id field that differs from the document id', async () => {
     expect(

@@ -41,13 +41,19 @@ describe('users', () => {
     expect(await getClient(user.id).canWrite('users', user)).toBe(false);
   });
 
-  it("denies everyone a change of a driver's role", async () => {
-    expect(
-      await listAllowedCallers((client) =>
-        client.canWrite('users', { role: 'owner' }, 'driver-1')
-      )
-    ).toEqual([]);
-  });
+  it.each([
+    ['office', 'owner'],
+    ['owner', 'driver'],
+  ])(
+    "denies everyone a change of the %s user's role to %s",
+    async (userId, role) => {
+      expect(
+        await listAllowedCallers((client) =>
+          client.canWrite('users', { role }, userId)
+        )
+      ).toEqual([]);
+    }
+  );
 
   it('denies everyone the reactivation of a user', async () => {
     expect(
@@ -61,6 +67,7 @@ describe('users', () => {
     { company_id: 'company-2' },
     { full_name: 'Other Name' },
     { email: 'other@example.com' },
+    { claimed_push_token: 'a1b2c3' },
     { push_token: 42 },
     { push_platform: 'web' },
     { notifications_enabled: 'yes' },
