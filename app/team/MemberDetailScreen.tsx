@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import IconMail from '@tabler/icons-react-native/IconMail';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import IconPhone from '@tabler/icons-react-native/IconPhone';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
+import { ContactRows } from '@/components/team/ContactRows';
 import { DriverDayCard } from '@/components/team/DriverDayCard';
 import { MemberAccountActions } from '@/components/team/MemberAccountActions';
 import { MemberSummary } from '@/components/team/MemberSummary';
@@ -15,11 +14,9 @@ import { MissingMember } from '@/components/team/MissingMember';
 import { ReactivateButton } from '@/components/team/ReactivateButton';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { isActiveDriver } from '@/domain/dispatch/assignment';
-import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsOwner } from '@/hooks/useIsOwner';
@@ -64,18 +61,7 @@ export function MemberDetailScreen({
       )}
       {isActiveDriver(member) && <DriverDayCard userId={userId} />}
       <Card>
-        <DetailRow
-          icon={IconPhone}
-          label={t('settings.phone')}
-          value={
-            member.phone ? formatE164(member.phone) : t('settings.noPhone')
-          }
-        />
-        <DetailRow
-          icon={IconMail}
-          label={t('settings.email')}
-          value={member.email}
-        />
+        <ContactRows user={member} />
       </Card>
       {isOwner && member.active && <MemberAccountActions member={member} />}
     </StackScreen>

@@ -3,19 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import IconMail from '@tabler/icons-react-native/IconMail';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import IconPhone from '@tabler/icons-react-native/IconPhone';
 import { useTranslation } from 'react-i18next';
 
+import { ContactRows } from '@/components/team/ContactRows';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { spacing } from '@/constants/theme';
-import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
 
 export function ProfileCard(): ReactElement {
@@ -43,16 +40,7 @@ export function ProfileCard(): ReactElement {
           >{`${t(`common.roles.${user.role}`)} · ${companyName}`}</Caption>
         </View>
       </View>
-      <DetailRow
-        icon={IconMail}
-        label={t('settings.email')}
-        value={user.email}
-      />
-      <DetailRow
-        icon={IconPhone}
-        label={t('settings.phone')}
-        value={user.phone ? formatE164(user.phone) : t('settings.noPhone')}
-      />
+      <ContactRows user={user} />
       <Button
         variant="secondary"
         size="compact"

@@ -42,7 +42,7 @@ export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
         <View style={styles.identity}>
           <AppText
             role="heading"
-            variant="cardTitle"
+            variant="section"
             color="textHeading"
           >
             {member.full_name}
