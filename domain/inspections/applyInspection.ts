@@ -5,6 +5,13 @@ import {
 } from './completeStop';
 import type { Inspection } from './types';
 
+export interface AppliedInspection {
+  inspection: Inspection;
+  /** The documents before the inspection. */
+  target: CompletionTarget;
+  changes: CompletionChanges;
+}
+
 /**
  * Returns the documents that a Check In or Check Out changes. The server and
  * the phone's outbox both call it. The stop is credited to the inspecting

@@ -2,47 +2,41 @@ import type { AlertDetails } from '@/domain/alerts/types';
 import type { Booking } from '@/domain/bookings/types';
 import { getCompanyDate } from '@/domain/time/companyTime';
 
-import type { CompletionChanges, CompletionTarget } from './completeStop';
+import type { AppliedInspection } from './applyInspection';
 import { hasProblemReport } from './problemReports';
-import type { Inspection } from './types';
 
-interface AppliedInspection {
-  inspection: Inspection;
-  /** The documents before the inspection. */
-  target: CompletionTarget;
-  changes: CompletionChanges;
-  /** The bookings that held the inspected cart. */
-  cartHolders: Booking[];
-}
-
-/** Flags the other bookings whose cart was handled in place of the planned one. */
-function listOtherBookingAlerts({
-  inspection,
-  target,
-  cartHolders,
-}: AppliedInspection): AlertDetails[] {
+/** Flags the other bookings whose cart was handled out of plan. */
+function listOtherBookingAlerts(
+  { inspection, target }: AppliedInspection,
+  cartHolders: readonly Booking[]
+): AlertDetails[] {
   const { booking, cart, company, stop } = target;
-  if (stop.status === 'done' || booking.held_cart_ids.includes(cart.id)) {
-    return [];
-  }
+  if (stop.status === 'done') return [];
 
   const isDropoff = stop.type === 'dropoff';
-  const lastAffectedDate = isDropoff
-    ? booking.end_date
-    : getCompanyDate(inspection.completed_at, company.timezone);
-  return cartHolders
-    .filter(
-      (holder) =>
-        holder.start_date <= lastAffectedDate &&
-        !holder.uncollected_cart_ids.includes(cart.id)
-    )
-    .map((holder) => ({
-      kind: isDropoff ? 'cart_delivered_elsewhere' : 'cart_collected_elsewhere',
-      booking_id: holder.id,
-      other_booking_id: booking.id,
-      cart_id: cart.id,
-      inspection_id: inspection.id,
-    }));
+  const date = getCompanyDate(inspection.completed_at, company.timezone);
+
+  function isAffected(holder: Booking): boolean {
+    if (holder.uncollected_cart_ids.includes(cart.id)) return false;
+    if (!booking.held_cart_ids.includes(cart.id)) {
+      return holder.start_date <= (isDropoff ? booking.end_date : date);
+    }
+    // A postponed booking does not hold its cart before the new `start_date`.
+    return (
+      isDropoff &&
+      date < booking.start_date &&
+      date < holder.end_date &&
+      holder.start_date < booking.start_date
+    );
+  }
+
+  return cartHolders.filter(isAffected).map((holder) => ({
+    kind: isDropoff ? 'cart_delivered_elsewhere' : 'cart_collected_elsewhere',
+    booking_id: holder.id,
+    other_booking_id: booking.id,
+    cart_id: cart.id,
+    inspection_id: inspection.id,
+  }));
 }
 
 /** A late Check In can reveal that an earlier Check Out left its cart behind. */
@@ -76,8 +70,14 @@ function listLeftBehindAlerts({
     });
 }
 
-/** Returns the alerts to create for a Check In or Check Out. */
-export function listCartAlerts(applied: AppliedInspection): AlertDetails[] {
+/**
+ * Returns the alerts to create for a Check In or Check Out. `cartHolders` are
+ * the bookings that held the inspected cart.
+ */
+export function listCartAlerts(
+  applied: AppliedInspection,
+  cartHolders: readonly Booking[]
+): AlertDetails[] {
   const { id, problems, note } = applied.inspection;
   const { booking, cart, stop } = applied.target;
   const references = {
@@ -86,11 +86,14 @@ export function listCartAlerts(applied: AppliedInspection): AlertDetails[] {
     inspection_id: id,
   };
   const alerts = [
-    ...listOtherBookingAlerts(applied),
+    ...listOtherBookingAlerts(applied, cartHolders),
     ...listLeftBehindAlerts(applied),
   ];
 
-  if (stop.type === 'dropoff' && stop.status === 'canceled') {
+  // The booking holds the cart when the driver brought the one that an edit added.
+  const isCanceledDropoff =
+    stop.type === 'dropoff' && stop.status === 'canceled';
+  if (isCanceledDropoff && !booking.held_cart_ids.includes(cart.id)) {
     alerts.push({ ...references, kind: 'delivered_after_cancel' });
   }
   // A report reaches the office even when the stop was already done.

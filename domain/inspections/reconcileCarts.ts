@@ -1,3 +1,4 @@
+import { getStopSchedule } from '@/domain/bookings/bookingSchedule';
 import type { Rental } from '@/domain/bookings/loadRental';
 import { createOpenStop, isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop, StopType } from '@/domain/stops/types';
@@ -57,6 +58,7 @@ function followDeliveredCart(
   dropoff: Stop,
   cartId: string
 ): Rental {
+  const { booking } = rental;
   const pickups = getCartStops(rental, dropoff.cart_id, 'pickup');
   const pickup =
     pickups.find(isStopUnfinished) ??
@@ -65,11 +67,12 @@ function followDeliveredCart(
   const changedStops = [dropoff];
   if (pickup) {
     changedStops.push(
-      pickup.status === 'canceled' ? createOpenStop(pickup) : pickup
+      pickup.status === 'canceled'
+        ? createOpenStop({ ...pickup, ...getStopSchedule(booking, 'pickup') })
+        : pickup
     );
   }
 
-  const { booking } = rental;
   return {
     stops: replaceStops(
       rental.stops,
@@ -77,7 +80,10 @@ function followDeliveredCart(
     ),
     booking: {
       ...booking,
-      cart_ids: replaceId(booking.cart_ids, dropoff.cart_id, cartId),
+      // A cart that an edit removed is only held, so its pickup can move alone.
+      cart_ids: booking.cart_ids.includes(dropoff.cart_id)
+        ? replaceId(booking.cart_ids, dropoff.cart_id, cartId)
+        : booking.cart_ids,
       // The Check Out can arrive before the Check In.
       uncollected_cart_ids:
         pickup?.status === 'done'

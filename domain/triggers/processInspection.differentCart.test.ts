@@ -117,6 +117,28 @@ describe('a different cart was dropped off', () => {
     expect(server.listAlertDetails()).toEqual([]);
   });
 
+  it.each([
+    ['driver-1', []],
+    ['driver-2', [{ kind: 'moved', user_id: 'driver-2', cart_number: '42' }]],
+  ])(
+    'notifies only another driver of an exchange with a stop of %s',
+    async (driverId, expectedNotifications) => {
+      const { bookings, stops } = buildTwoCartRental();
+      const server = createInspectionServer({
+        bookings,
+        stops: stops.map((stop) =>
+          stop.id === 'stop-2' ? { ...stop, driver_id: driverId } : stop
+        ),
+      });
+
+      await server.receiveInspections(buildInspection({ cart_id: 'cart-17' }));
+
+      expect(server.database.listDocuments('notifications')).toMatchObject(
+        expectedNotifications
+      );
+    }
+  );
+
   it('keeps both pickups when two Check Ins name one cart', async () => {
     const server = createInspectionServer(buildTwoCartRental());
 

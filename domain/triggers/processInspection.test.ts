@@ -255,6 +255,16 @@ describe('reports', () => {
     ]);
   });
 
+  it('raises truck_problem for a note without a failed item', async () => {
+    const server = createInspectionServer({ trucks: [buildTruck()] });
+
+    await server.receiveInspections(buildTruckCheck({ note: 'Oil is due' }));
+
+    expect(server.listAlertDetails()).toMatchObject([
+      { kind: 'truck_problem', failed_items: [], note: 'Oil is due' },
+    ]);
+  });
+
   it('raises no alert for a passed truck check', async () => {
     const server = createInspectionServer({ trucks: [buildTruck()] });
 

@@ -9,6 +9,7 @@ import {
 } from '@/domain/inspections/checklists';
 import { listCartAlerts } from '@/domain/inspections/listCartAlerts';
 import { loadCompletionTarget } from '@/domain/inspections/loadCompletionTarget';
+import { notifyOtherDrivers } from '@/domain/inspections/notifyOtherDrivers';
 import type { Inspection } from '@/domain/inspections/types';
 import { writeCompletion } from '@/domain/inspections/writeCompletion';
 import { queryCartHolders } from '@/domain/queries/inspectionQueries';
@@ -17,6 +18,7 @@ import type { Transaction } from '@/domain/services/database';
 import type { ServerServices } from '@/domain/services/serverServices';
 
 async function processCartInspection(
+  services: ServerServices,
   transaction: Transaction,
   inspection: Inspection
 ): Promise<AlertDetails[]> {
@@ -35,11 +37,13 @@ async function processCartInspection(
   if (!target) return [];
 
   const changes = applyInspection(target, inspection);
+  const applied = { inspection, target, changes };
   const [cartHolders] = await Promise.all([
     transaction.query(queryCartHolders(company_id, cart_id)),
     writeCompletion(transaction, stop.booking_id, changes),
+    notifyOtherDrivers(services, transaction, applied),
   ]);
-  return listCartAlerts({ inspection, target, changes, cartHolders });
+  return listCartAlerts(applied, cartHolders);
 }
 
 async function processTruckCheck(
@@ -72,9 +76,10 @@ async function processTruckCheck(
  * another company's documents is stored and has no effect.
  */
 export function processInspection(
-  { database, clock }: ServerServices,
+  services: ServerServices,
   inspectionId: string
 ): Promise<void> {
+  const { database, clock } = services;
   return database.runTransaction(async (transaction) => {
     const storedInspection = await transaction.get('inspections', inspectionId);
     if (!storedInspection || storedInspection.applied_at) return;
@@ -88,7 +93,7 @@ export function processInspection(
         : storedInspection;
     const alerts = isTruckCheck(inspection.kind)
       ? await processTruckCheck(transaction, inspection)
-      : await processCartInspection(transaction, inspection);
+      : await processCartInspection(services, transaction, inspection);
     for (const details of alerts) {
       transaction.set(
         'alerts',
