@@ -4,7 +4,7 @@ import { PLAYBACK_URL_LIFETIME_S } from '@/domain/commands/getPlaybackUrl';
 import { NOW, buildVideo } from '@/test/builders';
 import { buildDeliveredRental } from '@/test/builders/rentals';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
 
 function renderInspection(videoFields, options) {
@@ -103,13 +103,49 @@ describe('InspectionDetail', () => {
     expect(screen.getByText('Jul 10, 9:41 AM · 0:34')).toBeOnTheScreen();
     expect(screen.getByText(/added after the check/)).toBeOnTheScreen();
   });
+});
 
-  it('opens for a driver from the pickup of the same cart', async () => {
-    const app = await renderApp({ documents: buildDeliveredRental() });
-    await app.openScreen('StopDetail', { stopId: 'pickup-1' });
+describe('links from a stop', () => {
+  const rental = buildDeliveredRental();
+  const [dropoff, pickup] = rental.stops;
+  const closedDropoff = {
+    ...dropoff,
+    inspection_id: null,
+    close_reason: 'Kim called',
+  };
+  const donePickup = {
+    ...pickup,
+    id: 'pickup-0',
+    status: 'done',
+    completed_at: NOW,
+  };
+
+  function renderStop(stopId, stops) {
+    return renderScreen(
+      'StopDetail',
+      { stopId },
+      { userId: 'driver-1', documents: { ...rental, stops } }
+    );
+  }
+
+  it.each([
+    ['a pickup', [dropoff, pickup]],
+    ['a reopened pickup', [dropoff, donePickup, pickup]],
+    ['a pickup whose drop-off was closed first', [closedDropoff, pickup]],
+  ])('opens the drop-off video from %s', async (_, stops) => {
+    await renderStop('pickup-1', stops);
 
     await pressByRole('button', /Watch the drop-off video/);
 
     expect(await screen.findByTestId('video-player')).toBeOnTheScreen();
+  });
+
+  it('offers a Check In that arrived after the office closed its stop', async () => {
+    await renderStop('stop-1', [closedDropoff, pickup]);
+
+    expect(
+      screen.getByRole('button', { name: /Check In · Cart 42/ })
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/No video/)).toBeNull();
   });
 });

@@ -8,6 +8,7 @@ import { InspectionReport } from '@/components/evidence/InspectionReport';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { isTruckCheck } from '@/domain/inspections/checklists';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
 
 export function InspectionDetailScreen({
@@ -23,7 +24,9 @@ export function InspectionDetailScreen({
     <StackScreen
       title={
         inspection
-          ? t(`inspections.title.${inspection.kind}`)
+          ? t(
+              `inspections.${isTruckCheck(inspection.kind) ? 'kind' : 'title'}.${inspection.kind}`
+            )
           : t('evidence.detail.title')
       }
     >

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/app/navigation/navigationRef';
-import { NOW, buildAssignedStop, buildStop } from '@/test/builders';
+import {
+  NOW,
+  buildAssignedStop,
+  buildCart,
+  buildInspection,
+  buildStop,
+} from '@/test/builders';
 import { buildRouteDocuments } from '@/test/builders/route';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderApp } from '@/test/ui/renderApp';
@@ -11,6 +17,11 @@ const ARRIVED_STOP = buildAssignedStop({
   status: 'arrived',
   arrived_at: ARRIVED_AT,
   last_event_at: ARRIVED_AT,
+});
+const DONE_STOP = buildAssignedStop({
+  status: 'done',
+  completed_at: NOW,
+  inspection_id: 'inspection-1',
 });
 const DRIVER_ACTIONS = /^(Start Check|Take this stop|Give back|Can’t complete)/;
 
@@ -116,14 +127,24 @@ describe('other states', () => {
     expect(screen.queryByRole('button', { name: DRIVER_ACTIONS })).toBeNull();
   });
 
+  it('names the cart that was picked up instead of the planned one', async () => {
+    const app = await renderApp({
+      documents: {
+        carts: [buildCart(), buildCart({ number: '17' })],
+        inspections: [buildInspection({ cart_id: 'cart-17', applied_at: NOW })],
+        stops: [{ ...DONE_STOP, type: 'pickup' }],
+      },
+    });
+
+    await app.openScreen('StopDetail', { stopId: 'stop-1' });
+
+    expect(
+      screen.getByText('Cart 17 was picked up instead.')
+    ).toBeOnTheScreen();
+  });
+
   it('opens the inspection of a done stop', async () => {
-    await renderStop(
-      buildAssignedStop({
-        status: 'done',
-        completed_at: NOW,
-        inspection_id: 'inspection-1',
-      })
-    );
+    await renderStop(DONE_STOP);
 
     await pressByRole('button', 'View Check In');
 

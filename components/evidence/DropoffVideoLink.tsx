@@ -5,30 +5,27 @@ import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { listCartEvidence } from '@/domain/rentals/listCartEvidence';
+import { findPrecedingDropoff } from '@/domain/stops/findPrecedingDropoff';
+import type { Stop } from '@/domain/stops/types';
 import { useRentalEvidence } from '@/hooks/useRentalEvidence';
-import { useStopDetail } from '@/hooks/useStopDetail';
 
 import { InspectionCard } from './InspectionCard';
 
 interface DropoffVideoLinkProps {
-  /** A pickup. */
-  stopId: string;
+  pickup: Stop;
 }
 
 /** Opens the video of the same cart's drop-off. Renders nothing before that drop-off is done. */
 export function DropoffVideoLink({
-  stopId,
+  pickup,
 }: DropoffVideoLinkProps): ReactElement | null {
   const { t } = useTranslation();
-  const { stop } = useStopDetail(stopId);
-  const { stops, inspections, status } = useRentalEvidence(stop?.booking_id);
-  const dropoff = listCartEvidence(stops).find(
-    ({ pickup }) => pickup?.id === stopId
-  )?.dropoff;
-  const inspection = inspections.find(
-    ({ id }) => id === dropoff?.inspection_id
-  );
+  const { stops, inspections, status } = useRentalEvidence(pickup.booking_id);
+  const dropoff = findPrecedingDropoff(stops, pickup);
+  // A Check In that arrived after the office closed its stop is not linked from it.
+  const inspection =
+    inspections.find(({ id }) => id === dropoff?.inspection_id) ??
+    inspections.find(({ stop_id }) => stop_id === dropoff?.id);
 
   if (inspection) {
     return (

@@ -6,7 +6,7 @@ import { SECOND_MS } from '@/domain/time/durations';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { type CommandResponse, sendCommand } from '@/lib/session/sendCommand';
 
-export type PlaybackFailure = 'offline' | 'error' | 'not_configured';
+type PlaybackFailure = 'offline' | 'error' | 'not_configured';
 
 type PlaybackState =
   | { status: 'loading' }

@@ -109,7 +109,7 @@ export function StopDetailView({
         stop={stop}
         booking={booking}
       />
-      {stop.type === 'pickup' && <DropoffVideoLink stopId={stop.id} />}
+      {stop.type === 'pickup' && <DropoffVideoLink pickup={stop} />}
     </StackScreen>
   );
 }

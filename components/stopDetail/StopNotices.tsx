@@ -5,7 +5,6 @@ import IconBan from '@tabler/icons-react-native/IconBan';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
-import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -13,12 +12,14 @@ import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useIsAwaitingPickup } from '@/hooks/useIsAwaitingPickup';
 
+import { DoneStopNotices } from './DoneStopNotices';
+
 interface StopNoticesProps {
   stop: Stop;
 }
 
 /** Explains each state of `stop` that changes what the user can do. */
-export function StopNotices({ stop }: StopNoticesProps): ReactElement | null {
+export function StopNotices({ stop }: StopNoticesProps): ReactElement {
   const { t } = useTranslation();
   const user = useData((data) => data.user);
   const isSynced = useData((data) => stop.id in data.stops);
@@ -35,16 +36,7 @@ export function StopNotices({ stop }: StopNoticesProps): ReactElement | null {
       />
     );
   }
-  if (stop.close_reason !== null) {
-    return (
-      <Banner
-        icon={IconVideoOff}
-        title={t('stopDetail.notice.closedTitle')}
-        message={stop.close_reason}
-      />
-    );
-  }
-  if (stop.status === 'done') return null;
+  if (stop.status === 'done') return <DoneStopNotices stop={stop} />;
 
   return (
     <>

@@ -37,7 +37,7 @@ export interface Stop extends CompanyDocument {
   close_reason: string | null;
 }
 
-export type StopEventKind = 'arrived' | 'arrival_undone' | 'blocked';
+type StopEventKind = 'arrived' | 'arrival_undone' | 'blocked';
 
 export interface StopEvent extends CompanyDocument {
   user_id: string;

@@ -26,7 +26,12 @@ export const stopDetail = {
   notice: {
     canceledTitle: 'This stop was canceled.',
     canceledMessage: 'There’s nothing to do here.',
-    closedTitle: 'Closed by the office. No video.',
+    closed: 'Closed by the office.',
+    closedWithoutVideo: 'Closed by the office. No video.',
+    otherCart: {
+      dropoff: 'The Check In is for cart {{number}}.',
+      pickup: 'Cart {{number}} was picked up instead.',
+    },
     takenTitle: 'Already taken.',
     takenMessage: 'Another driver has this stop.',
     blockedTitle: 'Can’t complete.',
