@@ -1,3 +1,5 @@
+import { File } from 'expo-file-system';
+
 import { buildVideo } from '@/test/builders';
 import {
   getPendingRequests,
@@ -39,6 +41,18 @@ it('returns the status and deletes the temporary part', async () => {
 
   expect(await response).toEqual({ status: 403 });
   expect(listPhoneFiles()).toEqual(['file-1.mp4']);
+});
+
+it('does not release the task as soon as its request completes', async () => {
+  const release = jest.fn();
+  jest.spyOn(File.prototype, 'createUploadTask').mockReturnValueOnce({
+    uploadAsync: async () => ({ status: 200 }),
+    release,
+  });
+
+  await createFileTransfer().sendPart(buildPartRequest());
+
+  expect(release).not.toHaveBeenCalled();
 });
 
 it('returns network when the request is aborted', async () => {

@@ -12,6 +12,8 @@ import { logError } from '@/lib/utils/logError';
 
 import { copyFileRange } from './copyFileRange';
 
+const RELEASE_DELAY_MS = 500;
+
 function getPartDirectory(localUri: string): Directory {
   return new Directory(Paths.cache, 'upload-parts', localUri);
 }
@@ -38,8 +40,9 @@ async function uploadPartFile(
   } catch {
     return { error: 'network' };
   } finally {
-    // This reference also keeps the running task from being garbage collected.
-    task.release();
+    // iOS settles the promise before it cleans up on another thread, and crashes
+    // if the task is released or garbage collected in between.
+    setTimeout(() => task.release(), RELEASE_DELAY_MS);
   }
 }
 
