@@ -41,6 +41,12 @@ it('opens a call', async () => {
   expect(openURL).toHaveBeenLastCalledWith('tel:+19105550142');
 });
 
+it('reports a rejected call as a failure only on Android', async () => {
+  openURL.mockRejectedValue(new Error('Unable to open URL'));
+
+  expect(await links.openCall('+19105550142')).toBe(Platform.OS === 'ios');
+});
+
 it('opens a text with an encoded body', async () => {
   await links.openText('+19105550142', 'Sun & Sand');
 

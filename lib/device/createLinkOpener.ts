@@ -27,7 +27,9 @@ export function createLinkOpener(): LinkOpener {
         : `google.navigation:q=${query}`;
       return reportOpened(openURL(url));
     },
-    openCall: (phone) => reportOpened(openURL(`tel:${phone}`)),
+    // iOS also rejects when the user cancels its confirmation prompt.
+    openCall: async (phone) =>
+      (await reportOpened(openURL(`tel:${phone}`))) || isIos,
     openText(phone, body) {
       const separator = isIos ? '&' : '?';
       return reportOpened(
