@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   buildAssignedStop,
+  buildBooking,
   buildCart,
   buildPickupStop,
   buildTruck,
@@ -73,6 +74,39 @@ it.each([
   await renderProblems({ alerts: [buildAlert(details)] });
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+it('names the guest who received a cart instead', async () => {
+  await renderProblems({
+    bookings: [
+      buildBooking(),
+      buildBooking({ id: 'booking-2', guest_name: 'Luis Okafor' }),
+    ],
+    alerts: [
+      buildAlert({ ...DELIVERED_ELSEWHERE, other_booking_id: 'booking-2' }),
+    ],
+  });
+
+  expect(screen.getByText(/dropped it off for Luis Okafor/)).toBeOnTheScreen();
+});
+
+it('shows the schedule of the pickup that follows a canceled drop-off', async () => {
+  await renderProblems({
+    alerts: [
+      buildAlert({ ...INSPECTION_REFERENCES, kind: 'delivered_after_cancel' }),
+    ],
+  });
+
+  expect(screen.getByText('Sat, Jul 17 · 9–11 AM')).toBeOnTheScreen();
+});
+
+it('says when a flagged booking has since received another cart', async () => {
+  await renderProblems({
+    bookings: [buildBooking({ cart_ids: ['cart-7'] })],
+    alerts: [buildAlert(DELIVERED_ELSEWHERE)],
+  });
+
+  expect(screen.getByText(/no longer has the cart/)).toBeOnTheScreen();
 });
 
 it('removes an alert that is marked resolved', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
+import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
 import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
 import IconMapPinExclamation from '@tabler/icons-react-native/IconMapPinExclamation';
@@ -13,6 +14,7 @@ import IconTruck from '@tabler/icons-react-native/IconTruck';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import { useTranslation } from 'react-i18next';
 
+import { formatDateAndWindow } from '@/components/bookings/formatBooking';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -69,6 +71,8 @@ export function AlertCard({
   const { booking } = subjects;
   const { title, message } = describeAlert(alert, documents);
   const note = 'note' in details ? details.note.trim() : '';
+  const fixes = listAlertFixes(details, subjects);
+  const stop = fixes.find((fix) => 'stop' in fix)?.stop;
 
   return (
     <Card>
@@ -111,12 +115,19 @@ export function AlertCard({
           }
         />
       )}
+      {stop && (
+        <DetailRow
+          icon={IconCalendar}
+          label={t(`problems.planned.${stop.type}`)}
+          value={formatDateAndWindow(stop, today)}
+        />
+      )}
       <AlertProgressBadge
         details={details}
         subjects={subjects}
       />
       <ButtonRow>
-        {listAlertFixes(details, subjects).map((fix, index) => (
+        {fixes.map((fix, index) => (
           <Button
             key={fix.kind}
             label={t(`problems.fixes.${fix.kind}`)}

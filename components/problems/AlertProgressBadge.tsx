@@ -13,11 +13,13 @@ interface AlertProgressBadgeProps {
   subjects: AlertSubjects;
 }
 
+type AlertProgress =
+  'stopDone' | 'stopCanceled' | 'cartBack' | 'cartReleased' | 'maintenance';
+
 function getProgress({
   details,
   subjects: { booking, bookingStops, cart },
-}: AlertProgressBadgeProps):
-  'stopDone' | 'stopCanceled' | 'cartBack' | 'maintenance' | null {
+}: AlertProgressBadgeProps): AlertProgress | null {
   if (details.kind === 'cart_left_behind') {
     return booking &&
       !booking.uncollected_cart_ids.includes(details.planned_cart_id)
@@ -30,6 +32,8 @@ function getProgress({
     )?.status;
     if (status === 'done') return 'stopDone';
     if (status === 'canceled') return 'stopCanceled';
+  } else if (details.kind !== 'cart_problem' && booking && cart) {
+    if (!booking.held_cart_ids.includes(cart.id)) return 'cartReleased';
   }
   return cart?.status === 'maintenance' ? 'maintenance' : null;
 }

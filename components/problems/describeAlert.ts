@@ -41,10 +41,13 @@ export function describeAlert(
   const cart = carts[details.cart_id]?.number ?? '';
   const guest =
     bookings[details.booking_id]?.guest_name ?? t('problems.unknown.guest');
+  const otherBooking =
+    'other_booking_id' in details ? bookings[details.other_booking_id] : null;
   const message = t(`problems.${details.kind}.message`, {
     driver,
     cart,
     guest,
+    otherGuest: otherBooking?.guest_name ?? t('problems.unknown.otherGuest'),
   });
 
   switch (details.kind) {

@@ -6,7 +6,13 @@ export const problems = {
     message:
       'Damage, wrong carts and stops that drivers can’t complete show up here.',
   },
-  unknown: { driver: 'A driver', guest: 'the guest', truck: 'A truck' },
+  unknown: {
+    driver: 'A driver',
+    guest: 'the guest',
+    otherGuest: 'another guest',
+    truck: 'A truck',
+  },
+  planned: { dropoff: 'Drop-off planned for', pickup: 'Pickup planned for' },
   note: '“{{note}}”',
   stop_blocked: {
     title: 'Cart {{cart}}: {{reason}}',
@@ -20,7 +26,7 @@ export const problems = {
   cart_delivered_elsewhere: {
     title: 'Cart {{cart}} went to another guest',
     message:
-      '{{driver}} dropped it off somewhere else, but it’s booked for {{guest}}.',
+      '{{driver}} dropped it off for {{otherGuest}}, but it’s booked for {{guest}}.',
   },
   cart_left_behind: {
     title: 'Cart {{plannedCart}} was left behind',
@@ -29,7 +35,7 @@ export const problems = {
   cart_collected_elsewhere: {
     title: 'Cart {{cart}} was picked up by mistake',
     message:
-      '{{driver}} collected it at another stop, but it’s rented to {{guest}}.',
+      '{{driver}} collected it at the pickup for {{otherGuest}}, but it’s rented to {{guest}}.',
   },
   delivered_after_cancel: {
     title: 'Cart {{cart}} went out after a cancellation',
@@ -55,6 +61,7 @@ export const problems = {
     stopCanceled: 'Stop was canceled',
     maintenance: 'Cart is out of service',
     cartBack: 'Cart is accounted for',
+    cartReleased: 'This booking no longer has the cart',
   },
   fixes: {
     watch_video: 'Watch video',
