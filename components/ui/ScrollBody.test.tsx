@@ -8,16 +8,24 @@ import { ScrollBody } from './ScrollBody';
 import { MARGIN_BELOW_INPUT } from './useFocusedInputScroll';
 
 const VIEWPORT_HEIGHT = 300;
+const INPUT_FRAME = { y: 500, height: 48 };
+const INPUT_OFFSET = { y: 548 + MARGIN_BELOW_INPUT - VIEWPORT_HEIGHT };
 
-/** Returns the calls of `scrollTo` after the keyboard opens for an input at `inputFrame`. */
-function showKeyboard(inputFrame, offsetY = 0) {
+function setViewportHeight(height) {
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
+}
+
+/** Opens the keyboard for an input at `inputFrame`, and returns the `scrollTo` mock. */
+function showKeyboard(
+  inputFrame,
+  { offsetY = 0, height = VIEWPORT_HEIGHT } = {}
+) {
   const ref = createRef();
   render(<ScrollBody ref={ref} />);
-  const scrollView = screen.UNSAFE_getByType(ScrollView);
-  fireEvent(scrollView, 'layout', {
-    nativeEvent: { layout: { height: VIEWPORT_HEIGHT } },
-  });
-  fireEvent.scroll(scrollView, {
+  setViewportHeight(height);
+  fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
     nativeEvent: { contentOffset: { y: offsetY } },
   });
   ref.current.getNativeScrollRef = () => ({});
@@ -31,25 +39,37 @@ function showKeyboard(inputFrame, offsetY = 0) {
 
   DeviceEventEmitter.emit('keyboardDidShow', {});
 
-  return ref.current.scrollTo.mock.calls.flat();
+  return ref.current.scrollTo;
 }
+
+afterEach(() => {
+  DeviceEventEmitter.emit('keyboardDidHide', {});
+});
 
 describe('when the keyboard opens', () => {
   it('scrolls to an input below the viewport', () => {
-    expect(showKeyboard({ y: 500, height: 48 })).toEqual([
-      { y: 548 + MARGIN_BELOW_INPUT - VIEWPORT_HEIGHT },
-    ]);
+    expect(showKeyboard(INPUT_FRAME)).toHaveBeenCalledWith(INPUT_OFFSET);
+  });
+
+  it('scrolls when the viewport shrinks after the event', () => {
+    const scrollTo = showKeyboard(INPUT_FRAME, { height: 700 });
+
+    setViewportHeight(VIEWPORT_HEIGHT);
+
+    expect(scrollTo).toHaveBeenCalledWith(INPUT_OFFSET);
   });
 
   it('keeps the top of a tall input in the viewport', () => {
-    expect(showKeyboard({ y: 500, height: 280 })).toEqual([{ y: 500 }]);
+    expect(showKeyboard({ y: 500, height: 280 })).toHaveBeenCalledWith({
+      y: 500,
+    });
   });
 
   it('does not scroll when the input is visible', () => {
-    expect(showKeyboard({ y: 500, height: 48 }, 450)).toEqual([]);
+    expect(showKeyboard(INPUT_FRAME, { offsetY: 450 })).not.toHaveBeenCalled();
   });
 
   it('does not scroll without a focused input', () => {
-    expect(showKeyboard(null)).toEqual([]);
+    expect(showKeyboard(null)).not.toHaveBeenCalled();
   });
 });

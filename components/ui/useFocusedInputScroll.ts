@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
 
 import {
   Keyboard,
@@ -19,32 +19,40 @@ export function useFocusedInputScroll(
 ): Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> {
   const viewportRef = useRef({ offsetY: 0, height: 0 });
 
-  useEffect(() => {
-    function scrollToInput(inputY: number, inputHeight: number): void {
-      const { offsetY, height } = viewportRef.current;
-      const y = Math.min(
-        inputY,
-        inputY + inputHeight + MARGIN_BELOW_INPUT - height
-      );
-      if (y > offsetY) scrollRef.current?.scrollTo({ y });
-    }
+  function scrollToFrame(inputY: number, inputHeight: number): void {
+    const { offsetY, height } = viewportRef.current;
+    const y = Math.min(
+      inputY,
+      inputY + inputHeight + MARGIN_BELOW_INPUT - height
+    );
+    if (y > offsetY) scrollRef.current?.scrollTo({ y });
+  }
 
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const scrollView = scrollRef.current?.getNativeScrollRef();
-      if (!scrollView) return;
-      // The callback runs only for an input inside `scrollView`.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        scrollView,
-        (_x, y, _width, height) => scrollToInput(y, height)
-      );
-    });
+  function scrollToFocusedInput(): void {
+    const scrollView = scrollRef.current?.getNativeScrollRef();
+    if (!scrollView) return;
+    // The callback runs only for an input inside `scrollView`.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      scrollView,
+      (_x, y, _width, height) => scrollToFrame(y, height)
+    );
+  }
+
+  const onKeyboardShown = useEffectEvent(scrollToFocusedInput);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      onKeyboardShown()
+    );
     return () => subscription.remove();
-  }, [scrollRef]);
+  }, []);
 
   return {
     scrollEventThrottle: 16,
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;
+      // iOS reduces the height before `keyboardDidShow`, and Android after it.
+      if (Keyboard.isVisible()) scrollToFocusedInput();
     },
     onScroll({ nativeEvent }) {
       viewportRef.current.offsetY = nativeEvent.contentOffset.y;
