@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  Text,
+  type TextProps,
+} from 'react-native';
 
 import {
   type ColorToken,
@@ -16,6 +22,7 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Gives every digit the same width, for times and counts. */
   tabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({
@@ -23,19 +30,27 @@ export function AppText({
   color = 'textPrimary',
   align,
   tabular = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
+  // A fixed line height does not shrink with the font, so after a rounding error
+  // in the frame's height iOS reduces the font to its minimum size. Android
+  // scales it beyond `maxFontSizeMultiplier`.
+  const hasAutomaticLineHeight =
+    textProps.adjustsFontSizeToFit ||
+    (Platform.OS === 'android' &&
+      PixelRatio.getFontScale() > maxFontSizeMultiplier);
 
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         textStyles[variant],
         { color: colors[color], textAlign: align },
         tabular && styles.tabular,
-        textProps.adjustsFontSizeToFit && styles.shrinkable,
+        hasAutomaticLineHeight && styles.automaticLineHeight,
         style,
       ]}
       {...textProps}
@@ -45,7 +60,5 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
-  // A fixed line height does not shrink with the font, so after a rounding error
-  // in the frame's height iOS reduces the font to its minimum size.
-  shrinkable: { lineHeight: undefined },
+  automaticLineHeight: { lineHeight: undefined },
 });
