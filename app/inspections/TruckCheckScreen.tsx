@@ -7,7 +7,7 @@ import type { StackScreenProps } from '@/app/navigation/routes';
 import { TruckCheckForm } from '@/components/inspections/TruckCheckForm';
 import { UnavailableInspection } from '@/components/inspections/UnavailableInspection';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
+import { sortTrucks } from '@/domain/fleet/sortTrucks';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
@@ -22,9 +22,9 @@ export function TruckCheckScreen({
   const hasDraft = useInspectionDrafts().drafts.some(
     (draft) => draft.kind === kind
   );
-  const trucks = Object.values(useData((state) => state.trucks))
-    .filter((truck) => !truck.retired)
-    .sort((left, right) => compareCartNumbers(left.name, right.name));
+  const trucks = sortTrucks(
+    Object.values(useData((state) => state.trucks))
+  ).filter((truck) => !truck.retired);
 
   if (trucks.length === 0 && !hasDraft) {
     return (

@@ -17,6 +17,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
+import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
@@ -28,6 +29,7 @@ export function UnsentRecordsScreen({
 }: StackScreenProps<'UnsentRecords'>): ReactElement {
   const { t } = useTranslation();
   const { outbox } = useSession();
+  const hasVideosTab = !useHasOfficeRole();
   const isConnected = useIsConnected();
   const pendingGroups = groupPendingEntries(useOutboxEntries());
   const hasPendingRecords = pendingGroups.length > 0;
@@ -42,6 +44,10 @@ export function UnsentRecordsScreen({
     if (groupPendingEntries(outbox.store.getState().entries).length > 0) {
       showToast({ title: t('failures.unreachable'), tone: 'warning' });
     }
+  }
+
+  function openVideosTab(): void {
+    navigation.navigate('Tabs', { screen: 'Videos' }, { pop: true });
   }
 
   return (
@@ -95,9 +101,7 @@ export function UnsentRecordsScreen({
         <Banner
           icon={IconVideo}
           title={t('unsent.videosWaiting', { count: videoCount })}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'Videos' }, { pop: true })
-          }
+          onPress={hasVideosTab ? openVideosTab : undefined}
         />
       )}
     </StackScreen>

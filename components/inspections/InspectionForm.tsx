@@ -78,7 +78,6 @@ export function InspectionForm({
           {missingInput ? (
             <Caption
               aria-live="polite"
-
               align="center"
             >
               {missingInput}

@@ -16,13 +16,13 @@ import { getCaptureChanges } from './getCaptureChanges';
 
 const KEY_PREFIX = 'drafts/';
 
-export interface DraftsState {
+interface DraftsState {
   drafts: InspectionDraft[];
   /** The latest change is in memory only, because its disk write failed. */
   hasWriteFailed: boolean;
 }
 
-export type SubmitOutcome = 'submitted' | 'no_draft' | 'missing_file';
+type SubmitOutcome = 'submitted' | 'no_draft' | 'missing_file';
 
 /** The user's unsubmitted inspections, which survive a restart. */
 export interface InspectionDrafts {
