@@ -6,6 +6,7 @@ import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 /** Segments share this much of the track equally; longer labels take the rest. */
@@ -27,8 +28,7 @@ export function SegmentedControl<Value extends string | number | null>({
   const { colors } = useTheme();
 
   return (
-    <View
-      role="tablist"
+    <TabList
       aria-label={accessibleName}
       style={[styles.track, { backgroundColor: colors.surface }]}
     >
@@ -65,7 +65,7 @@ export function SegmentedControl<Value extends string | number | null>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
