@@ -24,7 +24,7 @@ export function createServerServices(
       : { geocodeAddress: async () => null },
     pushSender: createPushSender({
       android: createFcmSender(getMessaging(app)),
-      ios: apns && createApnsSender(new Provider(apns), apns.bundleId),
+      ios: apns && createApnsSender(() => new Provider(apns), apns.bundleId),
     }),
   };
 }

@@ -35,7 +35,7 @@ async function startApnsServer(status = 200, reason) {
     .spyOn(http2, 'connect')
     .mockImplementation(() => connectSession(serverUrl));
 
-  provider = new Provider({
+  const options = {
     token: {
       key: generateSigningKey(),
       keyId: 'KEY1234567',
@@ -43,10 +43,13 @@ async function startApnsServer(status = 200, reason) {
     },
     address: LOOPBACK_HOST,
     port: server.address().port,
-  });
+  };
   return {
     requests,
-    sender: createApnsSender(provider, 'com.example.cartside'),
+    sender: createApnsSender(
+      () => (provider = new Provider(options)),
+      'com.example.cartside'
+    ),
   };
 }
 
@@ -80,6 +83,26 @@ it('puts the data under the top-level body key', async () => {
     },
     body: { stop_id: 'stop-1' },
   });
+});
+
+it('reuses its connection', async () => {
+  const { sender } = await startApnsServer();
+
+  await sender.sendPush(MESSAGE);
+  await sender.sendPush(MESSAGE);
+
+  expect(http2.connect).toHaveBeenCalledTimes(1);
+});
+
+it('resends on a new connection when the open one gives no response', async () => {
+  const { sender } = await startApnsServer();
+  await sender.sendPush(MESSAGE);
+  jest
+    .spyOn(provider, 'send')
+    .mockResolvedValue({ failed: [{ error: new Error('apn write timeout') }] });
+
+  expect(await sender.sendPush(MESSAGE)).toBe('sent');
+  expect(http2.connect).toHaveBeenCalledTimes(2);
 });
 
 it('returns unregistered for status 410', async () => {
