@@ -25,12 +25,10 @@ const VARIANT_COLORS = {
   link: { text: 'link', fill: 'transparent' },
 } as const;
 
-export type ButtonVariant = keyof typeof VARIANT_COLORS;
-
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'compact';
   icon?: IconSource;
   loading?: boolean;

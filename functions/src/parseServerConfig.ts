@@ -2,7 +2,7 @@ import { boolean, object, string } from 'yup';
 
 import type { S3Options } from './storage/createS3ObjectStorage';
 
-export interface ApnsConfig {
+interface ApnsConfig {
   token: { key: string; keyId: string; teamId: string };
   bundleId: string;
   production: boolean;

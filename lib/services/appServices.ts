@@ -22,7 +22,7 @@ import type { VideoFiles } from './videoFiles';
 import type { VideoPlayerProps } from './videoPlayer';
 import type { VideoStore } from './videoStore';
 
-export interface NativeViews {
+interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when the map keys are not configured. */
   FleetMap: ComponentType<FleetMapProps> | null;
