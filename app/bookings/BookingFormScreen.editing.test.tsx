@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { cancelBooking } from '@/domain/commands/cancelBooking';
 import { saveBooking } from '@/domain/commands/saveBooking';
+import { buildCart } from '@/test/builders';
 import {
   buildActiveRental,
   buildBookedRental,
@@ -28,12 +29,9 @@ async function editGuestField(label, text) {
   await pressByRole('button', 'Review booking');
 }
 
-function extendAsOffice({ phone }) {
+function editAsOffice({ phone }, fields = { end_date: '2027-07-19' }) {
   return runInAct(() =>
-    saveBooking(
-      switchCaller(phone.server, 'office-1'),
-      buildEditInput({ end_date: '2027-07-19' })
-    )
+    saveBooking(switchCaller(phone.server, 'office-1'), buildEditInput(fields))
   );
 }
 
@@ -73,7 +71,7 @@ it('warns and clears the coordinates when the new address is not found', async (
 });
 
 it("shows another user's edit while the form is unchanged", async () => {
-  await extendAsOffice(await openBooking());
+  await editAsOffice(await openBooking());
 
   expect(screen.getByText('Mon, Jul 19 · 9–11 AM')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
@@ -82,7 +80,7 @@ it("shows another user's edit while the form is unchanged", async () => {
 it('refuses to save over a newer edit, then keeps both changes', async () => {
   const app = await openBooking();
   await editGuestField('Notes', 'Side gate');
-  await extendAsOffice(app);
+  await editAsOffice(app);
 
   await pressByRole('button', 'Save changes');
   expect(screen.getByText('Changed: Pickup date')).toBeOnTheScreen();
@@ -91,6 +89,23 @@ it('refuses to save over a newer edit, then keeps both changes', async () => {
 
   expect(app.database.listDocuments('bookings')).toMatchObject([
     { notes: 'Side gate', end_date: '2027-07-19' },
+  ]);
+});
+
+it('keeps the cart that a newer edit added', async () => {
+  const documents = buildBookedRental();
+  documents.carts.push(buildCart({ number: '7' }));
+  const app = await openBooking(documents, { step: 'schedule' });
+  await pressByRole('checkbox', 'Cart 7');
+  await pressByRole('button', 'Review booking');
+  await editAsOffice(app, { cart_ids: ['cart-42', 'cart-51'] });
+
+  await pressByRole('button', 'Save changes');
+  await pressByRole('button', 'Review with my changes');
+  await pressByRole('button', 'Save changes');
+
+  expect(app.database.listDocuments('bookings')).toMatchObject([
+    { cart_ids: ['cart-42', 'cart-51', 'cart-7'] },
   ]);
 });
 

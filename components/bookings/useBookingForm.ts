@@ -20,6 +20,7 @@ import {
   type BookingInput,
   bookingInputSchema,
 } from '@/domain/bookings/bookingSchema';
+import { mergeBookingEdits } from '@/domain/bookings/mergeBookingEdits';
 import type { Booking } from '@/domain/bookings/types';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { getCompanyDateTime } from '@/domain/time/companyTime';
@@ -64,11 +65,10 @@ export function useBookingForm(booking: Booking | null): BookingFormState {
     defaultValues: initialValues,
     resolver: yupResolver(bookingInputSchema),
   });
-  const { control, reset, setValue } = form;
+  const { control, reset, setValues } = form;
   const { errors, defaultValues = initialValues } = useFormState({ control });
   const values = useWatch({ control, compute: (current) => ({ ...current }) });
-  const changedFields = getChangedFields(defaultValues, values);
-  const isDirty = changedFields.length > 0;
+  const isDirty = getChangedFields(defaultValues, values).length > 0;
 
   // An unchanged form follows the stored booking.
   useEffect(() => {
@@ -85,9 +85,10 @@ export function useBookingForm(booking: Booking | null): BookingFormState {
     getRemoteChanges: (latest) =>
       getChangedFields(defaultValues, toFormValues(latest)),
     rebaseForm(latest, { keepsChanges }) {
-      reset(toFormValues(latest));
+      const latestValues = toFormValues(latest);
+      reset(latestValues);
       if (keepsChanges) {
-        changedFields.forEach((field) => setValue(field, values[field]));
+        setValues(mergeBookingEdits(defaultValues, values, latestValues));
       }
     },
   };
