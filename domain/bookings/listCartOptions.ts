@@ -10,7 +10,7 @@ import {
 import { groupByHeldCart } from './groupByHeldCart';
 import type { Booking } from './types';
 
-export type CartAvailability =
+type CartAvailability =
   | { kind: 'free' | 'maintenance' }
   | { kind: 'turnover' | 'booked' | 'overdue'; booking: Booking };
 

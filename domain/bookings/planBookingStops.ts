@@ -1,15 +1,15 @@
 import type { CommandContext } from '@/domain/server/defineCommand';
 import { createOpenStop, isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop, StopType } from '@/domain/stops/types';
-import { getCompanyDate } from '@/domain/time/companyTime';
-import type { CalendarDate, Instant } from '@/domain/time/types';
+import type { Instant } from '@/domain/time/types';
 
 import {
   type StopSchedule,
   getStopSchedule,
   isSameStopSchedule,
 } from './bookingSchedule';
-import { formatFullAddress } from './formatFullAddress';
+import { createImmediateSchedule } from './createImmediateSchedule';
+import { isSameAddress } from './isSameAddress';
 import type { Rental } from './loadRental';
 import type { Booking } from './types';
 
@@ -53,18 +53,19 @@ export function createBookingStop(
   });
 }
 
-/** A cart added during the rental is dropped off today, not on a past date. */
+/** A cart added during the rental is dropped off now, not in a past window. */
 function getNewStopSchedule(
   booking: Booking,
   type: StopType,
-  today: CalendarDate
+  immediate: StopSchedule
 ): StopSchedule {
   const schedule = getStopSchedule(booking, type);
   const isDuringRental =
+    type === 'dropoff' &&
     booking.status === 'active' &&
-    schedule.date < today &&
-    today <= booking.end_date;
-  return isDuringRental ? { ...schedule, date: today } : schedule;
+    `${schedule.date} ${schedule.window_end}` <=
+      `${immediate.date} ${immediate.window_start}`;
+  return isDuringRental ? immediate : schedule;
 }
 
 function getEditedStopSchedule(
@@ -106,7 +107,7 @@ function applyEditToStop(
   const movedStop = isCartBooked
     ? moveStop(stop, getEditedStopSchedule(stop, before, after), now)
     : stop;
-  return formatFullAddress(before) === formatFullAddress(after)
+  return isSameAddress(before, after)
     ? movedStop
     : resetStopProgress(movedStop, now);
 }
@@ -120,11 +121,11 @@ export function planBookingStops(
   previous: Rental | null,
   booking: Booking
 ): Stop[] {
-  const now = clock.getNow().toISOString();
-  const today = getCompanyDate(now, company.timezone);
+  const now = clock.getNow();
+  const immediateSchedule = createImmediateSchedule(now, company.timezone);
   const existingStops =
     previous?.stops.map((stop) =>
-      applyEditToStop(stop, previous.booking, booking, now)
+      applyEditToStop(stop, previous.booking, booking, now.toISOString())
     ) ?? [];
   const knownCartIds = previous
     ? [...previous.booking.cart_ids, ...previous.booking.held_cart_ids]
@@ -139,7 +140,7 @@ export function planBookingStops(
         stop.status === 'canceled'
     );
     return createBookingStop(booking, {
-      ...getNewStopSchedule(booking, type, today),
+      ...getNewStopSchedule(booking, type, immediateSchedule),
       id: canceledStop?.id ?? createId(),
       cart_id: cartId,
       type,

@@ -38,3 +38,5 @@ export interface Booking extends CompanyDocument {
   created_by: string;
   created_at: Instant;
 }
+
+export type BookingAddress = Pick<Booking, 'address' | 'town'>;

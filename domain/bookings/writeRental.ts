@@ -5,6 +5,7 @@ import {
 } from '@/domain/notifications/writeNotifications';
 import type { CommandContext } from '@/domain/server/defineCommand';
 import type { Transaction } from '@/domain/services/database';
+import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop } from '@/domain/stops/types';
 import { addCalendarDays } from '@/domain/time/calendarDates';
 import { getCompanyDate } from '@/domain/time/companyTime';
@@ -47,6 +48,13 @@ export async function writeRental(
     );
   }
 
+  function getPreviousDriverId(stop: Stop): string | null {
+    const previousStop = previousStopsById[stop.id];
+    return previousStop && isStopUnfinished(previousStop)
+      ? previousStop.driver_id
+      : null;
+  }
+
   await Promise.all([
     notifyStopDrivers(context, transaction, {
       kind: 'canceled',
@@ -59,10 +67,7 @@ export async function writeRental(
       // A reopened stop has no driver, so the recipient is its previous one.
       stops: changedStops
         .filter((stop) => stop.status !== 'canceled')
-        .map((stop) => ({
-          ...stop,
-          driver_id: previousStopsById[stop.id]?.driver_id ?? null,
-        })),
+        .map((stop) => ({ ...stop, driver_id: getPreviousDriverId(stop) })),
     }),
     notifyOpenStops(context, transaction, {
       town,

@@ -104,6 +104,21 @@ it('is undone by editing the booking back to the old cart', async () => {
   expect(listOpenStops(context)).toEqual(['2027-07-17 pickup cart-42']);
 });
 
+it('stores an accepted turnover with the next booking of the new cart', async () => {
+  const context = createOwnerContext(
+    buildBookedRental([
+      buildNextBooking({ cart_ids: ['cart-51'], start_date: '2027-07-17' }),
+    ])
+  );
+
+  await replaceCart(context, { ...input, turnover_booking_ids: ['booking-2'] });
+
+  expect(await context.database.get('bookings', 'booking-1')).toMatchObject({
+    cart_ids: ['cart-51'],
+    turnover_booking_ids: ['booking-2'],
+  });
+});
+
 it.each([
   [
     'cart_conflict',

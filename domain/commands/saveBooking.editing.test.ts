@@ -129,8 +129,18 @@ it('reopens the same stops when a removed cart is added again', async () => {
   ).toMatchObject([{ id: 'stop-1' }, { id: 'pickup-1' }]);
 });
 
-it('drops off a cart added during the rental today', async () => {
-  const clock = createFakeClock('2027-07-13T13:00:00.000Z');
+it('does not tell the driver of a canceled stop that it moved when it reopens', async () => {
+  const { context } = await editBooking(buildBookedRental(), {
+    cart_ids: ['cart-51'],
+  });
+
+  await saveBooking(context, buildEditInput({ revision: 2 }));
+
+  expect(listNotifications(context)).not.toContain('moved driver-1');
+});
+
+it('drops off a cart added during the rental from the current hour', async () => {
+  const clock = createFakeClock('2027-07-13T19:20:00.000Z');
 
   const { stops } = await editBooking(
     buildActiveRental(),
@@ -139,9 +149,36 @@ it('drops off a cart added during the rental today', async () => {
   );
 
   expect(stops.slice(2)).toMatchObject([
-    { type: 'dropoff', date: '2027-07-13' },
+    { type: 'dropoff', date: '2027-07-13', window_start: '15:00' },
     { type: 'pickup', date: '2027-07-17' },
   ]);
+});
+
+it('returns rental_overdue for a cart added after the pickup date', async () => {
+  const clock = createFakeClock('2027-07-18T13:00:00.000Z');
+
+  const { result, stops } = await editBooking(
+    buildActiveRental(),
+    { cart_ids: ['cart-42', 'cart-51'] },
+    { clock }
+  );
+
+  expect(result.code).toBe('rental_overdue');
+  expect(stops).toHaveLength(2);
+});
+
+it('keeps the coordinates and the arrival when only the case of the address changes', async () => {
+  const geocoder = { geocodeAddress: async () => null };
+  const stop = buildAssignedStop({ status: 'arrived', arrived_at: NOW });
+
+  const { booking, stops } = await editBooking(
+    { stops: [stop] },
+    { address: '214 sandpiper lane' },
+    { geocoder }
+  );
+
+  expect(booking.lat).toBe(buildBooking().lat);
+  expect(stops).toEqual([stop]);
 });
 
 it('geocodes a changed address and clears the arrival at the old one', async () => {
@@ -158,6 +195,26 @@ it('geocodes a changed address and clears the arrival at the old one', async () 
     { status: 'assigned', driver_id: 'driver-1', arrived_at: null },
   ]);
   expect(notifications).toEqual(['moved driver-1']);
+});
+
+it('retries a failed geocode on the next edit', async () => {
+  const geocoder = { geocodeAddress: async () => ({ lat: 1, lng: 2 }) };
+
+  const { booking } = await editBooking(
+    { bookings: [buildBooking({ lat: null, lng: null })] },
+    { notes: 'Side gate' },
+    { geocoder }
+  );
+
+  expect(booking).toMatchObject({ lat: 1, lng: 2 });
+});
+
+it('stores the search tokens of a changed name', async () => {
+  const { booking } = await editBooking(buildBookedRental(), {
+    guest_name: 'Dana Okafor',
+  });
+
+  expect(booking.search_tokens).toContain('okafor');
 });
 
 it('clears the old coordinates when geocoding fails', async () => {

@@ -19,6 +19,7 @@ import { buildSearchTokens } from '@/domain/bookings/buildSearchTokens';
 import type { CartRefusal } from '@/domain/bookings/checkCartAvailability';
 import { commitBookingEdit } from '@/domain/bookings/commitBookingEdit';
 import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
+import { isSameAddress } from '@/domain/bookings/isSameAddress';
 import { type Rental, loadRental } from '@/domain/bookings/loadRental';
 import type { Booking } from '@/domain/bookings/types';
 import {
@@ -26,6 +27,8 @@ import {
   NOT_FOUND,
   defineCommand,
 } from '@/domain/server/defineCommand';
+import { getCompanyDate } from '@/domain/time/companyTime';
+import type { CalendarDate } from '@/domain/time/types';
 import { OFFICE_ROLES } from '@/domain/users/types';
 
 const schema = bookingInputSchema.shape({
@@ -37,6 +40,7 @@ type EditRefusal =
   | { ok: false; code: 'booking_completed' }
   | { ok: false; code: 'booking_changed'; booking: Booking }
   | { ok: false; code: 'start_date_locked' }
+  | { ok: false; code: 'rental_overdue' }
   | { ok: false; code: 'cart_checked_in'; cart_id: string };
 
 type SaveBookingResult =
@@ -49,20 +53,20 @@ async function locateBooking(
   details: BookingDetails,
   storedBooking: Booking | null
 ): Promise<Position> {
-  const address = formatFullAddress(details);
   const isLocated =
     storedBooking &&
     storedBooking.lat !== null &&
-    formatFullAddress(storedBooking) === address;
+    isSameAddress(storedBooking, details);
   const position = isLocated
     ? storedBooking
-    : await context.geocoder.geocodeAddress(address);
+    : await context.geocoder.geocodeAddress(formatFullAddress(details));
   return { lat: position?.lat ?? null, lng: position?.lng ?? null };
 }
 
 function findEditRefusal(
   { booking, stops }: Rental,
-  input: BookingInput
+  input: BookingInput,
+  today: CalendarDate
 ): EditRefusal | null {
   // A form that never saw the response to its first save still sends revision 0.
   if (booking.revision !== Math.max(input.revision, 1)) {
@@ -76,6 +80,13 @@ function findEditRefusal(
   }
   if (hasRentalStarted(stops) && input.start_date !== booking.start_date) {
     return { ok: false, code: 'start_date_locked' };
+  }
+  // A cart added on past dates would go out without a conflict check for today.
+  const addsCart = input.cart_ids.some(
+    (cartId) => !booking.cart_ids.includes(cartId)
+  );
+  if (addsCart && booking.status === 'active' && input.end_date < today) {
+    return { ok: false, code: 'rental_overdue' };
   }
   const removedCartId = booking.cart_ids.find(
     (cartId) =>
@@ -109,7 +120,8 @@ export async function saveBooking(
   context: CommandContext,
   input: InferType<typeof schema>
 ): Promise<SaveBookingResult> {
-  const { company, database } = context;
+  const { clock, company, database } = context;
+  const today = getCompanyDate(clock.getNow(), company.timezone);
   const storedBooking = await database.get('bookings', input.booking_id);
   const isAccessible = storedBooking
     ? storedBooking.company_id === company.id
@@ -133,7 +145,7 @@ export async function saveBooking(
       if (getChangedFields(previous.booking, details).length === 0) {
         return { ok: true, has_coordinates: previous.booking.lat !== null };
       }
-      const refusal = findEditRefusal(previous, input);
+      const refusal = findEditRefusal(previous, input, today);
       if (refusal) return refusal;
     }
 

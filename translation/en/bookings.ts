@@ -155,7 +155,7 @@ export const bookings = {
     cart_not_replaceable:
       'This cart was picked up or is no longer on the booking.',
     rental_overdue:
-      'This rental has ended. Move its pickup to today or later, then replace the cart.',
+      'This rental has ended. To send another cart, move its pickup to today or later.',
   },
   newerEdit: {
     title: 'This booking just changed',
