@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { CartConflict } from '@/domain/bookings/cartConflicts';
+import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
 import { formatDateRange } from '@/domain/time/formatDates';
 
 const MAX_DESCRIBED_CONFLICT_COUNT = 3;
@@ -24,13 +25,19 @@ export function ConflictBanner({
   onChangeSchedule,
 }: ConflictBannerProps): ReactElement {
   const { t } = useTranslation();
-  const cartNumbers = [
-    ...new Set(conflicts.map((conflict) => conflict.cart_number)),
-  ];
   const allowsTurnover = conflicts.every(
     (conflict) => conflict.allows_turnover
   );
-  const sentences: string[] = conflicts
+  // Possible turnovers are offered once the other conflicts are resolved.
+  const listedConflicts = conflicts
+    .filter((conflict) => conflict.allows_turnover === allowsTurnover)
+    .sort((left, right) =>
+      compareCartNumbers(left.cart_number, right.cart_number)
+    );
+  const cartNumbers = [
+    ...new Set(listedConflicts.map((conflict) => conflict.cart_number)),
+  ];
+  const sentences: string[] = listedConflicts
     .slice(0, MAX_DESCRIBED_CONFLICT_COUNT)
     .map((conflict) =>
       t('bookings.conflict.holder', {
@@ -40,7 +47,7 @@ export function ConflictBanner({
         dates: formatDateRange(conflict.start_date, conflict.end_date),
       })
     );
-  if (conflicts.every((conflict) => conflict.shares_boundary_day)) {
+  if (listedConflicts.every((conflict) => conflict.shares_boundary_day)) {
     sentences.push(
       t(
         allowsTurnover
