@@ -81,6 +81,15 @@ describe('evidence', () => {
 
     expect(screen.getByText('This rental is gone')).toBeOnTheScreen();
   });
+
+  it('shows a deleted booking whose cart was delivered anyway', async () => {
+    await renderRental({
+      ...buildDeliveredRental(),
+      bookings: [buildBooking({ status: 'canceled', deleted: true })],
+    });
+
+    expect(screen.getByLabelText('Manage cart 42')).toBeOnTheScreen();
+  });
 });
 
 describe('office actions', () => {

@@ -16,11 +16,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { hasRentalStarted } from '@/domain/bookings/bookingProgress';
 import { buildTimeline } from '@/domain/rentals/buildTimeline';
 import {
   listCartEvidence,
   listExtraInspections,
 } from '@/domain/rentals/listCartEvidence';
+import { combineLoadStates } from '@/hooks/combineLoadStates';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
 import { useRentalEvidence } from '@/hooks/useRentalEvidence';
@@ -37,11 +39,13 @@ export function RentalDetailScreen({
     bookingId
   );
   const evidence = useRentalEvidence(bookingId);
+  const { stops, inspections } = evidence;
 
-  if (!booking || booking.deleted) {
+  // A late Check In can deliver the cart of a deleted booking.
+  if (!booking || (booking.deleted && !hasRentalStarted(stops))) {
     return (
       <StackScreen title={t('rentals.detail.title')}>
-        <LoadGuard {...loadState}>
+        <LoadGuard {...combineLoadStates(loadState, evidence)}>
           <EmptyState
             icon={IconCalendarOff}
             title={t('rentals.detail.missingTitle')}
@@ -52,7 +56,6 @@ export function RentalDetailScreen({
     );
   }
 
-  const { stops, inspections } = evidence;
   const isCanceled = booking.status === 'canceled';
   const extraInspections = listExtraInspections(stops, inspections);
 

@@ -38,7 +38,7 @@ export function RemoveBookingButton({
   // Only the button depends on this: an open dialog stays to show a refusal.
   const isAllowed =
     booking.status === 'booked' ||
-    (booking.status === 'canceled' && action === 'delete');
+    (booking.status === 'canceled' && action === 'delete' && !booking.deleted);
 
   async function removeBooking(): Promise<void> {
     setFailure(null);
