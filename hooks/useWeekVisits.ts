@@ -31,6 +31,7 @@ export function useWeekVisits(weekStart: CalendarDate): WeekVisitsResult {
   );
   const syncedBookings = useData((state) => state.bookings);
   const stops = useData((state) => state.stops);
+  const today = useData((state) => state.today);
   const unsyncedBookings = [...starting.documents, ...ending.documents].filter(
     ({ id }) => !syncedBookings[id]
   );
@@ -38,11 +39,11 @@ export function useWeekVisits(weekStart: CalendarDate): WeekVisitsResult {
 
   return {
     ...combineLoadStates(starting, ending),
-    visits: listRentalVisits(
-      bookings,
-      Object.values(stops),
-      weekStart,
-      weekEnd
-    ).filter(({ date }) => date >= weekStart && date <= weekEnd),
+    visits: listRentalVisits(bookings, Object.values(stops), weekStart, weekEnd)
+      .filter(({ date }) => date >= weekStart && date <= weekEnd)
+      // A rental whose carts came back early keeps its planned pickup date.
+      .filter(
+        ({ booking, date }) => booking.status !== 'completed' || date <= today
+      ),
   };
 }

@@ -90,7 +90,7 @@ export function BookingsScreen(): ReactElement {
     >
       {isSearch ? (
         <BookingList
-          isSearch
+          searchText={searchText}
           result={searchResult}
           emptyState={
             <NoResultsState
@@ -102,7 +102,6 @@ export function BookingsScreen(): ReactElement {
       ) : (
         <BookingList
           key={segment}
-          isSearch={false}
           result={{ upcoming, active, past }[segment]}
           emptyState={
             <SetupGuide>

@@ -1,3 +1,5 @@
+import { ScrollView } from 'react-native';
+
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -81,6 +83,15 @@ describe('Today', () => {
     expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
   });
 
+  it('scrolls to the first result of a search', async () => {
+    await renderRentals([buildBooking()]);
+    const scrollTo = ScrollView.prototype.scrollTo.mockClear();
+
+    await enterText('Search', 'oak');
+
+    expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
+  });
+
   it('opens the rental from its row', async () => {
     await renderRentals([buildBooking()]);
 
@@ -101,6 +112,14 @@ describe('Week', () => {
 
   it('omits a canceled booking', async () => {
     await renderWeek([buildBooking({ status: 'canceled' })]);
+
+    expect(screen.getAllByText('Nothing scheduled')).toHaveLength(7);
+  });
+
+  it('omits the future pickup of a cart that came back early', async () => {
+    await renderWeek([buildBooking({ status: 'completed' })]);
+
+    await pressByRole('button', 'Next week');
 
     expect(screen.getAllByText('Nothing scheduled')).toHaveLength(7);
   });
@@ -153,5 +172,19 @@ describe('Week', () => {
     await pressByRole('button', /^Southport, 20 in, 0 out/);
 
     expect(screen.getAllByText('Dana Whitfield')).toHaveLength(20);
+  });
+
+  it('expands a town 40 rentals at a time', async () => {
+    await renderWeek(
+      Array.from({ length: 41 }, (_, index) =>
+        buildBooking({ id: `booking-${index}` })
+      )
+    );
+    await pressByRole('button', /^Oak Island, 41 in/);
+    expect(screen.getAllByText('Dana Whitfield')).toHaveLength(40);
+
+    await pressByRole('button', 'Show more');
+
+    expect(screen.getAllByText('Dana Whitfield')).toHaveLength(41);
   });
 });

@@ -14,20 +14,22 @@ import { useData } from '@/hooks/useData';
 import type { DocumentsResult } from '@/hooks/useDocuments';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
 import type { PagedDocumentsResult } from '@/hooks/usePagedDocuments';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
 import { BookingCard } from './BookingCard';
-import { buildBookingRows } from './buildBookingRows';
+import { type BookingRow, buildBookingRows } from './buildBookingRows';
 
 interface BookingListProps {
   result: DocumentsResult<'bookings'> &
     Partial<PagedDocumentsResult<'bookings'>>;
-  isSearch: boolean;
+  /** Set when `result` holds search results instead of one segment. */
+  searchText?: string;
   emptyState: ReactElement;
 }
 
 export function BookingList({
   result,
-  isSearch,
+  searchText = '',
   emptyState,
 }: BookingListProps): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +38,8 @@ export function BookingList({
   const { documents, status, hasNextPage, loadNextPage, retryLoad } = result;
   const isStale = useIsDataStale();
   const hasBookings = documents.length > 0;
+  const isSearch = searchText !== '';
+  const listRef = useScrollReset<BookingRow>(searchText);
 
   function renderHeader(): ReactElement | null {
     if (status === 'ready') return isStale ? <StaleDataBanner /> : null;
@@ -63,6 +67,7 @@ export function BookingList({
 
   return (
     <ItemList
+      ref={listRef}
       data={buildBookingRows(documents, today, isSearch ? 'segment' : 'date')}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}

@@ -19,6 +19,7 @@ import { listVisitCartIds } from '@/domain/rentals/rentalVisits';
 import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
 import { VisitBadges } from './VisitBadges';
 
@@ -54,9 +55,11 @@ export function TodayRentalList({
   const carts = useData((state) => state.carts);
   const loadState = useDataLoadState();
   const matchesSearch = createRentalMatcher(searchText, carts);
+  const listRef = useScrollReset<HeaderRow | TodayRental>(searchText);
 
   return (
     <ItemList
+      ref={listRef}
       data={buildRows(rentals.filter(({ booking }) => matchesSearch(booking)))}
       keyExtractor={(row) => row.key}
       getItemType={(row) => ('booking' in row ? 'rental' : 'header')}

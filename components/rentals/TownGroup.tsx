@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatCartList } from '@/components/bookings/formatBooking';
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
@@ -27,6 +28,9 @@ import { useData } from '@/hooks/useData';
 
 import { VisitTag } from './VisitTag';
 
+/** The rows are not virtualized, so this bounds the cost of one expansion. */
+const PAGE_SIZE = 40;
+
 interface TownGroupProps {
   group: TownItems<RentalVisit>;
   date: CalendarDate;
@@ -41,7 +45,8 @@ export function TownGroup({
   const { colors } = useTheme();
   const navigation = useNavigation();
   const carts = useData((state) => state.carts);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [rowLimit, setRowLimit] = useState(0);
+  const isExpanded = rowLimit > 0;
   const counts = countVisits(visits);
 
   return (
@@ -53,7 +58,7 @@ export function TownGroup({
           date: formatCalendarDate(date, 'long'),
         })}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setRowLimit(isExpanded ? 0 : PAGE_SIZE)}
         style={styles.header}
       >
         <AppText
@@ -81,27 +86,33 @@ export function TownGroup({
           color="textSecondary"
         />
       </Touchable>
-      {isExpanded &&
-        visits.map((visit) => (
-          <View
-            key={visit.key}
-            style={[styles.visit, { borderColor: colors.border }]}
-          >
-            <ListRow
-              title={visit.booking.guest_name}
-              subtitle={[
-                formatCartList(listVisitCartIds(visit), carts),
-                formatWindow(visit.window_start, visit.window_end, 'compact'),
-              ].join(' · ')}
-              trailing={<VisitTag type={visit.type} />}
-              onPress={() =>
-                navigation.navigate('RentalDetail', {
-                  bookingId: visit.booking.id,
-                })
-              }
-            />
-          </View>
-        ))}
+      {visits.slice(0, rowLimit).map((visit) => (
+        <View
+          key={visit.key}
+          style={[styles.visit, { borderColor: colors.border }]}
+        >
+          <ListRow
+            title={visit.booking.guest_name}
+            subtitle={[
+              formatCartList(listVisitCartIds(visit), carts),
+              formatWindow(visit.window_start, visit.window_end, 'compact'),
+            ].join(' · ')}
+            trailing={<VisitTag type={visit.type} />}
+            onPress={() =>
+              navigation.navigate('RentalDetail', {
+                bookingId: visit.booking.id,
+              })
+            }
+          />
+        </View>
+      ))}
+      {isExpanded && visits.length > rowLimit && (
+        <Button
+          label={t('rentals.week.showMore')}
+          variant="link"
+          onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+        />
+      )}
     </View>
   );
 }

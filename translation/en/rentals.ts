@@ -28,6 +28,7 @@ export const rentals = {
     emptyDay: 'Nothing scheduled',
     unknownDay: 'Nothing saved on this phone',
     partial: 'Showing the rentals saved on this phone.',
+    showMore: 'Show more',
     visit: '{{tag}}, {{town}}, {{guest}}, {{date}}',
     town: '{{town}}, {{dropoff}} in, {{pickup}} out, {{date}}',
   },
