@@ -1,6 +1,5 @@
-import { File } from 'expo-file-system';
-
 import { buildVideo } from '@/test/builders';
+import { File } from '@/test/fakes/nodeFileSystem';
 import {
   getPendingRequests,
   listPhoneFiles,
