@@ -58,6 +58,21 @@ describe('hours', () => {
     }
   );
 
+  it.each([
+    ['12:00:05', '13:00:55'],
+    ['12:00:55', '13:00:05'],
+  ])(
+    'counts %s to %s as the 60 minutes between the displayed times',
+    (start, end) => {
+      const summary = buildSummary({
+        clock_in: `2027-07-10T${start}.000Z`,
+        clock_out: `2027-07-10T${end}.000Z`,
+      });
+
+      expect(summary.minutes).toBe(60);
+    }
+  );
+
   it('counts 0 minutes when clock_out is before clock_in', () => {
     expect(
       buildSummary({ clock_in: TEN_MINUTES_LATER, clock_out: NOW }).minutes

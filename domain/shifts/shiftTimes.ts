@@ -78,8 +78,13 @@ export function getShiftDurationMs(shift: Shift, now: Date): number {
   return durationMs > 0 ? durationMs : 0;
 }
 
+/** Ignores the seconds of both times, so the result agrees with the displayed ones. */
 export function getShiftMinutes(shift: Shift, now: Date): number {
-  return Math.round(getShiftDurationMs(shift, now) / MINUTE_MS);
+  const endMs = new Date(getShiftEnd(shift) ?? now).getTime();
+  const startMs = Date.parse(getShiftStart(shift));
+  const minutes =
+    Math.floor(endMs / MINUTE_MS) - Math.floor(startMs / MINUTE_MS);
+  return minutes > 0 ? minutes : 0;
 }
 
 export function getShiftFlag(shift: Shift, now: Date): ShiftFlag | null {
