@@ -121,7 +121,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
         <ListRow
           leading={<Avatar name={driverName} />}
           title={driverName}
-          subtitle={`${formatCalendarDate(summary.date, 'medium')} · ${formatShiftRange(summary, timeZone)}`}
+          subtitle={`${formatCalendarDate(summary.date, 'medium')}\n${formatShiftRange(summary, timeZone)}`}
         />
       </Card>
       {summary.end === null && (
@@ -166,6 +166,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
         multiline
         label={t('timesheets.correction.reason')}
 
+        placeholder={t('timesheets.correction.reasonPlaceholder')}
         hint={t('timesheets.correction.reasonHint')}
         formatError={(code) =>
           t(

@@ -36,6 +36,7 @@ export const timesheets = {
     newTotal: 'Paid time',
     reason: 'Reason',
 
+    reasonPlaceholder: 'Why the times are changing',
     reasonHint:
       'The driver sees this with your name. The original times are kept.',
     endsOpenShift: 'This driver is still clocked in. Saving ends the shift.',
