@@ -34,7 +34,8 @@ export function listCartEvidence(
       (_, index) => ({
         key: `${cartId}/${index}`,
         cartId,
-        dropoff: dropoffs[index],
+        // A reopened pickup has no drop-off of its own.
+        dropoff: dropoffs[Math.min(index, dropoffs.length - 1)],
         pickup: pickups[index],
       })
     );
