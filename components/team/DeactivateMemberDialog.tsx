@@ -4,6 +4,7 @@ import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
 import { useTranslation } from 'react-i18next';
 
+import { useDemo } from '@/components/shell/useDemo';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FailureBanner } from '@/components/ui/FailureBanner';
@@ -27,11 +28,13 @@ export function DeactivateMemberDialog({
   onClose,
 }: DeactivateMemberDialogProps): ReactElement {
   const { t } = useTranslation();
-  const isOwnAccount = useSession().userId === member.id;
+  const { userId, services } = useSession();
+  const { exitDemo } = useDemo();
   const { execute, isPending } = useCommand('setMemberActive');
   const { pendingVideoCount } = useMemberActivity(member.id);
   const [failureText, setFailureText] = useState<string | null>(null);
   const name = member.full_name;
+  const isOwnAccount = member.id === userId;
 
   async function deactivateMember(): Promise<void> {
     setFailureText(null);
@@ -39,6 +42,8 @@ export function DeactivateMemberDialog({
     if (!response.ok) return setFailureText(formatMemberFailure(response));
     showToast({ title: t('team.deactivate.done', { name }) });
     onClose();
+    // Only a real session watches its account and signs out by itself.
+    if (isOwnAccount && services.isDemo) await exitDemo();
   }
 
   return (

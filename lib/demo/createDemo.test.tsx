@@ -7,6 +7,7 @@ import { pressByRole } from '@/test/ui/pressByRole';
 import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 import { DEMO_TRANSFER_MS } from './createDemoVideoStorage';
+import { SAMPLE_USER_IDS } from './sample/sampleIds';
 
 async function openDemo() {
   const app = await renderApp({ userId: null });
@@ -92,6 +93,22 @@ it('books an address outside the sample towns without a map warning', async () =
 
   expect(await screen.findByText('Booking saved')).toBeOnTheScreen();
   expect(screen.queryByText(/couldn’t find this address/)).toBeNull();
+});
+
+it('exits when the owner deactivates their own account', async () => {
+  const app = await openDemo();
+  await pressByRole('button', 'View as owner');
+  await app.openScreen('MemberForm', { userId: SAMPLE_USER_IDS.office });
+  await pressByRole('radio', /^Owner/);
+  await pressByRole('button', 'Save');
+  await app.openScreen('MemberDetail', { userId: SAMPLE_USER_IDS.owner });
+
+  await pressByRole('button', 'Deactivate');
+  await pressByRole('button', 'Deactivate');
+
+  expect(
+    screen.getByRole('button', { name: 'Try the demo' })
+  ).toBeOnTheScreen();
 });
 
 it('deletes an exported timesheet on exit', async () => {
