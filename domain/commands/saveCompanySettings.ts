@@ -20,7 +20,7 @@ async function locateYard(
 }
 
 /** Changes the company's name, time zone and yard. A yard that cannot be geocoded is saved without coordinates. */
-export async function saveCompanySettings(
+async function saveCompanySettings(
   context: CommandContext,
   { name, timezone, yard_address }: CompanySettings
 ): Promise<{ ok: true; has_coordinates: boolean }> {

@@ -9,7 +9,7 @@ import {
 import { ROLES } from '@/domain/users/types';
 
 /** Changes the caller's name and phone. */
-export async function saveOwnProfile(
+async function saveOwnProfile(
   { caller, database }: CommandContext,
   { full_name, phone }: ProfileDetails
 ): Promise<{ ok: true }> {

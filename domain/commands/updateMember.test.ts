@@ -1,4 +1,10 @@
-import { buildAssignedStop, buildShift, buildUser } from '@/test/builders';
+import { executeCommand } from '@/domain/server/executeCommand';
+import {
+  COMPANY_ID,
+  buildAssignedStop,
+  buildShift,
+  buildUser,
+} from '@/test/builders';
 import { createTestContext } from '@/test/harness/createTestContext';
 
 import { updateMember } from './updateMember';
@@ -116,16 +122,19 @@ it('renames the last owner', async () => {
   expect(await context.database.get('users', 'owner-1')).toMatchObject(PROFILE);
 });
 
-it("returns not_found for another company's member", async () => {
-  const context = createTestContext(
-    { users: [OWNER, buildUser({ company_id: 'company-2' })] },
-    'owner-1'
-  );
+it('ignores a company_id, an active flag and a plan in the input', async () => {
+  const context = createTestContext({}, 'owner-1');
+  const token = { uid: 'owner-1', role: 'owner', company_id: COMPANY_ID };
 
-  const result = await updateMember(context, {
+  await executeCommand(context, token, 'updateMember', {
     ...PROFILE,
     user_id: 'driver-1',
+    company_id: 'company-2',
+    active: false,
+    plan: 'pro',
   });
 
-  expect(result).toEqual({ ok: false, code: 'not_found' });
+  expect(await context.database.get('users', 'driver-1')).toEqual(
+    buildUser(PROFILE)
+  );
 });

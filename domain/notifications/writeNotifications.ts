@@ -94,8 +94,6 @@ export async function notifyOpenStops(
   request: Pick<NotificationRequest, 'stops' | 'town'> & {
     /** The user whose action opened the stops. */
     excludedUserId: string;
-    /** Users who get another notification about the same action. */
-    notifiedUserIds?: string[];
     /** The drivers who lost the stops, who are not notified either. */
     previousDriverIds?: string[];
   }
@@ -112,9 +110,7 @@ export async function notifyOpenStops(
     .filter(
       (userId) =>
         userId !== request.excludedUserId &&
-        !(request.previousDriverIds ?? request.notifiedUserIds)?.includes(
-          userId
-        )
+        !request.previousDriverIds?.includes(userId)
     );
   await writeNotifications(services, transaction, {
     ...request,
