@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { saveRefusedStopEvents } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 async function openSettings(page: Page): Promise<void> {
@@ -16,6 +17,13 @@ async function openSignOutDialog(page: Page): Promise<void> {
 export const scenarios: ScreenshotScenario[] = [
   { name: 'driver', hasSmallVariant: true, prepareScreen: openSettings },
   { name: 'owner', user: 'owner', prepareScreen: openSettings },
+  {
+    name: 'refused-record',
+    async prepareScreen(page) {
+      await saveRefusedStopEvents(page);
+      await openSettings(page);
+    },
+  },
   { name: 'sign-out', user: 'owner', prepareScreen: openSignOutDialog },
   { name: 'sign-out-clocked-in', prepareScreen: openSignOutDialog },
   {

@@ -109,6 +109,15 @@ const signedOutScenarios: ScreenshotScenario[] = [
   },
   { name: 'reset', hasSmallVariant: true, prepareScreen: openResetSheet },
   {
+    name: 'reset-offline',
+    isConnected: false,
+    async prepareScreen(page) {
+      await openResetSheet(page);
+      await page.getByRole('button', { name: 'Send reset link' }).tap();
+      await page.getByText('Can’t reach the server').waitFor();
+    },
+  },
+  {
     name: 'reset-sent',
     async prepareScreen(page) {
       await openResetSheet(page);
