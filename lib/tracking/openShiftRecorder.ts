@@ -159,9 +159,12 @@ export async function openShiftRecorder(
     if (isRecordingCurrent(shift, previousRecording)) return;
     if (previousRecording) await flushRecording(previousRecording);
 
+    const takeoverAt = services.clock.getNow().toISOString();
+    // The server drops the points that the other phone's clock dated after `takeoverAt`.
+    const hasLaterPoints = (shift.odometer?.last_point_at ?? '') >= takeoverAt;
     const recording = createRecording(
-      shift,
-      services.clock.getNow().toISOString()
+      hasLaterPoints ? { ...shift, odometer: undefined } : shift,
+      takeoverAt
     );
     // The empty batch stops the other phone, so it is stored before this one starts.
     await enqueueBatch(recording, []);

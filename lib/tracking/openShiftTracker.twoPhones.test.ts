@@ -37,6 +37,12 @@ function getStoredShift() {
   return firstPhone.database.listDocuments('shifts')[0];
 }
 
+function getDisplayedMiles({ session, clock }) {
+  const shift = getStoredShift();
+  const { odometer } = session.tracker.recordings.getState()[shift.id];
+  return summarizeShift(shift, clock.getNow(), 'UTC', odometer).miles;
+}
+
 beforeEach(async () => {
   firstPhone = await createClockedInPhone();
   secondPhone = await createTestPhone({ server: firstPhone.server });
@@ -71,6 +77,16 @@ describe('a takeover', () => {
     await flushTasks();
 
     expect(listRunningStates()).toEqual([true, false]);
+  });
+
+  it('does not keep showing miles that the first phone dated after it', async () => {
+    await driveTrack(firstPhone, DRIVE);
+    await sendRecordedPoints(firstPhone);
+    secondPhone.clock.setNow(FIRST_MILE.at(-1).recorded_at);
+
+    await takeOverShift(secondPhone);
+
+    expect(getDisplayedMiles(secondPhone)).toBe(getStoredShift().miles);
   });
 
   it("adds the spare's miles to those that the first phone sends late", async () => {
@@ -129,12 +145,6 @@ describe('a clock-out on the spare', () => {
   it("replaces the first phone's own count with the server's miles", async () => {
     await clockOutAfterFirstMile(firstPhone);
 
-    const shift = getStoredShift();
-    const { odometer } =
-      firstPhone.session.tracker.recordings.getState()[shift.id];
-
-    expect(
-      summarizeShift(shift, firstPhone.clock.getNow(), 'UTC', odometer).miles
-    ).toBe(1);
+    expect(getDisplayedMiles(firstPhone)).toBe(1);
   });
 });
