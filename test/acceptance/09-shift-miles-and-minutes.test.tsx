@@ -23,7 +23,7 @@ it('shows 2.0 miles and the correct minutes after a shift with a 2-mile path', a
   await pressByRole('button', 'Clock Out');
   await runInAct(() =>
     waitForValue(
-      () => company.listDocuments('shifts'),
+      async () => Object.values(app.phone.getData().shifts),
       ([shift]) => shift?.open === false
     )
   );
