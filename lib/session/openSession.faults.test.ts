@@ -10,6 +10,7 @@ import {
   createClockedInPhone,
 } from '@/test/harness/createClockedInPhone';
 import { createTestPhone } from '@/test/harness/createTestPhone';
+import { overrideBackend } from '@/test/harness/overrideBackend';
 import { updateDocument } from '@/test/harness/updateDocument';
 
 jest.mock('@/lib/utils/logError');
@@ -26,26 +27,18 @@ async function createPhoneWithStalledListeners() {
 
   const phone = await createTestPhone({
     documents: ROUTE_DOCUMENTS,
-    beforeLaunch({ server }) {
-      const backend = server.createBackend('driver-1');
-      server.createBackend = () => ({
-        ...backend,
-        subscribeToQuery: (query, listener) =>
-          backend.subscribeToQuery(query, dropWhileStalled(listener)),
-        subscribeToDocument: (collection, id, listener) =>
-          backend.subscribeToDocument(
-            collection,
-            id,
-            dropWhileStalled(listener)
-          ),
-      });
-    },
+    beforeLaunch: overrideBackend((backend) => ({
+      subscribeToQuery: (query, listener) =>
+        backend.subscribeToQuery(query, dropWhileStalled(listener)),
+      subscribeToDocument: (collection, id, listener) =>
+        backend.subscribeToDocument(collection, id, dropWhileStalled(listener)),
+    })),
   });
   isStalled = true;
   return phone;
 }
 
-async function deliverRecord(phone, record) {
+async function sendRecord(phone, record) {
   await phone.session.outbox.enqueueRecord(record);
   await phone.clock.advanceTime(SECOND_MS);
 }
@@ -53,7 +46,7 @@ async function deliverRecord(phone, record) {
 describe('a delivered record that no listener has reported', () => {
   it('stays applied through a night without signal', async () => {
     const phone = await createPhoneWithStalledListeners();
-    await deliverRecord(phone, INSPECTION_RECORD);
+    await sendRecord(phone, INSPECTION_RECORD);
     await phone.setConnected(false);
 
     phone.clock.setNow(phone.clock.getNow().getTime() + 13 * HOUR_MS);
@@ -65,7 +58,7 @@ describe('a delivered record that no listener has reported', () => {
   it('stays applied while the server still has its effect', async () => {
     const phone = await createPhoneWithStalledListeners();
 
-    await deliverRecord(phone, ARRIVAL_RECORD);
+    await sendRecord(phone, ARRIVAL_RECORD);
     await phone.clock.advanceTime(2 * MINUTE_MS);
 
     expect(phone.getData().stops['stop-1'].status).toBe('arrived');
@@ -73,7 +66,7 @@ describe('a delivered record that no listener has reported', () => {
 
   it('stops showing an arrival that the office has reset', async () => {
     const phone = await createPhoneWithStalledListeners();
-    await deliverRecord(phone, ARRIVAL_RECORD);
+    await sendRecord(phone, ARRIVAL_RECORD);
 
     await updateDocument(phone, 'stops', 'stop-1', buildAssignedStop());
     await phone.clock.advanceTime(2 * MINUTE_MS);
@@ -83,7 +76,7 @@ describe('a delivered record that no listener has reported', () => {
 
   it('stops showing a setting that another phone changed back', async () => {
     const phone = await createPhoneWithStalledListeners();
-    await deliverRecord(phone, buildSettingsRecord(false));
+    await sendRecord(phone, buildSettingsRecord(false));
 
     await updateDocument(phone, 'users', 'driver-1', {
       notifications_enabled: true,
@@ -120,4 +113,31 @@ it('launches offline with a profile change whose first disk write failed', async
   await phone.restartApp();
 
   expect(phone.getData().user.full_name).toBe('Marc Reed');
+});
+
+it('shows a delivered Check In as done after a failed cache write and a restart', async () => {
+  const phone = await createTestPhone({ documents: ROUTE_DOCUMENTS });
+  await phone.setConnected(false);
+  await phone.session.outbox.enqueueRecord(INSPECTION_RECORD);
+  // A full disk fails writes, and still allows removals.
+  phone.services.keyValueStorage.setItem = () =>
+    Promise.reject(new Error('ENOSPC'));
+  await phone.setConnected(true);
+  await phone.clock.advanceTime(SECOND_MS);
+  await phone.setConnected(false);
+
+  await phone.restartApp();
+
+  expect(phone.getData().stops['stop-1'].status).toBe('done');
+});
+
+it('sends a waiting record when the background task runs', async () => {
+  const phone = await createTestPhone({ documents: ROUTE_DOCUMENTS });
+  phone.services.server.setFault('unreachable');
+  await sendRecord(phone, ARRIVAL_RECORD);
+  phone.services.server.setFault(null);
+
+  await phone.services.backgroundTask.runTask();
+
+  expect(phone.database.listDocuments('stop_events')).toHaveLength(1);
 });

@@ -160,6 +160,18 @@ describe('network errors', () => {
     expect(fixture.getStatuses()).toEqual(['delivered']);
   });
 
+  it('retries at once when the app enters the foreground', async () => {
+    const fixture = await createOutboxFixture();
+    fixture.deviceStatus.setState({ isForeground: false });
+    fixture.backend.writeDocuments.mockRejectedValueOnce(NETWORK_ERROR);
+    await fixture.enqueueRecords(INSPECTION_RECORD);
+
+    fixture.deviceStatus.setState({ isForeground: true });
+    await flushTasks();
+
+    expect(fixture.getStatuses()).toEqual(['delivered']);
+  });
+
   it('retries a send that never settles', async () => {
     const fixture = await createOutboxFixture();
     fixture.backend.writeDocuments.mockReturnValueOnce(new Promise(() => {}));

@@ -64,7 +64,7 @@ export async function openOutbox({
     return getEntries('pending')[0];
   }
 
-  /** Returns false after a network error, which leaves the entry first in line. */
+  /** Returns false after a network error, which leaves the entry at the head of the queue. */
   async function sendEntries(): Promise<boolean> {
     for (let entry = getNextEntry(); entry; entry = getNextEntry()) {
       const status = await sendEntry(entry);

@@ -81,6 +81,17 @@ describe('the file on the phone', () => {
     expect(phone.services.videoFiles.listFiles()).toEqual([VIDEO.local_uri]);
   });
 
+  it('is kept when the cache lacks the video and the server is unreachable', async () => {
+    const phone = await createUploadPhone({ failure: 'network' });
+    await phone.setConnected(false);
+    await phone.session.storage.removeValues('cache/chunks/videos');
+
+    await phone.restartApp();
+
+    expect(phone.getData().videos).toEqual({});
+    expect(phone.services.videoFiles.listFiles()).toEqual([VIDEO.local_uri]);
+  });
+
   it('is sent although the queue cannot write its state', async () => {
     const phone = await createUploadPhone({ failure: 'network' });
     phone.services.keyValueStorage.faults.failsWrites = true;
