@@ -44,6 +44,8 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-background-task',
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-image',
     [

@@ -65,6 +65,7 @@ function listIosRequirements({
       String(infoPlist[key]).includes('Cartside'),
     ]),
     ['NSSupportsLiveActivities', infoPlist.NSSupportsLiveActivities === true],
+    ['the scene life cycle', 'UIApplicationSceneManifest' in infoPlist],
     ['the push entitlement', 'aps-environment' in entitlements],
     [
       'the app group of the Live Activity',
