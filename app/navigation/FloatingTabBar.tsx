@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { TabButton } from '@/components/shell/TabButton';
+import { TabList } from '@/components/ui/TabList';
 import { useTabBarOffset } from '@/components/ui/insets';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
@@ -31,8 +32,7 @@ export function FloatingTabBar({
   if (isKeyboardVisible) return null;
 
   return (
-    <View
-      role="tablist"
+    <TabList
       style={[
         styles.bar,
         {
@@ -52,7 +52,7 @@ export function FloatingTabBar({
           onPress={() => navigation.navigate(name)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 
