@@ -1,25 +1,26 @@
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';
 
-import {
-  HStack,
-  Image,
-  ProgressView,
-  Spacer,
-  Text,
-  VStack,
-} from '@expo/ui/swift-ui';
-import {
-  activityBackgroundTint,
-  font,
-  foregroundStyle,
-  layoutPriority,
-  lineLimit,
-  monospacedDigit,
-  padding,
-  tint,
-} from '@expo/ui/swift-ui/modifiers';
+import type * as Views from '@expo/ui/swift-ui';
+import type * as Modifiers from '@expo/ui/swift-ui/modifiers';
 
 import type { LockScreenContent } from '@/lib/services/lockScreen';
+
+// Globals of the widget extension. Importing them as values would register
+// every SwiftUI view in the app at launch, on Android too.
+declare const HStack: typeof Views.HStack;
+declare const Image: typeof Views.Image;
+declare const ProgressView: typeof Views.ProgressView;
+declare const Spacer: typeof Views.Spacer;
+declare const Text: typeof Views.Text;
+declare const VStack: typeof Views.VStack;
+declare const activityBackgroundTint: typeof Modifiers.activityBackgroundTint;
+declare const font: typeof Modifiers.font;
+declare const foregroundStyle: typeof Modifiers.foregroundStyle;
+declare const layoutPriority: typeof Modifiers.layoutPriority;
+declare const lineLimit: typeof Modifiers.lineLimit;
+declare const monospacedDigit: typeof Modifiers.monospacedDigit;
+declare const padding: typeof Modifiers.padding;
+declare const tint: typeof Modifiers.tint;
 
 export interface UploadActivityProps extends LockScreenContent {
   unsentCount: number;
@@ -28,7 +29,7 @@ export interface UploadActivityProps extends LockScreenContent {
 
 /**
  * The widget extension evaluates this function's source. It can use its
- * parameters and the globals of `@expo/ui`, and nothing else from this module.
+ * parameters and the globals above, and nothing else from this module.
  */
 export function renderUploadActivity(
   props: UploadActivityProps,
