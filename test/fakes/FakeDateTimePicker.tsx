@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { toLocalDate } from '@/domain/time/calendarDates';
 import { toLocalTime } from '@/domain/time/timeWindows';
+import { runInAct } from '@/test/ui/runInAct';
 
 export function FakeDateTimePicker(props) {
   return (
@@ -18,7 +19,7 @@ export function FakeDateTimePicker(props) {
 export async function pickValue(name, value) {
   fireEvent.press(screen.getByRole('button', { name }));
   const picker = screen.getByTestId('date-time-picker');
-  await act(async () => picker.props.onConfirm(value));
+  await runInAct(() => picker.props.onConfirm(value));
 }
 
 export function pickDate(name, date) {

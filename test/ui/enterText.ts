@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { runInAct } from './renderApp';
+import { runInAct } from './runInAct';
 
 export async function enterText(label, text) {
   await runInAct(() =>

@@ -1,12 +1,15 @@
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import { navigationRef } from '@/app/navigation/navigationRef';
 import { StandInFleetMap } from '@/dev/standIns/StandInFleetMap';
 import { FakeDateTimePicker } from '@/test/fakes/FakeDateTimePicker';
 import { FakeVideoPlayer } from '@/test/fakes/FakeVideoPlayer';
-import { flushTasks } from '@/test/fakes/createFakeClock';
 import { createTestPhone } from '@/test/harness/createTestPhone';
+
+import { runInAct } from './runInAct';
+
+export { runInAct };
 
 const views = {
   DateTimePicker: FakeDateTimePicker,
@@ -14,39 +17,10 @@ const views = {
   VideoPlayer: FakeVideoPlayer,
 };
 const launchedPhones = [];
-let actDepth = 0;
 
 afterEach(() => {
   launchedPhones.splice(0).forEach((phone) => phone.sessionManager.close());
 });
-
-// The tab navigator and the toast set state from real timers, which can fall due
-// between two steps of a test. React requires `act` around those updates too.
-globalThis.setTimeout = new Proxy(setTimeout, {
-  apply: (
-    startTimer,
-    _thisArgument,
-    [callback, delayMs, ...callbackArguments]
-  ) =>
-    startTimer(() => {
-      // A second `act` would end the scope of one that is flushing its queue.
-      if (actDepth > 0) callback(...callbackArguments);
-      else act(() => void callback(...callbackArguments));
-    }, delayMs),
-});
-
-/** Runs `action` and the work that it starts inside `act`. */
-export async function runInAct(action = () => {}) {
-  actDepth++;
-  try {
-    await act(async () => {
-      await action();
-      await flushTasks();
-    });
-  } finally {
-    actDepth--;
-  }
-}
 
 /** Renders the whole app. Takes the options of `createTestPhone`, plus `views`. */
 export async function renderApp(options = {}) {

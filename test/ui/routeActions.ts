@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { updateDocument } from '@/test/harness/updateDocument';
 
-import { runInAct } from './renderApp';
+import { runInAct } from './runInAct';
 
 /** Runs the swipe action of `card` as a screen reader does. */
 export function fireSwipeAction(card, actionName) {
