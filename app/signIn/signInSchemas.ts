@@ -1,10 +1,10 @@
 import { object, string } from 'yup';
 
-import { emailSchema } from '@/domain/users/emailSchema';
+import { accountEmailSchema } from '@/domain/users/accountEmailSchema';
 import { translator } from '@/translation';
 
 export const credentialsSchema = object({
-  email: emailSchema,
+  email: accountEmailSchema,
   password: string().required(translator.t('signIn.passwordRequired')),
 });
 

@@ -3,7 +3,7 @@ import { type InferType, object, string } from 'yup';
 import { toE164 } from '@/domain/phone/phoneNumbers';
 import { shortTextSchema } from '@/domain/validation/shortTextSchema';
 
-import { emailSchema } from './emailSchema';
+import { accountEmailSchema } from './accountEmailSchema';
 import { ROLES } from './types';
 
 /** The fields that a user can change. Error messages are codes, which the forms translate. */
@@ -21,7 +21,7 @@ export const profileDetailsSchema = object({
 });
 
 export const memberDetailsSchema = profileDetailsSchema.shape({
-  email: emailSchema,
+  email: accountEmailSchema,
   role: string().oneOf(ROLES).required(),
 });
 

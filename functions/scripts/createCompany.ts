@@ -6,7 +6,7 @@ import { ValidationError, object, string } from 'yup';
 
 import { createCompany } from '@/domain/company/createCompany';
 import { resolveTimeZone } from '@/domain/time/resolveTimeZone';
-import { emailSchema } from '@/domain/users/emailSchema';
+import { accountEmailSchema } from '@/domain/users/accountEmailSchema';
 import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { createFirebaseServices } from '@/functions/src/firebase/createFirebaseServices';
 
@@ -25,7 +25,7 @@ const optionsSchema = object({
   'owner-email': requiredText.label('--owner-email').test({
     message: '--owner-email must be a valid email',
     skipAbsent: true,
-    test: (email) => emailSchema.isValidSync(email),
+    test: (email) => accountEmailSchema.isValidSync(email),
   }),
 });
 
@@ -43,7 +43,7 @@ async function runCommand(): Promise<void> {
   if (values.help) return console.log(USAGE);
 
   const options = optionsSchema.validateSync(values, { abortEarly: false });
-  const ownerEmail = emailSchema.cast(options['owner-email']);
+  const ownerEmail = accountEmailSchema.cast(options['owner-email']);
   const app = initializeApp({ projectId: options.project });
   const result = await createCompany(createFirebaseServices(app), {
     name: options.name,

@@ -6,7 +6,7 @@ import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 const TOP_LEVEL_DOMAIN_PATTERN = /\.[a-z][a-z0-9-]+$/;
 
 /** An account's email, in lower case. Error messages are codes, which the forms translate. */
-export const emailSchema = string()
+export const accountEmailSchema = string()
   .transform((value: unknown) =>
     // Contacts apps wrap copied text in invisible direction marks.
     typeof value === 'string' ? value.replace(/\p{Cf}/gu, '') : value
