@@ -9,7 +9,7 @@ import { LoadGuard } from '@/components/shell/LoadGuard';
 import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { MemberCard } from '@/components/team/MemberCard';
 import { TimesheetsLinkCard } from '@/components/team/TimesheetsLinkCard';
-import { buildTeamRows } from '@/components/team/buildTeamRows';
+import { type TeamRow, buildTeamRows } from '@/components/team/buildTeamRows';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemList } from '@/components/ui/ItemList';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -21,6 +21,7 @@ import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsOwner } from '@/hooks/useIsOwner';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
 export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function TeamScreen(): ReactElement {
   const isConnected = useIsConnected();
   const loadState = useDataLoadState();
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset<TeamRow>(searchText);
 
   const isLoaded = loadState.status === 'ready';
   const showsOverview = isLoaded && searchText.trim() === '';
@@ -65,6 +67,7 @@ export function TeamScreen(): ReactElement {
       }
     >
       <ItemList
+        ref={listRef}
         data={isLoaded ? buildTeamRows(users, searchText) : []}
         keyExtractor={(row) => row.id}
         getItemType={(row) => ('memberCount' in row ? 'header' : 'member')}

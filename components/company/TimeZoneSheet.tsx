@@ -10,8 +10,9 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useNow } from '@/hooks/useNow';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
-import { listTimeZoneOptions } from './timeZoneOptions';
+import { type TimeZoneOption, listTimeZoneOptions } from './timeZoneOptions';
 
 interface TimeZoneSheetProps {
   value: string;
@@ -28,6 +29,7 @@ export function TimeZoneSheet({
   const { t } = useTranslation();
   const now = useNow().toISOString();
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset<TimeZoneOption>(searchText);
 
   function selectTimeZone(timeZone: string): void {
     onChange(timeZone);
@@ -49,6 +51,7 @@ export function TimeZoneSheet({
       }
     >
       <ItemList
+        ref={listRef}
         variant="options"
         data={listTimeZoneOptions(value, searchText)}
         keyExtractor={(option) => option.timeZone}
