@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
+import IconChecks from '@tabler/icons-react-native/IconChecks';
 import { useTranslation } from 'react-i18next';
 
 import { NoNotificationsState } from '@/components/notifications/NoNotificationsState';
@@ -15,6 +16,7 @@ import { useNotificationActions } from '@/components/notifications/useNotificati
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -22,6 +24,7 @@ import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 export function NotificationsScreen(): ReactElement {
@@ -31,11 +34,16 @@ export function NotificationsScreen(): ReactElement {
   const timeZone = useData((state) => state.company.timezone);
   const loadState = useDataLoadState();
   const isConnected = useIsConnected();
+  const isNarrowWindow = useIsNarrowWindow();
   const { markRead, openNotification } = useNotificationActions();
 
   const unreadIds = notifications
     .filter((notification) => notification.read_at === null)
     .map((notification) => notification.id);
+  const markAllAction = {
+    label: t('notifications.markAllRead'),
+    onPress: () => markRead(unreadIds),
+  };
 
   function renderRow({
     item: row,
@@ -65,13 +73,18 @@ export function NotificationsScreen(): ReactElement {
       title={t('notifications.title')}
       layout="fill"
       trailing={
-        unreadIds.length > 0 && (
+        unreadIds.length > 0 &&
+        (isNarrowWindow ? (
+          <IconButton
+            icon={IconChecks}
+            {...markAllAction}
+          />
+        ) : (
           <Button
             variant="link"
-            label={t('notifications.markAllRead')}
-            onPress={() => markRead(unreadIds)}
+            {...markAllAction}
           />
-        )
+        ))
       }
     >
       <ItemList
