@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { saveRefusedStopEvents } from '../routeSteps';
+import { markNextStopArrived, saveRefusedStopEvents } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
 async function openSettings(page: Page): Promise<void> {
@@ -19,6 +19,7 @@ export const scenarios: ScreenshotScenario[] = [
   { name: 'owner', user: 'owner', prepareScreen: openSettings },
   {
     name: 'refused-record',
+    replaceDocuments: markNextStopArrived,
     async prepareScreen(page) {
       await saveRefusedStopEvents(page);
       await openSettings(page);
