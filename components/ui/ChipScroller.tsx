@@ -24,6 +24,6 @@ export function ChipScroller({ children }: ChipScrollerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   content: { gap: spacing.xs + spacing.xxs, paddingHorizontal: spacing.gutter },
 });

@@ -12,6 +12,7 @@ import { Caption } from './Caption';
 import { Icon, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface ListRowProps {
   title: string;
@@ -43,8 +44,10 @@ export function ListRow({
   children,
 }: ListRowProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const rowStyle = [
     styles.row,
+    hasLargeText && styles.wrappingRow,
     hasDivider && [styles.divided, { borderColor: colors.border }],
   ];
 
@@ -52,7 +55,7 @@ export function ListRow({
     <>
       {leading}
       {icon && <IconTile icon={icon} />}
-      <View style={styles.text}>
+      <View style={[styles.text, hasLargeText && styles.wideText]}>
         <AppText
           variant="bodyStrong"
           numberOfLines={2}
@@ -63,7 +66,7 @@ export function ListRow({
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
       {value ? (
-        <View style={styles.value}>
+        <View style={{ maxWidth: hasLargeText ? '100%' : '45%' }}>
           <AppText
             variant="bodyStrong"
             align="right"
@@ -110,8 +113,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
+  },
   divided: { paddingVertical: spacing.md, borderBottomWidth: 1 },
   text: { flex: 1 },
+  wideText: { minWidth: '60%' },
   extra: { paddingTop: spacing.xs },
-  value: { maxWidth: '45%' },
 });

@@ -12,6 +12,7 @@ import { Caption } from './Caption';
 import { Icon, type IconSource } from './Icon';
 import { SelectionMark } from './SelectionMark';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface OptionRowProps {
   label: string;
@@ -44,6 +45,7 @@ export function OptionRow({
   children,
 }: OptionRowProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
 
   function selectOption(): void {
     if (!checked) void impactAsync(ImpactFeedbackStyle.Light);
@@ -79,9 +81,14 @@ export function OptionRow({
           {label}
         </AppText>
         <Caption>{hint}</Caption>
+        {trailing && hasLargeText ? (
+          <View style={[styles.extra, styles.stackedTrailing]}>{trailing}</View>
+        ) : null}
         {children ? <View style={styles.extra}>{children}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !hasLargeText ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
       {markPosition === 'trailing' && <SelectionMark checked={checked} />}
     </Touchable>
   );
@@ -101,5 +108,6 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   extra: { paddingTop: spacing.xs },
   trailing: { maxWidth: '50%' },
+  stackedTrailing: { alignItems: 'flex-start' },
   disabled: { opacity: 0.55 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import type { IconSource } from './Icon';
@@ -36,6 +36,7 @@ export function RoundAction({
       <AppText
         variant="bodyMedium"
         align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -44,6 +45,13 @@ export function RoundAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  // A phone breaks a word that is wider than its parent, so a long label widens it.
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '24%',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   disabled: { opacity: 0.4 },
 });
