@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { radii, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 import { AppText } from './AppText';
@@ -56,7 +56,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   useAnnouncement(visible ? title : undefined);
   if (!visible) return null;
 
@@ -84,7 +84,7 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            {icon && height >= MIN_HEIGHT_FOR_ICON && (
+            {icon && height / fontScale >= MIN_HEIGHT_FOR_ICON && (
               <IconTile
                 icon={icon}
                 tone={destructive ? 'danger' : 'selected'}
@@ -95,6 +95,7 @@ export function ConfirmDialog({
               role="heading"
               variant="cardTitle"
               color="textHeading"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {title}
             </AppText>

@@ -112,7 +112,12 @@ export function SheetPanel({
                 >
                   {title}
                 </AppText>
-                <Caption numberOfLines={3}>{subtitle}</Caption>
+                <Caption
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
+                  {subtitle}
+                </Caption>
               </View>
               <IconButton
                 icon={IconX}
