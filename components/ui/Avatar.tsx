@@ -20,13 +20,13 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-/** Returns the first letters of the first and last words of `name`. */
+/** Returns the initials of the first and last words of `name` that start with a letter. */
 function getInitials(name: string): string {
   const [first = '', ...rest] = name
     .trim()
     .replace(NAME_SUFFIX_PATTERN, '')
     .split(/\s+/)
-    .map((word) => Array.from(word)[0]);
+    .flatMap((word) => word.match(/^\p{L}/u) ?? []);
   return `${first}${rest.pop() ?? ''}`.toUpperCase();
 }
 

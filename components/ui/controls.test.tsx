@@ -101,6 +101,7 @@ describe('Avatar', () => {
     ['  ana maría  de la Cruz ', 'AC'],
     ['Élodie', 'É'],
     ['Eli Brooks, Jr.', 'EB'],
+    ['Kim Tran (weekends)', 'KT'],
   ])('abbreviates "%s" to %s', (name, expected) => {
     renderComponent(<Avatar name={name} />);
 
