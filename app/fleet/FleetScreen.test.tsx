@@ -1,5 +1,7 @@
 import { useImperativeHandle } from 'react';
 
+import { Dimensions } from 'react-native';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { StandInFleetMap } from '@/dev/standIns/StandInFleetMap';
@@ -8,6 +10,11 @@ import { buildDeliveredRental } from '@/test/builders/rentals';
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
+
+beforeAll(() => {
+  // The preset's fontScale of 2 selects the compact card.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+});
 
 /** Cart 42 is rented, 2 and 10 are at the yard, 51 has no position and 99 is retired. */
 function renderFleet(options) {
@@ -70,7 +77,7 @@ describe('map', () => {
     expect(panIntoRange).toHaveBeenCalledWith(
       expect.objectContaining({ lat: 33.9166, lng: -78.1611 }),
       132,
-      140
+      156
     );
   });
 

@@ -40,8 +40,9 @@ import { type StatusFilterProps, StatusFilters } from './StatusFilters';
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
-/** How far the largest pins extend from their position, in points. */
-const PIN_EXTENT = { above: 72, below: 20 };
+/** The space that a selected pin needs around its position, in points. */
+const CART_PIN_EXTENT = { above: 72, below: 4 };
+const COUNT_PIN_EXTENT = { above: 20, below: 20 };
 
 interface FleetMapViewProps extends StatusFilterProps {
   FleetMap: ComponentType<FleetMapProps>;
@@ -58,7 +59,8 @@ export function FleetMapView({
   const { colors, scheme } = useTheme();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isCompact = windowHeight / fontScale <= MAX_COMPACT_WINDOW_HEIGHT;
   const mapRef = useRef<FleetMapHandle>(null);
   const [selectedCartId, setSelectedCartId] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ title: string; carts: Cart[] } | null>(
@@ -144,8 +146,10 @@ export function FleetMapView({
 
   function revealSelectedPin({ y, height }: LayoutRectangle): void {
     if (!selectedGroup) return;
-    const maxY = y + height - PIN_EXTENT.below;
-    const minY = Math.min(y + PIN_EXTENT.above, maxY);
+    const { above, below } =
+      selectedGroup.carts.length > 1 ? COUNT_PIN_EXTENT : CART_PIN_EXTENT;
+    const maxY = y + height - below;
+    const minY = Math.min(y + above, maxY);
     mapRef.current?.panIntoRange(selectedGroup, minY, maxY);
   }
 
@@ -235,12 +239,15 @@ const styles = StyleSheet.create({
     top: 0,
     left: spacing.md + spacing.xxs,
     right: spacing.md + spacing.xxs,
-    justifyContent: 'flex-end',
     paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
   unplotted: { alignSelf: 'flex-start' },
-  uncoveredArea: { flex: 1, pointerEvents: 'none' },
+  uncoveredArea: {
+    flexGrow: 1,
+    minHeight: COUNT_PIN_EXTENT.above + COUNT_PIN_EXTENT.below,
+    pointerEvents: 'none',
+  },
   controls: {
     // The platform's own legal label is at the left.
     alignSelf: 'flex-end',

@@ -13,7 +13,12 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import {
+  MAX_COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 
 /** Mapbox's terms require its logo and these links on a map that shows its tiles. */
@@ -42,6 +47,7 @@ export function MapAttribution(): ReactElement {
         <AppText
           variant="tileLabel"
           color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={[styles.text, { backgroundColor: colors.background }]}
         >
           {`${t('fleet.map.attribution.mapbox')} ${t('fleet.map.attribution.openStreetMap')}`}

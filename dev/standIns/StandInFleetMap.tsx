@@ -94,7 +94,8 @@ export function StandInFleetMap({
       >
         {markers.map((marker) => {
           const isSelected = marker.id === selectedMarkerId;
-          const pinSize = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
+          const pinSize =
+            isSelected && !marker.customPin ? SELECTED_PIN_SIZE : PIN_SIZE;
 
           return (
             <Pressable
@@ -107,6 +108,7 @@ export function StandInFleetMap({
                 left: `${getRankPercent(marker.lng, lngs)}%`,
                 bottom: `${getRankPercent(marker.lat, lats)}%`,
                 marginLeft: -pinSize / 2,
+                marginBottom: marker.customPin ? -PIN_SIZE / 2 : 0,
                 zIndex: isSelected || marker.customPin ? 1 : 0,
               }}
             >
