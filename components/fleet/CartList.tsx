@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 
+import type { FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
@@ -18,6 +19,7 @@ interface CartListProps {
   onSelect: (cartId: string) => void;
   header?: ReactElement;
   emptyState?: ReactElement;
+  ref?: Ref<FlashListRef<Cart>>;
 }
 
 export function CartList({
@@ -25,6 +27,7 @@ export function CartList({
   onSelect,
   header,
   emptyState,
+  ref,
 }: CartListProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useEventFormatters();
@@ -53,6 +56,7 @@ export function CartList({
 
   return (
     <ItemList
+      ref={ref}
       data={carts}
       keyExtractor={(cart) => cart.id}
       renderItem={renderCart}

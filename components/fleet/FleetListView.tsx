@@ -10,7 +10,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { useSession } from '@/contexts/sessionContext';
 import { filterCarts } from '@/domain/fleet/fleetStatus';
+import type { Cart } from '@/domain/fleet/types';
 import { createCartMatcher } from '@/domain/search/createCartMatcher';
+import { useScrollReset } from '@/hooks/useScrollReset';
 
 import { CartList } from './CartList';
 import { EmptyFleetState } from './EmptyFleetState';
@@ -31,6 +33,7 @@ export function FleetListView({
   const hasMap = useSession().services.views.FleetMap !== null;
   const { carts, status, onStatusChange } = filterProps;
   const query = searchText.trim();
+  const listRef = useScrollReset<Cart>(query);
   // A search with no filter also finds retired carts.
   const candidates =
     query !== '' && status === null ? carts : filterCarts(carts, status);
@@ -60,6 +63,7 @@ export function FleetListView({
 
   return (
     <CartList
+      ref={listRef}
       carts={candidates.filter(createCartMatcher(query))}
       onSelect={(cartId) => navigation.navigate('CartDetail', { cartId })}
       header={
