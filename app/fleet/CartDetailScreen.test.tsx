@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { NOW, buildCart, buildStop } from '@/test/builders';
+import {
+  NOW,
+  buildCart,
+  buildInspection,
+  buildPickupStop,
+  buildStop,
+} from '@/test/builders';
 import { buildBookedRental, buildNextBooking } from '@/test/builders/bookings';
 import {
   buildDeliveredRental,
@@ -37,6 +43,22 @@ describe('CartDetail', () => {
     });
 
     expect(screen.getAllByText('Drop-off')).toHaveLength(22);
+  });
+
+  it('names the other cart in the history of a pickup that took it', async () => {
+    await renderCart({
+      stops: [
+        buildPickupStop({
+          status: 'done',
+          completed_at: NOW,
+          inspection_id: 'inspection-1',
+        }),
+      ],
+      carts: [buildCart(), buildCart({ number: '51' })],
+      inspections: [buildInspection({ cart_id: 'cart-51' })],
+    });
+
+    expect(await screen.findByText('Took cart 51')).toBeOnTheScreen();
   });
 
   it('lists the affected bookings before setting maintenance', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
+import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { BadgeRow } from '@/components/ui/BadgeRow';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Stop } from '@/domain/stops/types';
+import { useData } from '@/hooks/useData';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
 
 interface CartHistoryCardProps {
@@ -27,6 +29,9 @@ export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
   const { document: inspection } = useMergedDocument(
     'inspections',
     stop.inspection_id ?? undefined
+  );
+  const inspectedCart = useData(
+    (state) => state.carts[inspection?.cart_id ?? stop.cart_id]
   );
   const isClosed = stop.close_reason !== null;
 
@@ -51,6 +56,13 @@ export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
         <BadgeRow>
           <StopTypeBadge type={stop.type} />
           {inspection && <ProblemBadge inspection={inspection} />}
+          {inspectedCart && inspectedCart.id !== stop.cart_id && (
+            <Badge
+              tone="warning"
+              icon={IconArrowsExchange}
+              label={t('evidence.otherCart', { number: inspectedCart.number })}
+            />
+          )}
           {isClosed && (
             <Badge
               icon={IconVideoOff}
