@@ -34,6 +34,7 @@ export function isValidCartNumber(number: string): boolean {
 function splitEntries(text: string): string[] {
   return (
     stripCartLabels(text)
+      .replace(/(\d) ?to ?(?=\d)/gi, '$1-')
       .replace(/ (to|through|thru) | ?(\.{2,}|-+) ?/gi, '-')
       // A space after a digit ends an entry, so "7 12" is two and "GC 12" is one.
       .replace(/(\d[a-z]*) /gi, '$1,')
