@@ -13,16 +13,16 @@ export function StopOptionRow({
   selection,
   ...rowProps
 }: StopOptionRowProps): ReactElement {
-  const { title, subtitle, trailing } = useStopRowContent(rowProps);
+  const { title, subtitle, ...badgeProps } = useStopRowContent(rowProps);
 
   return (
     <OptionRow
       label={title}
       hint={subtitle}
       markPosition="leading"
-      trailing={trailing}
       checked={selection.areSelected([rowProps.stop])}
       onPress={() => selection.toggleStops([rowProps.stop])}
+      {...badgeProps}
     />
   );
 }

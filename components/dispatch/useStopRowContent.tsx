@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { BadgeRow } from '@/components/ui/BadgeRow';
+import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
@@ -20,27 +22,23 @@ export interface StopRowProps {
 export function useStopRowContent({ stop, day, detail }: StopRowProps): {
   title: string;
   subtitle: string;
-  trailing: ReactElement;
+  trailing?: ReactElement;
+  children?: ReactElement;
 } {
-  const { t } = useTranslation();
   const caption = useStopCaption(stop, day.date);
-  // In a narrow window, the type badge leaves too little width for the address.
-  const hasTypeBadge = !useIsNarrowWindow();
-  const secondLine = [
-    !hasTypeBadge && t(`common.stopType.${stop.type}`),
-    detail,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const isNarrow = useIsNarrowWindow();
+  const badges = <StopBadges stop={stop} />;
 
   return {
     title: formatStopAddress(stop, day),
-    subtitle: secondLine ? `${caption}\n${secondLine}` : caption,
-    trailing: (
-      <StopBadges
-        stop={stop}
-        hasTypeBadge={hasTypeBadge}
-      />
-    ),
+    subtitle: detail ? `${caption}\n${detail}` : caption,
+    // In a narrow window, trailing badges leave too little width for the address.
+    ...(isNarrow
+      ? { children: <BadgeRow>{badges}</BadgeRow> }
+      : { trailing: <View style={styles.badgeColumn}>{badges}</View> }),
   };
 }
+
+const styles = StyleSheet.create({
+  badgeColumn: { alignItems: 'flex-end', gap: spacing.xs },
+});
