@@ -128,6 +128,18 @@ it('unblocks a stop that is assigned to its own driver again', async () => {
   ]);
 });
 
+it('sends no unassigned notification to a driver who keeps a blocked stop', async () => {
+  const context = createOfficeContext([
+    buildAssignedStop({ blocked_reason: 'no_access' }),
+  ]);
+
+  await assignStops(context, INPUT);
+
+  expect(context.database.listDocuments('notifications')).toMatchObject([
+    { kind: 'assigned' },
+  ]);
+});
+
 it.each(['done', 'canceled'])(
   'skips a %s stop and assigns the others',
   async (status) => {

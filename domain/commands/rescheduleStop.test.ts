@@ -83,6 +83,23 @@ it('moves a pickup onto the next drop-off day only as an accepted turnover', asy
   ).toEqual({ ok: true });
 });
 
+it('returns cart_conflict when the pickup of a replaced cart moves into its next booking', async () => {
+  const context = createOwnerContext({
+    ...buildActiveRental(),
+    bookings: [
+      buildBooking({ status: 'active', cart_ids: ['cart-51'] }),
+      buildNextBooking(),
+    ],
+  });
+
+  expect(
+    await rescheduleStop(context, buildInput('pickup-1', '2027-07-22'))
+  ).toMatchObject({
+    code: 'cart_conflict',
+    conflicts: [{ cart_number: '42' }],
+  });
+});
+
 it('keeps the start date when another cart is already checked in', async () => {
   const documents = buildActiveRental();
   const context = createOwnerContext({

@@ -69,6 +69,15 @@ it('limits the pending videos of an earlier day to its stops', () => {
   ]);
 });
 
+it.each(['uploaded', 'discarded'])(
+  'does not list a video in state %s as pending',
+  (state) => {
+    expect(buildDay({ videos: [buildVideo({ state })] }).pendingVideos).toEqual(
+      []
+    );
+  }
+);
+
 it('lists a deactivated driver only while they have stops', () => {
   const users = [
     buildUser({ active: false }),

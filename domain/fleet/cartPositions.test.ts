@@ -1,7 +1,7 @@
 import { offsetCoordinates } from '@/domain/geo/distance';
 import { buildCart } from '@/test/builders';
 
-import { groupCartsByPosition } from './cartPositions';
+import { getMostCommonStatus, groupCartsByPosition } from './cartPositions';
 
 function countGroups(...northOffsetsM) {
   const carts = northOffsetsM.map((northM, index) => {
@@ -17,4 +17,12 @@ it('groups the carts within 15 m north and south of the first', () => {
 
 it('separates carts that are over 15 m apart', () => {
   expect(countGroups(0, 15.1, -15.1)).toBe(3);
+});
+
+it('returns the most common status of a group', () => {
+  const carts = ['rented', 'available', 'available', 'maintenance'].map(
+    (status) => buildCart({ status })
+  );
+
+  expect(getMostCommonStatus(carts)).toBe('available');
 });
