@@ -86,6 +86,17 @@ describe('openInspectionDrafts', () => {
     expect(getDrafts()).toEqual([]);
   });
 
+  it('submits a draft once when two submits overlap', async () => {
+    const { drafts } = phone.session;
+
+    const outcomes = await Promise.all([
+      drafts.submitDraft(draft.id, null),
+      drafts.submitDraft(draft.id, null),
+    ]);
+
+    expect(outcomes).toEqual(['submitted', 'no_draft']);
+  });
+
   it.each([
     ['discard', (drafts) => drafts.discardDraft(draft.id)],
     ['save', (drafts) => drafts.saveDraft({ ...draft, note: 'Late edit' })],
