@@ -10,7 +10,7 @@ import {
   submitInspection,
 } from '@/test/ui/inspectionActions';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp } from '@/test/ui/renderApp';
+import { renderApp, runInAct } from '@/test/ui/renderApp';
 
 const TWO_TRUCKS = [
   buildTruck(),
@@ -100,6 +100,23 @@ describe('Truck Check', () => {
 
     expect(getSubmitButton()).toBeEnabled();
     expect(listDrafts(app)).toMatchObject([{ kind: 'truck_eod' }]);
+  });
+
+  it('keeps the answers when the driver switches while a video is loading', async () => {
+    const app = await renderTruckCheck();
+    const { videoCapture } = app.services;
+    const { openSource } = videoCapture;
+    let finishCapture;
+    videoCapture.openSource = (source) =>
+      new Promise((resolve) => {
+        finishCapture = () => resolve(openSource(source));
+      });
+    await fillInspection(TRUCK_ITEM_LABELS);
+    await pressByRole('tab', 'End of day');
+
+    await runInAct(finishCapture);
+
+    expect(getSubmitButton()).toBeEnabled();
   });
 
   it('says what to do when no truck is in service', async () => {

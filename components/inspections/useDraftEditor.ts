@@ -52,7 +52,12 @@ export function useDraftEditor(subject: InspectionSubject): DraftEditor {
 
   // The rendered `draft` is stale in a handler that awaited the camera.
   function getLatestDraft(): InspectionDraft {
-    return findDraft(drafts.store.getState().drafts, subject) ?? blankDraft;
+    const storedDrafts = drafts.store.getState().drafts;
+    return (
+      storedDrafts.find(({ id }) => id === draft.id) ??
+      findDraft(storedDrafts, subject) ??
+      blankDraft
+    );
   }
 
   function changeDraft(changes: Partial<InspectionDraft>): void {
