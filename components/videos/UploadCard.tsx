@@ -19,6 +19,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { formatUploadTitle } from '@/lib/uploads/formatUploadTitle';
 import type { UploadItem } from '@/lib/uploads/types';
 import {
   UPLOAD_PHASES,
@@ -42,7 +43,8 @@ export function UploadCard({ item }: UploadCardProps): ReactElement {
   const navigation = useNavigation();
   const { uploads } = useSession();
   const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
-  const { uploadId, video, title, status } = item;
+  const { uploadId, video, status } = item;
+  const title = formatUploadTitle(item);
   const sentBytes = useStore(uploads.progress, (state) => state[uploadId] ?? 0);
   const percent = getSentPercent(item, sentBytes);
   const isFileMissing = status === 'missing_file';

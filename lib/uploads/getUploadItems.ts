@@ -2,7 +2,6 @@ import type { UploadState } from '@/domain/videos/transitionUpload';
 import type { Video } from '@/domain/videos/types';
 import type { SessionCore } from '@/lib/session/types';
 import type { DataState } from '@/lib/stores/createDataStore';
-import { translator } from '@/translation';
 
 import type { Upload, UploadItem, UploadStatus } from './types';
 import { UPLOAD_PHASES } from './uploadPhases';
@@ -42,15 +41,13 @@ function getUploadStatus(
   return state?.name === 'failed' ? 'retrying' : 'waiting';
 }
 
-/** Names the cart or truck and never the guest, because the Lock Screen shows it. */
-function getVideoTitle({ carts, trucks }: DataState, video: Video): string {
-  const cart = video.cart_id && carts[video.cart_id];
-  const truck = video.truck_id && trucks[video.truck_id];
-  const vehicle = cart
-    ? translator.t('common.cartNumber', { number: cart.number })
-    : truck && truck.name;
-  const kind = translator.t(`videos.kind.${video.kind}`);
-  return vehicle ? `${vehicle} · ${kind}` : kind;
+function getVehicleName(
+  { carts, trucks }: DataState,
+  video: Video
+): string | undefined {
+  return (
+    carts[video.cart_id ?? '']?.number ?? trucks[video.truck_id ?? '']?.name
+  );
 }
 
 /** Returns the user's videos, the most urgent first and then the newest first. */
@@ -66,7 +63,7 @@ export function getUploadItems(
       return {
         uploadId,
         video,
-        title: getVideoTitle(core.data.getState(), video),
+        vehicleName: getVehicleName(core.data.getState(), video),
         status: getUploadStatus(core, video, state),
         retryAt: state?.name === 'failed' ? state.retryAt : null,
       };

@@ -11,6 +11,7 @@ import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
 import { translator } from '@/translation';
 
+import { formatUploadTitle } from './formatUploadTitle';
 import type { ProgressState, UploadItem } from './types';
 import {
   UPLOAD_PHASES,
@@ -30,7 +31,7 @@ function toLockScreenUpload(
   sentBytes: number,
   timeZone: string
 ): LockScreenUpload | null {
-  const { video, title, status, retryAt } = item;
+  const { video, status, retryAt } = item;
   // The driver can do nothing about these, and they would stay indefinitely.
   if (status === 'discarded' || status === 'not_configured') return null;
 
@@ -38,7 +39,7 @@ function toLockScreenUpload(
   const percent = exactPercent - (exactPercent % PERCENT_STEP);
   return {
     videoId: video.id,
-    title,
+    title: formatUploadTitle(item),
     phase: UPLOAD_PHASES[status],
     progress: percent / 100,
     statusText: translator.t(`videos.lockScreen.status.${status}`, {

@@ -30,7 +30,8 @@ export type UploadStatus =
 export interface UploadItem {
   uploadId: string;
   video: Video;
-  title: string;
+  /** The cart's number or the truck's name. */
+  vehicleName: string | undefined;
   status: UploadStatus;
   retryAt: Instant | null;
 }
