@@ -46,6 +46,15 @@ body {
   scrollbar-width: none;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. React Navigation's web build
+ * removes it, and FlashList then measures every row as 0 high.
+ */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .wide {
   align-items: center;
   justify-content: center;
