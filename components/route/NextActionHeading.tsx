@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 interface NextActionHeadingProps {
@@ -39,6 +39,7 @@ export function NextActionHeading({
             variant="cardTitle"
             color="onEmphasis"
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {title}
           </AppText>

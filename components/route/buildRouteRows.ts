@@ -3,7 +3,7 @@ import type { Stop } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
 
 export type RouteSegment = 'own' | 'open';
-export type RouteSection = 'overdue' | 'today' | 'tomorrow';
+type RouteSection = 'overdue' | 'today' | 'tomorrow';
 
 export type RouteRow =
   | { type: 'stop'; key: string; stop: Stop }

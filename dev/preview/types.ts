@@ -24,7 +24,7 @@ export interface Scenario {
   storedValues: Record<string, Record<string, unknown>>;
 }
 
-export interface ScenarioBackend {
+interface ScenarioBackend {
   server: DemoServer;
   connection: MemoryConnection;
 }
