@@ -9,7 +9,8 @@ function isUpdateAllowed(stored, { collection, fields }) {
   return collection === 'users' || collection === 'notifications';
 }
 
-async function isWriteAllowed(database, write) {
+async function isWriteAllowed(database, userId, write) {
+  if (!(await database.get('users', userId)).active) return false;
   const { collection, id, fields } = write;
   const stored = await database.get(collection, id);
   if (stored) return isUpdateAllowed(stored, write);
@@ -22,14 +23,14 @@ async function isWriteAllowed(database, write) {
  * Returns `backend` with Firestore's merge semantics, and with the conditions
  * of `firestore.rules` that depend on what is already stored.
  */
-export function addUpdateRules(backend, database) {
+export function addUpdateRules(backend, database, userId) {
   return {
     ...backend,
     writeDocuments: (writes) =>
       database.runTransaction(async (transaction) => {
         for (const write of writes) {
           const { collection, id, fields } = write;
-          if (!(await isWriteAllowed(transaction, write))) {
+          if (!(await isWriteAllowed(transaction, userId, write))) {
             throw new BackendError(
               'permission_denied',
               `write to ${collection}/${id} was denied`

@@ -16,7 +16,8 @@ function createBackend(phone, appProcess, wrapRequest) {
   const { server, mutations } = phone.simulation;
   const serverBackend = addUpdateRules(
     createMemoryBackend(server, phone.userId),
-    server.database
+    server.database,
+    phone.userId
   );
   const backend =
     mutations.mutateBackend?.(serverBackend, server) ?? serverBackend;

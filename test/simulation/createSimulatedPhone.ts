@@ -14,7 +14,12 @@ function createNetworkConditions({ deviceStatus }) {
 
 /** Like `createTestPhone`, but a fault can start between any two steps of the app. */
 export async function createSimulatedPhone(simulation, userId, name) {
-  const services = createFakeServices(simulation.server);
+  const clock = {
+    ...simulation.clock,
+    getNow: () =>
+      new Date(simulation.clock.getNow().getTime() + phone.clockSkewMs),
+  };
+  const services = createFakeServices(simulation.server, { clock });
   await services.server.restoreSignIn(services.keyValueStorage, userId);
   const callbacksByStep = new Map();
   let stepCount = 0;
@@ -34,6 +39,7 @@ export async function createSimulatedPhone(simulation, userId, name) {
     requestConditions: createNetworkConditions(services),
     listenerConditions: createNetworkConditions(services),
     sessionManager: null,
+    clockSkewMs: 0,
     /** The driver is waiting for an action to finish. */
     isBusy: false,
     /** The inspections that the app reported as submitted. */
@@ -58,7 +64,7 @@ export async function createSimulatedPhone(simulation, userId, name) {
     /** Ends the process without warning, and launches with the same storage and files. */
     restartApp() {
       appProcess?.exitProcess();
-      appProcess = createAppProcess(simulation.clock, countStep);
+      appProcess = createAppProcess(clock, countStep);
       phone.isBusy = false;
       phone.sessionManager = createSessionManager(
         createProcessServices(phone, appProcess)

@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@/domain/time/durations';
 
 /** About the number of steps from a new draft to its delivery. */
 const MAX_STEP_OFFSET = 30;
+const MAX_CLOCK_SKEW_MS = 6 * HOUR_MS;
 
 function setNetworkFault({ faults }, fault, isActive) {
   faults.setState({ fault: isActive ? fault : null });
@@ -29,6 +30,16 @@ const PERSISTENT_FAULTS = {
     services.backgroundExecution.suspendsInBackground = isActive;
     services.deviceStatus.setState({ isForeground: !isActive });
   },
+  skewedClock(phone, isActive) {
+    const { chooseInteger } = phone.simulation.chooser;
+    phone.clockSkewMs = isActive
+      ? chooseInteger(-MAX_CLOCK_SKEW_MS, MAX_CLOCK_SKEW_MS)
+      : 0;
+  },
+  deactivatedAccount: ({ simulation, userId }, isActive) =>
+    simulation.database.runTransaction(async (transaction) =>
+      transaction.update('users', userId, { active: !isActive })
+    ),
 };
 
 const INSTANT_FAULTS = {
@@ -50,6 +61,8 @@ export const FAULT_WEIGHTS = {
   deniedWrites: 1,
   failedDiskWrites: 4,
   lockedScreen: 1,
+  skewedClock: 2,
+  deactivatedAccount: 1,
   restart: 5,
   expiredSignIn: 1,
   deletedVideoFiles: 2,

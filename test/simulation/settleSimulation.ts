@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+import { retryRefusedWork } from '@/lib/session/retryRefusedWork';
 import { UPLOAD_PHASES } from '@/lib/uploads/uploadPhases';
 
 import { clearFaults } from './faults';
@@ -39,7 +40,7 @@ function listAllPendingWork({ server, phones }) {
 
 /**
  * Ends every fault, and waits until nothing is left to send. Users only sign in
- * and retry refused records once; the app must do the rest by itself.
+ * and retry refused records and videos once; the app must do the rest by itself.
  */
 export async function settleSimulation(simulation) {
   const { clock, phones } = simulation;
@@ -47,9 +48,8 @@ export async function settleSimulation(simulation) {
   phones.forEach(clearFaults);
   await clock.advanceTime(ROUND_RUN_MS);
   for (const phone of phones) {
-    (phone.session?.outbox.retryRefused() ?? phone.signIn()).catch(
-      simulation.reportError
-    );
+    if (phone.session) retryRefusedWork(phone.session);
+    else phone.signIn().catch(simulation.reportError);
   }
   await clock.advanceTime(ROUND_RUN_MS);
 

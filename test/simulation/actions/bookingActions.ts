@@ -106,5 +106,6 @@ export function setCartStatus(phone, chooser) {
   return sendLoggedCommand(phone, 'setCartStatus', {
     cart_id: chooseCartId(phone, chooser),
     status: chooser.chooseItem(['available', 'maintenance']),
+    is_recovered: chooser.chooseBoolean(),
   });
 }

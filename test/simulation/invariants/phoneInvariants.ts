@@ -71,6 +71,15 @@ export function assertNoRecordRefused({ phones }) {
   }
 }
 
+export function assertNoUploadRefused({ phones }) {
+  for (const phone of phones) {
+    assert.ok(
+      phone.getUploadItems().every(({ status }) => status !== 'refused'),
+      `${phone.name} holds a refused upload`
+    );
+  }
+}
+
 /** Holds after every turn, and not only once the day has settled. */
 export function assertSubmittedStopsShownDone({ phones }) {
   for (const phone of phones.filter(({ session }) => session)) {
