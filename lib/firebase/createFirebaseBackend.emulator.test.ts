@@ -1,5 +1,10 @@
 import { getApps } from 'firebase/app';
-import { collection, getDocs, getFirestore } from 'firebase/firestore';
+import {
+  collection,
+  getDocs,
+  getFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
 
 import { createCompanyQuery, createIdQuery } from '@/domain/database/query';
 import { buildCart, buildShift, buildStopEvent } from '@/test/builders';
@@ -233,7 +238,7 @@ describe('when the server drops every connection', () => {
   );
 
   it("does not report the SDK's empty cached result", async () => {
-    jest.spyOn(console, 'error').mockImplementation(() => {});
+    setLogLevel('silent');
     const backend = await signInWithoutServer();
     const { results } = recordQuery(
       backend,

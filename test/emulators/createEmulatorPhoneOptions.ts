@@ -14,6 +14,16 @@ import {
   createEmulatorConnection,
   signInBackend,
 } from './createEmulatorConnection';
+import { waitForValue } from './waitForValue';
+
+// A test can end while its phone has a request in flight, which the SDK cannot
+// abort. Until that socket closes, it keeps the Jest worker from exiting.
+globalThis.afterAll?.(() =>
+  waitForValue(
+    process.getActiveResourcesInfo,
+    (resources) => !resources.includes('TCPSocketWrap')
+  )
+);
 
 function createPhoneConnection(company, deviceStatus) {
   const connection = createEmulatorConnection();
