@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconMailCheck from '@tabler/icons-react-native/IconMailCheck';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { useAppRuntime } from '@/contexts/appContext';
 
@@ -35,7 +35,7 @@ export function PasswordResetSheet({
     setError,
     formState: { errors, isSubmitting },
   } = useForm({
-    resolver: yupResolver(resetRequestSchema),
+    resolver: createFormResolver(resetRequestSchema),
     defaultValues: { email: initialEmail },
   });
 

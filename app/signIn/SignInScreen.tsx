@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { FooterLayout } from '@/components/ui/FooterLayout';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { useTopPadding } from '@/components/ui/insets';
 import { spacing } from '@/constants/theme';
@@ -50,7 +50,7 @@ export function SignInScreen({
     setFocus,
     formState: { isSubmitting },
   } = useForm({
-    resolver: yupResolver(credentialsSchema),
+    resolver: createFormResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { SignInEmailCard } from '@/components/team/SignInEmailCard';
 import { SubmitFooter } from '@/components/team/SubmitFooter';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
@@ -24,7 +24,7 @@ export function EditProfileScreen(): ReactElement {
   const user = useData((state) => state.user);
   const { execute } = useCommand('saveOwnProfile');
   const form = useForm({
-    resolver: yupResolver(profileDetailsSchema),
+    resolver: createFormResolver(profileDetailsSchema),
     defaultValues: { full_name: user.full_name, phone: formatE164(user.phone) },
   });
   const { formState, handleSubmit, setError } = form;

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import {
   type FieldErrors,
   type UseFormReturn,
@@ -9,6 +8,7 @@ import {
   useWatch,
 } from 'react-hook-form';
 
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { useSession } from '@/contexts/sessionContext';
 import { createBookingDefaults } from '@/domain/bookings/bookingDefaults';
 import {
@@ -63,7 +63,7 @@ export function useBookingForm(booking: Booking | null): BookingFormState {
   );
   const form = useForm<BookingInput>({
     defaultValues: initialValues,
-    resolver: yupResolver(bookingInputSchema),
+    resolver: createFormResolver(bookingInputSchema),
   });
   const { control, reset, setValues } = form;
   const { errors, defaultValues = initialValues } = useFormState({ control });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { Banner } from '@/components/ui/Banner';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import {
@@ -29,7 +29,7 @@ export function CompanyForm(): ReactElement {
   );
   const { execute } = useCommand('saveCompanySettings');
   const form = useForm({
-    resolver: yupResolver(companySettingsSchema),
+    resolver: createFormResolver(companySettingsSchema),
     defaultValues: { name, timezone, yard_address },
   });
   const { control, formState, handleSubmit, setError, setFocus } = form;

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconListNumbers from '@tabler/icons-react-native/IconListNumbers';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
@@ -42,7 +42,7 @@ export function CartForm({ cart }: CartFormProps): ReactElement {
   const updateCart = useCommand('updateCart');
   const parseNumbers = cart ? parseSingleCartNumber : parseCartNumbers;
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: yupResolver(createCartFormSchema(parseNumbers)),
+    resolver: createFormResolver(createCartFormSchema(parseNumbers)),
     defaultValues: {
       numbers: cart?.number ?? '',
       seats: String(cart?.seats ?? DEFAULT_SEAT_COUNT),

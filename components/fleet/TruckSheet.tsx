@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -9,6 +8,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { truckNameSchema } from '@/domain/fleet/fleetSchemas';
@@ -31,7 +31,7 @@ export function TruckSheet({ truck, onClose }: TruckSheetProps): ReactElement {
   const [truckId] = useState(() => truck?.id ?? createId());
   const { execute } = useCommand('saveTruck');
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { name: truck?.name ?? '' },
   });
   const { errors, isDirty, isSubmitting } = formState;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +14,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { closeReasonSchema } from '@/domain/commands/closeStop';
 import type { Stop } from '@/domain/stops/types';
@@ -41,7 +41,7 @@ export function CloseStopSheet({
   const today = useData((state) => state.today);
   const { execute } = useCommand('closeStop');
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { reason: '' },
   });
   const { errors, isDirty, isSubmitting } = formState;

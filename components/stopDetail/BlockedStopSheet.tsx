@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useRef } from 'react';
 
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
 import IconDots from '@tabler/icons-react-native/IconDots';
 import IconMapPinQuestion from '@tabler/icons-react-native/IconMapPinQuestion';
@@ -17,6 +16,7 @@ import { FieldMessage } from '@/components/ui/FieldMessage';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconSource } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/OptionRow';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { spacing } from '@/constants/theme';
@@ -50,7 +50,7 @@ export function BlockedStopSheet({
   const isConnected = useIsConnected();
   const recordStopEvent = useRecordStopEvent(stopId);
   const { control, handleSubmit, formState } = useForm({
-    resolver: yupResolver(blockedReportSchema),
+    resolver: createFormResolver(blockedReportSchema),
     defaultValues: { note: '' },
   });
   const { errors, dirtyFields, isSubmitting, submitCount } = formState;

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
@@ -38,7 +38,7 @@ export function AddMemberForm(): ReactElement {
   const { execute } = useCommand('addMember');
   const { sendPasswordEmail } = usePasswordEmail();
   const form = useForm({
-    resolver: yupResolver(memberDetailsSchema),
+    resolver: createFormResolver(memberDetailsSchema),
     defaultValues: EMPTY_DETAILS,
   });
   const { control, formState, handleSubmit, setError, setFocus } = form;

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
@@ -42,7 +42,7 @@ export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
   const [initialRole] = useState(member.role);
   const [unconfirmedRole, setUnconfirmedRole] = useState<Role | null>(null);
   const form = useForm({
-    resolver: yupResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: {
       full_name: member.full_name,
       phone: formatE164(member.phone),

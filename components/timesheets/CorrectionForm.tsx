@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { yupResolver } from '@hookform/resolvers/yup';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
 import { useController, useForm } from 'react-hook-form';
@@ -19,6 +18,7 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { createFormResolver } from '@/components/ui/createFormResolver';
 import { showToast } from '@/components/ui/showToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import {
@@ -61,7 +61,7 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
     handleSubmit,
     formState: { isDirty },
   } = useForm({
-    resolver: yupResolver(correctionFormSchema),
+    resolver: createFormResolver(correctionFormSchema),
     defaultValues: createCorrectionFormValues(initialTimes, timeZone),
   });
   const { field: startTime } = useController({ control, name: 'start_time' });
