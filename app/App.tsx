@@ -15,8 +15,6 @@ import { logError } from '@/lib/utils/logError';
 
 import { SessionGate } from './SessionGate';
 
-import '@/translation';
-
 preventAutoHideAsync().catch(logError);
 
 export function App({ services, sessionManager }: AppRuntime): ReactElement {

@@ -2,20 +2,19 @@ import { type ReactElement, useEffect } from 'react';
 
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { RecoveryScreen } from '@/components/shell/RecoveryScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useAppRuntime } from '@/contexts/appContext';
 import { SessionContext } from '@/contexts/sessionContext';
+import { t } from '@/translation';
 
 import { SessionNavigator } from './navigation/SessionNavigator';
 import { SignInScreen } from './signIn/SignInScreen';
 
 /** Chooses what to show for the session's state, and hides the splash screen once it is known. */
 export function SessionGate(): ReactElement | null {
-  const { t } = useTranslation();
   const { sessionManager } = useAppRuntime();
   const state = useStore(sessionManager.store);
   const isLaunching = state.status === 'launching';

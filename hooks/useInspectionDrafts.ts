@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/contexts/sessionContext';
 import { isTruckCheck } from '@/domain/inspections/checklists';
 import type { InspectionDraft } from '@/domain/inspections/drafts';
+import { t } from '@/translation';
 
 import { useData } from './useData';
 
@@ -19,7 +19,6 @@ export interface DraftList {
 
 /** Returns the inspections that the driver has started and not submitted. */
 export function useInspectionDrafts(): DraftList {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
   const drafts = useStore(session.drafts.store, (state) => state.drafts);

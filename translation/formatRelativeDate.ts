@@ -4,7 +4,7 @@ import { formatCalendarDate } from '@/domain/time/formatDates';
 import { formatTimeOfDay } from '@/domain/time/formatTimes';
 import type { CalendarDate, Instant } from '@/domain/time/types';
 
-import { translator } from './index';
+import { t } from './index';
 
 /** Returns "Yesterday", "Today", "Tomorrow" or "Sat, Jul 17". */
 export function formatRelativeDate(
@@ -13,11 +13,11 @@ export function formatRelativeDate(
 ): string {
   switch (countDaysBetween(today, date)) {
     case -1:
-      return translator.t('common.yesterday');
+      return t('common.yesterday');
     case 0:
-      return translator.t('common.today');
+      return t('common.today');
     case 1:
-      return translator.t('common.tomorrow');
+      return t('common.tomorrow');
     default:
       return formatCalendarDate(date, 'medium');
   }

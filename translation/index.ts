@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 
@@ -9,13 +8,15 @@ declare module 'i18next' {
   }
 }
 
-/** For text outside React. Components call `useTranslation`. */
-export const translator = createInstance();
+const translator = createInstance();
 
-void translator.use(initReactI18next).init({
+void translator.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
   // React Native renders text, not markup.
   interpolation: { escapeValue: false },
 });
+
+/** The language is fixed at launch, so components need no subscription. */
+export const { t } = translator;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { BookingForm } from '@/components/bookings/BookingForm';
@@ -11,12 +10,12 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useSession } from '@/contexts/sessionContext';
 import { createIdQuery } from '@/domain/database/query';
 import { useDocuments } from '@/hooks/useDocuments';
+import { t } from '@/translation';
 
 export function BookingFormScreen({
   navigation,
   route,
 }: StackScreenProps<'BookingForm'>): ReactElement {
-  const { t } = useTranslation();
   const { companyId } = useSession();
   const { bookingId, step } = route.params ?? {};
   const {

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 
 import { BookingList } from '@/components/bookings/BookingList';
 import {
@@ -26,9 +25,9 @@ import { useBookingSearch } from '@/hooks/useBookingSearch';
 import { useData } from '@/hooks/useData';
 import { useDocuments } from '@/hooks/useDocuments';
 import { usePagedDocuments } from '@/hooks/usePagedDocuments';
+import { t } from '@/translation';
 
 export function BookingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { companyId } = useSession();
   const today = useData((state) => state.today);

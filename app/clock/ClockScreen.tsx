@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
-import { useTranslation } from 'react-i18next';
 
 import { ClockCard } from '@/components/clock/ClockCard';
 import { SectionLoadState } from '@/components/clock/SectionLoadState';
@@ -21,9 +20,9 @@ import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useShiftHistory } from '@/hooks/useShiftHistory';
+import { t } from '@/translation';
 
 export function ClockScreen(): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const hasLocalShift = useData(
     (state) => Object.keys(state.shifts).length > 0

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconFlag from '@tabler/icons-react-native/IconFlag';
 import IconRouteOff from '@tabler/icons-react-native/IconRouteOff';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { MissingShiftState } from '@/components/clock/MissingShiftState';
@@ -15,12 +14,12 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useShift } from '@/hooks/useShift';
+import { t } from '@/translation';
 
 export function ShiftDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'ShiftDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { shiftId } = route.params;
   const { summary, ...loadState } = useShift(shiftId);
   const canCorrect = useHasOfficeRole();

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { DayPicker } from '@/components/dispatch/DayPicker';
 import { DayStepper } from '@/components/dispatch/DayStepper';
 import { DispatchOverview } from '@/components/dispatch/DispatchOverview';
@@ -13,9 +11,9 @@ import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { useDispatchDay } from '@/hooks/useDispatchDay';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { t } from '@/translation';
 
 export function DispatchScreen(): ReactElement {
-  const { t } = useTranslation();
   const today = useData((data) => data.today);
   const isConnected = useIsConnected();
   // Null follows `today` across midnight.

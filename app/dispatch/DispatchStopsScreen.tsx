@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { DispatchList } from '@/components/dispatch/DispatchList';
@@ -21,13 +20,13 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useData } from '@/hooks/useData';
 import { useDispatchDay } from '@/hooks/useDispatchDay';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 export function DispatchStopsScreen({
   route,
 }: StackScreenProps<'DispatchStops'>): ReactElement {
   const { date, filter } = route.params;
-  const { t } = useTranslation();
   const today = useData((data) => data.today);
   const isConnected = useIsConnected();
   const { day, loadState } = useDispatchDay(date);

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconArrowsSort from '@tabler/icons-react-native/IconArrowsSort';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { DispatchList } from '@/components/dispatch/DispatchList';
@@ -18,13 +17,13 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useData } from '@/hooks/useData';
 import { useDispatchDay } from '@/hooks/useDispatchDay';
 import { useIsConnected } from '@/hooks/useIsConnected';
+import { t } from '@/translation';
 
 export function DriverRouteScreen({
   navigation,
   route,
 }: StackScreenProps<'DriverRoute'>): ReactElement {
   const { userId, date } = route.params;
-  const { t } = useTranslation();
   const driver = useData((data) => data.users[userId]);
   const isConnected = useIsConnected();
   const { day, loadState } = useDispatchDay(date);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { InspectionReport } from '@/components/evidence/InspectionReport';
@@ -10,11 +9,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { isTruckCheck } from '@/domain/inspections/checklists';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
+import { t } from '@/translation';
 
 export function InspectionDetailScreen({
   route,
 }: StackScreenProps<'InspectionDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { document: inspection, ...loadState } = useMergedDocument(
     'inspections',
     route.params.inspectionId

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconTruck from '@tabler/icons-react-native/IconTruck';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { InspectionCard } from '@/components/evidence/InspectionCard';
@@ -21,6 +20,7 @@ import {
 } from '@/domain/queries/evidenceQueries';
 import { useData } from '@/hooks/useData';
 import { usePagedDocuments } from '@/hooks/usePagedDocuments';
+import { t } from '@/translation';
 
 const PAGE_SIZE = 30;
 
@@ -28,7 +28,6 @@ export function TruckChecksScreen({
   navigation,
   route,
 }: StackScreenProps<'TruckChecks'>): ReactElement {
-  const { t } = useTranslation();
   const { companyId } = useSession();
   const trucks = sortTrucks(Object.values(useData((state) => state.trucks)));
   const truckId = route.params?.truckId;

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyFleetState } from '@/components/fleet/EmptyFleetState';
 import { FleetListView } from '@/components/fleet/FleetListView';
@@ -23,11 +22,11 @@ import {
 import { useData } from '@/hooks/useData';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
+import { t } from '@/translation';
 
 const VIEWS = ['map', 'list'] as const;
 
 export function FleetScreen(): ReactElement {
-  const { t } = useTranslation();
   const { FleetMap } = useSession().services.views;
   const hasOfficeRole = useHasOfficeRole();
   const carts = sortCarts(Object.values(useData((state) => state.carts)));

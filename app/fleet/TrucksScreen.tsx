@@ -7,7 +7,6 @@ import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconTruck from '@tabler/icons-react-native/IconTruck';
 import IconTruckOff from '@tabler/icons-react-native/IconTruckOff';
-import { useTranslation } from 'react-i18next';
 
 import { TruckSheet } from '@/components/fleet/TruckSheet';
 import { LoadGuard } from '@/components/shell/LoadGuard';
@@ -22,9 +21,9 @@ import { sortTrucks } from '@/domain/fleet/sortTrucks';
 import type { Truck } from '@/domain/fleet/types';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { t } from '@/translation';
 
 export function TrucksScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const loadState = useDataLoadState();
   const trucks = sortTrucks(Object.values(useData((state) => state.trucks)));

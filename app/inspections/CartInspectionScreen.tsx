@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { CartInspectionForm } from '@/components/inspections/CartInspectionForm';
@@ -15,12 +14,12 @@ import {
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
 import { useStopDetail } from '@/hooks/useStopDetail';
+import { t } from '@/translation';
 
 /** Check In at a drop-off, and Check Out at a pickup. */
 export function CartInspectionScreen({
   route,
 }: StackScreenProps<'CartInspection'>): ReactElement {
-  const { t } = useTranslation();
   const { stopId } = route.params;
   const { stop, booking, ...loadState } = useStopDetail(stopId);
   const draft = useInspectionDrafts().drafts.find(

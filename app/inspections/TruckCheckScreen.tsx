@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconTruck from '@tabler/icons-react-native/IconTruck';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { TruckCheckForm } from '@/components/inspections/TruckCheckForm';
@@ -11,12 +10,12 @@ import { sortTrucks } from '@/domain/fleet/sortTrucks';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 export function TruckCheckScreen({
   navigation,
   route,
 }: StackScreenProps<'TruckCheck'>): ReactElement {
-  const { t } = useTranslation();
   const { kind } = route.params;
   const loadState = useDataLoadState();
   const hasDraft = useInspectionDrafts().drafts.some(

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
 
 import { TabButton } from '@/components/shell/TabButton';
 import { TabList } from '@/components/ui/TabList';
@@ -12,6 +11,7 @@ import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
+import { t } from '@/translation';
 
 import { TAB_ICONS, type TabName } from './tabs';
 
@@ -24,7 +24,6 @@ export function FloatingTabBar({
   state,
   navigation,
 }: FloatingTabBarProps): ReactElement | null {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { attentionCount } = useUploadCounts();
   const bottom = useTabBarOffset();

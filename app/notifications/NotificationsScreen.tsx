@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconChecks from '@tabler/icons-react-native/IconChecks';
-import { useTranslation } from 'react-i18next';
 
 import { NoNotificationsState } from '@/components/notifications/NoNotificationsState';
 import { NotificationRow } from '@/components/notifications/NotificationRow';
@@ -25,10 +24,10 @@ import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 export function NotificationsScreen(): ReactElement {
-  const { t } = useTranslation();
   const notifications = useData((state) => Object.values(state.notifications));
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);

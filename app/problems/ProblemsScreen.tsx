@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { AlertCard } from '@/components/problems/AlertCard';
 import { AlertFixSheet } from '@/components/problems/AlertFixSheet';
 import { useAlertFixes } from '@/components/problems/useAlertFixes';
@@ -13,9 +11,9 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
+import { t } from '@/translation';
 
 export function ProblemsScreen(): ReactElement {
-  const { t } = useTranslation();
   const alerts = useUnresolvedAlerts();
   const loadState = useDataLoadState();
   const isStale = useIsDataStale();

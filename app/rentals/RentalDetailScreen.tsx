@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconCalendarOff from '@tabler/icons-react-native/IconCalendarOff';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { InspectionCard } from '@/components/evidence/InspectionCard';
@@ -26,12 +25,12 @@ import { combineLoadStates } from '@/hooks/combineLoadStates';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
 import { useRentalEvidence } from '@/hooks/useRentalEvidence';
+import { t } from '@/translation';
 
 export function RentalDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'RentalDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { bookingId } = route.params;
   const hasOfficeRole = useHasOfficeRole();
   const { document: booking, ...loadState } = useMergedDocument(

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { TodayRentalList } from '@/components/rentals/TodayRentalList';
 import { WeekCalendar } from '@/components/rentals/WeekCalendar';
 import { WeekNavigator } from '@/components/rentals/WeekNavigator';
@@ -18,11 +16,11 @@ import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useWeekVisits } from '@/hooks/useWeekVisits';
+import { t } from '@/translation';
 
 const VIEWS = ['today', 'week'] as const;
 
 export function RentalsScreen(): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const bookings = useData((state) => state.bookings);
   const stops = useData((state) => state.stops);

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { DoubleTapGuard } from '@/components/clock/DoubleTapGuard';
 import { ShiftBanner } from '@/components/clock/ShiftBanner';
 import { OutboxStatusBanner } from '@/components/outbox/OutboxStatusBanner';
@@ -30,6 +28,7 @@ import { useDriverRoute } from '@/hooks/useDriverRoute';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLoadState } from '@/hooks/useLoadState';
 import { useNextAction } from '@/hooks/useNextAction';
+import { t } from '@/translation';
 
 const SECTION_TITLE_KEYS = {
   overdue: 'route.overdue',
@@ -38,7 +37,6 @@ const SECTION_TITLE_KEYS = {
 } as const;
 
 export function RouteScreen(): ReactElement {
-  const { t } = useTranslation();
   const today = useData((data) => data.today);
   const syncedDate = useData((data) => data.syncedDate);
   const loadState = useLoadState(syncedDate === today);

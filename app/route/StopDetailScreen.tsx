@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { LoadGuard } from '@/components/shell/LoadGuard';
@@ -9,12 +8,12 @@ import { StopDetailView } from '@/components/stopDetail/StopDetailView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useStopDetail } from '@/hooks/useStopDetail';
+import { t } from '@/translation';
 
 export function StopDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'StopDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { stop, booking, ...loadState } = useStopDetail(route.params.stopId);
 
   // A notification can change `stopId` while a sheet for the previous stop is open.

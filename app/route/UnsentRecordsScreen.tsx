@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import IconCloudCheck from '@tabler/icons-react-native/IconCloudCheck';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { RefusedRecordList } from '@/components/outbox/RefusedRecordList';
@@ -23,11 +22,11 @@ import { useOutboxEntries } from '@/hooks/useOutboxEntries';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
 import { groupPendingEntries } from '@/lib/sync/groupUnsentEntries';
+import { t } from '@/translation';
 
 export function UnsentRecordsScreen({
   navigation,
 }: StackScreenProps<'UnsentRecords'>): ReactElement {
-  const { t } = useTranslation();
   const { outbox } = useSession();
   const hasVideosTab = !useHasOfficeRole();
   const isConnected = useIsConnected();

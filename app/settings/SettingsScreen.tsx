@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconBuildingStore from '@tabler/icons-react-native/IconBuildingStore';
 import IconLogout from '@tabler/icons-react-native/IconLogout';
-import { useTranslation } from 'react-i18next';
 
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { OutboxStatusBanner } from '@/components/outbox/OutboxStatusBanner';
@@ -23,9 +22,9 @@ import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
+import { t } from '@/translation';
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { appVersion, isDemo } = useSession().services;
   const { exitDemo } = useDemo();

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconMailCheck from '@tabler/icons-react-native/IconMailCheck';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatFieldError } from '@/components/team/formatTeamErrors';
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +13,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { createFormResolver } from '@/components/ui/createFormResolver';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
 import { useAppRuntime } from '@/contexts/appContext';
+import { t } from '@/translation';
 
 import { resetRequestSchema } from './signInSchemas';
 
@@ -26,7 +26,6 @@ export function PasswordResetSheet({
   initialEmail,
   onClose,
 }: PasswordResetSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { sessionManager } = useAppRuntime();
   const [recipient, setRecipient] = useState<string | null>(null);
   const {

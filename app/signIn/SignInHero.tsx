@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { CartLogo } from '@/components/shell/CartLogo';
 import { AppText } from '@/components/ui/AppText';
 import { CartScene } from '@/components/ui/CartScene';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
+import { t } from '@/translation';
 
 /** Below this window width, the headline would take three lines. */
 const MIN_HEADLINE_WIDTH = 390;
@@ -17,7 +16,6 @@ const MIN_SCENE_HEIGHT = 740;
 
 /** The logo, headline and illustration. Only the logo stays while the keyboard is open. */
 export function SignInHero(): ReactElement {
-  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
 

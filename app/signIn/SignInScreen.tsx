@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useDemo } from '@/components/shell/useDemo';
 import { formatFieldError } from '@/components/team/formatTeamErrors';
@@ -20,6 +19,7 @@ import { spacing } from '@/constants/theme';
 import { useAppRuntime } from '@/contexts/appContext';
 import type { SignInFailure } from '@/lib/session/authenticateUser';
 import type { SignOutReason } from '@/lib/session/types';
+import { t } from '@/translation';
 
 import { PasswordResetSheet } from './PasswordResetSheet';
 import { SignInHero } from './SignInHero';
@@ -35,7 +35,6 @@ interface SignInScreenProps {
 export function SignInScreen({
   signOutReason,
 }: SignInScreenProps): ReactElement {
-  const { t } = useTranslation();
   const { services, sessionManager } = useAppRuntime();
   const { isOpening, openDemo } = useDemo();
   const paddingTop = useTopPadding();

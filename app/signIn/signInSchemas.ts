@@ -1,11 +1,11 @@
 import { object, string } from 'yup';
 
 import { accountEmailSchema } from '@/domain/users/accountEmailSchema';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 export const credentialsSchema = object({
   email: accountEmailSchema,
-  password: string().required(translator.t('signIn.passwordRequired')),
+  password: string().required(t('signIn.passwordRequired')),
 });
 
 export const resetRequestSchema = credentialsSchema.pick(['email']);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/team/ProfileFields';
 import { SignInEmailCard } from '@/components/team/SignInEmailCard';
@@ -18,9 +17,9 @@ import {
 } from '@/domain/users/memberSchemas';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 export function EditProfileScreen(): ReactElement {
-  const { t } = useTranslation();
   const user = useData((state) => state.user);
   const { execute } = useCommand('saveOwnProfile');
   const form = useForm({

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
-import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
@@ -20,12 +19,12 @@ import { isActiveDriver } from '@/domain/dispatch/assignment';
 import { useData } from '@/hooks/useData';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsOwner } from '@/hooks/useIsOwner';
+import { t } from '@/translation';
 
 export function MemberDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'MemberDetail'>): ReactElement {
-  const { t } = useTranslation();
   const { userId } = route.params;
   const member = useData((state) => state.users[userId]);
   const isOwner = useIsOwner();

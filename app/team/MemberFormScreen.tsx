@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { AddMemberForm } from '@/components/team/AddMemberForm';
 import { EditMemberForm } from '@/components/team/EditMemberForm';
 import { MissingMember } from '@/components/team/MissingMember';
 import { OwnerGuard } from '@/components/team/OwnerGuard';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 export function MemberFormScreen({
   route,
 }: StackScreenProps<'MemberForm'>): ReactElement {
-  const { t } = useTranslation();
   const userId = route.params?.userId;
   const member = useData((state) => (userId ? state.users[userId] : undefined));
   if (userId && !member) return <MissingMember />;

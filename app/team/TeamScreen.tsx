@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
-import { useTranslation } from 'react-i18next';
 
 import { SetupGuide } from '@/components/setup/SetupGuide';
 import { LoadGuard } from '@/components/shell/LoadGuard';
@@ -22,9 +21,9 @@ import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useScrollReset } from '@/hooks/useScrollReset';
+import { t } from '@/translation';
 
 export function TeamScreen(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const users = Object.values(useData((state) => state.users));
   const shifts = useData((state) => state.shifts);

@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { ShiftRow } from '@/components/clock/ShiftRow';
 import { TotalsFigures } from '@/components/clock/TotalsFigures';
@@ -17,13 +15,13 @@ import { buildTimesheet } from '@/domain/shifts/timesheets';
 import { getWeekStart } from '@/domain/time/calendarDates';
 import { useData } from '@/hooks/useData';
 import { useShiftWeek } from '@/hooks/useShiftWeek';
+import { t } from '@/translation';
 
 const BAR_HEIGHT = 96;
 
 export function DriverTimesheetScreen({
   route: { params },
 }: StackScreenProps<'DriverTimesheet'>): ReactElement {
-  const { t } = useTranslation();
   const user = useData((state) => state.users[params.userId]);
   const today = useData((state) => state.today);
   const [weekStart, setWeekStart] = useState(

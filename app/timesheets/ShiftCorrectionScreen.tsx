@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { MissingShiftState } from '@/components/clock/MissingShiftState';
 import { CorrectionForm } from '@/components/timesheets/CorrectionForm';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useShift } from '@/hooks/useShift';
+import { t } from '@/translation';
 
 export function ShiftCorrectionScreen({
   route,
 }: StackScreenProps<'ShiftCorrection'>): ReactElement {
-  const { t } = useTranslation();
   const { summary, ...loadState } = useShift(route.params.shiftId);
 
   if (summary) return <CorrectionForm summary={summary} />;

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { StaleDataBanner } from '@/components/shell/StaleDataBanner';
 import { EmptyWeekState } from '@/components/timesheets/EmptyWeekState';
@@ -18,11 +16,11 @@ import { getWeekStart } from '@/domain/time/calendarDates';
 import { useData } from '@/hooks/useData';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
 import { useShiftWeek } from '@/hooks/useShiftWeek';
+import { t } from '@/translation';
 
 export function TimesheetsScreen({
   navigation,
 }: StackScreenProps<'Timesheets'>): ReactElement {
-  const { t } = useTranslation();
   const users = useData((state) => state.users);
   const today = useData((state) => state.today);
   const isStale = useIsDataStale();

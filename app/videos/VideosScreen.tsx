@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { RefusedRecordList } from '@/components/outbox/RefusedRecordList';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { ItemList } from '@/components/ui/ItemList';
@@ -15,11 +13,11 @@ import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
 import { useUploadItems } from '@/hooks/useUploadItems';
 import { needsAttention, summarizeUploads } from '@/lib/uploads/uploadPhases';
+import { t } from '@/translation';
 
 type VideoFilter = 'attention' | 'all';
 
 export function VideosScreen(): ReactElement {
-  const { t } = useTranslation();
   const items = useUploadItems();
   const { attentionCount } = useUploadCounts();
   const { refusedCount } = useUnsentCounts();

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { useData } from '@/hooks/useData';
 import type { CommandResponse } from '@/lib/session/sendCommand';
+import { t } from '@/translation';
 
 import { type ConflictActions, ConflictBanner } from './ConflictBanner';
 
@@ -23,7 +22,6 @@ export function BookingFailureBanner({
   failure,
   ...actions
 }: BookingFailureBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   const carts = useData((state) => state.carts);
   if (!failure) return null;
 

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 import type { FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
@@ -16,6 +15,7 @@ import type { BookingInput } from '@/domain/bookings/bookingSchema';
 import type { Booking } from '@/domain/bookings/types';
 import { formatDateRange } from '@/domain/time/formatDates';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import type { BookingFailure } from './BookingFailureBanner';
 import { BookingStatusBadge } from './BookingStatusBadge';
@@ -42,7 +42,6 @@ export function BookingForm({
   booking,
   initialStep,
 }: BookingFormProps): ReactElement {
-  const { t } = useTranslation();
   const { form, values, errors, isDirty, getRemoteChanges, rebaseForm } =
     useBookingForm(booking);
   const { step, nextStep, openStep, goBack } = useFormSteps(

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
@@ -15,6 +14,7 @@ import type { DocumentsResult } from '@/hooks/useDocuments';
 import { useIsDataStale } from '@/hooks/useIsDataStale';
 import type { PagedDocumentsResult } from '@/hooks/usePagedDocuments';
 import { useScrollReset } from '@/hooks/useScrollReset';
+import { t } from '@/translation';
 
 import { BookingCard } from './BookingCard';
 import { type BookingRow, buildBookingRows } from './buildBookingRows';
@@ -32,7 +32,6 @@ export function BookingList({
   searchText = '',
   emptyState,
 }: BookingListProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const { documents, status, hasNextPage, loadNextPage, retryLoad } = result;

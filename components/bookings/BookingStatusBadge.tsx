@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '@/components/ui/Badge';
 import type { Tone } from '@/constants/theme';
 import type { BookingStatus } from '@/domain/bookings/types';
+import { t } from '@/translation';
 
 const STATUS_TONES: Record<BookingStatus, Tone> = {
   booked: 'info',
@@ -20,8 +19,6 @@ interface BookingStatusBadgeProps {
 export function BookingStatusBadge({
   status,
 }: BookingStatusBadgeProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Badge
       label={t(`bookings.status.${status}`)}

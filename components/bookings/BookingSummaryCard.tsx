@@ -7,7 +7,6 @@ import IconHash from '@tabler/icons-react-native/IconHash';
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
 import IconNotes from '@tabler/icons-react-native/IconNotes';
 import IconUser from '@tabler/icons-react-native/IconUser';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -17,6 +16,7 @@ import type { BookingDetails } from '@/domain/bookings/bookingSchema';
 import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { formatCartList, formatDateAndWindow } from './formatBooking';
 
@@ -31,7 +31,6 @@ export function BookingSummaryCard({
   onEditGuest,
   onEditSchedule,
 }: BookingSummaryCardProps): ReactElement {
-  const { t } = useTranslation();
   const carts = useData((state) => state.carts);
   const today = useData((state) => state.today);
   const details = pickBookingDetails(values);

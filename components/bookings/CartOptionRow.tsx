@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconTool from '@tabler/icons-react-native/IconTool';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { Caption } from '@/components/ui/Caption';
 import { OptionRow } from '@/components/ui/OptionRow';
 import type { CartOption } from '@/domain/bookings/listCartOptions';
 import { formatCalendarDate, formatDateRange } from '@/domain/time/formatDates';
+import { t } from '@/translation';
 
 interface CartOptionRowProps {
   option: CartOption;
@@ -23,8 +23,6 @@ export function CartOptionRow({
   isLocked,
   ...rowProps
 }: CartOptionRowProps): ReactElement {
-  const { t } = useTranslation();
-
   function renderAvailability(): ReactElement {
     if (isLocked) {
       return (

@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconSearch from '@tabler/icons-react-native/IconSearch';
-import { useTranslation } from 'react-i18next';
 
 import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +16,7 @@ import { spacing } from '@/constants/theme';
 import type { ConflictSubject } from '@/domain/bookings/cartConflicts';
 import { createCartMatcher } from '@/domain/search/createCartMatcher';
 import { useCartOptions } from '@/hooks/useCartOptions';
+import { t } from '@/translation';
 
 import { CartOptionRow } from './CartOptionRow';
 import { NoCartsState } from './NoCartsState';
@@ -43,7 +43,6 @@ export function CartPicker({
   onToggle,
   header,
 }: CartPickerProps): ReactElement {
-  const { t } = useTranslation();
   const { options: allOptions, ...loadState } = useCartOptions(subject);
   const [seatCount, setSeatCount] = useState<number | null>(null);
   const [searchText, setSearchText] = useState<string | null>(null);

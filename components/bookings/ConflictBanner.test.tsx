@@ -1,7 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
 
-import '@/translation';
-
 import { ConflictBanner } from './ConflictBanner';
 
 function buildConflict(cartNumber, allowsTurnover = false) {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { CartConflict } from '@/domain/bookings/cartConflicts';
 import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
 import { formatDateRange } from '@/domain/time/formatDates';
+import { t } from '@/translation';
 
 const MAX_DESCRIBED_CONFLICT_COUNT = 3;
 
@@ -24,7 +24,6 @@ export function ConflictBanner({
   onAcceptTurnover,
   onChangeSchedule,
 }: ConflictBannerProps): ReactElement {
-  const { t } = useTranslation();
   const allowsTurnover = conflicts.every(
     (conflict) => conflict.allows_turnover
   );

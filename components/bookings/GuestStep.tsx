@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
 import IconSignature from '@tabler/icons-react-native/IconSignature';
 import type { UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { FilterChip } from '@/components/ui/FilterChip';
@@ -14,6 +13,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { BookingInput } from '@/domain/bookings/bookingSchema';
 import { suggestTowns } from '@/domain/bookings/suggestTowns';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { StepTitle } from './StepTitle';
 import { formatBookingError } from './formatBooking';
@@ -36,7 +36,6 @@ export function GuestStep({
   form: { control, setFocus, setValue },
   values,
 }: GuestStepProps): ReactElement {
-  const { t } = useTranslation();
   const bookings = useData((state) => state.bookings);
   const towns = suggestTowns(Object.values(bookings), values.town);
   const fieldProps = { control, formatError: formatBookingError };

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import IconUsers from '@tabler/icons-react-native/IconUsers';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { BookingField } from '@/domain/bookings/bookingDetails';
+import { t } from '@/translation';
 
 interface NewerEditDialogProps {
   changedFields: BookingField[];
@@ -18,7 +18,6 @@ export function NewerEditDialog({
   onResolve,
   onClose,
 }: NewerEditDialogProps): ReactElement {
-  const { t } = useTranslation();
   const labels = new Set(
     changedFields.map((field) => t(`bookings.fields.${field}`))
   );

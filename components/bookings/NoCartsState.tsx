@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconGolf from '@tabler/icons-react-native/IconGolf';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { t } from '@/translation';
 
 export function NoCartsState(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const loadState = useDataLoadState();
   return (

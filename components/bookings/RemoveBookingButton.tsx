@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/showToast';
 import type { Booking } from '@/domain/bookings/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import {
   type BookingFailure,
@@ -31,7 +31,6 @@ export function RemoveBookingButton({
   booking,
   onRemoved,
 }: RemoveBookingButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { execute, isPending } = useCommand(`${action}Booking`);
   const [isConfirming, setIsConfirming] = useState(false);
   const [failure, setFailure] = useState<BookingFailure | null>(null);

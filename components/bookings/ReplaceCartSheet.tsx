@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/showToast';
@@ -10,6 +8,7 @@ import type { Cart } from '@/domain/fleet/types';
 import { useCheckedInCartIds } from '@/hooks/useCheckedInCartIds';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import {
   type BookingFailure,
@@ -31,7 +30,6 @@ export function ReplaceCartSheet({
   onClose,
   onSaved,
 }: ReplaceCartSheetProps): ReactElement {
-  const { t } = useTranslation();
   const carts = useData((state) => state.carts);
   const isCheckedIn = useCheckedInCartIds(booking).includes(cartId);
   const { execute, isPending } = useCommand('replaceCart');

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
@@ -15,6 +13,7 @@ import type { Booking } from '@/domain/bookings/types';
 import type { Stop } from '@/domain/stops/types';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import {
   type BookingFailure,
@@ -37,7 +36,6 @@ export function RescheduleStopSheet({
   onClose,
   onSaved,
 }: RescheduleStopSheetProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const carts = useData((state) => state.carts);
   const { execute, isPending } = useCommand('rescheduleStop');

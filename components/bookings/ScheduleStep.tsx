@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { FieldErrors, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { adjustSchedule } from '@/domain/bookings/bookingDefaults';
 import { SCHEDULE_FIELDS } from '@/domain/bookings/bookingDetails';
@@ -14,6 +13,7 @@ import type { Booking } from '@/domain/bookings/types';
 import type { StopType } from '@/domain/stops/types';
 import { useCheckedInCartIds } from '@/hooks/useCheckedInCartIds';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { CartPicker } from './CartPicker';
 import { StepTitle } from './StepTitle';
@@ -36,7 +36,6 @@ export function ScheduleStep({
   errors,
   booking,
 }: ScheduleStepProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const checkedInCartIds = useCheckedInCartIds(booking);
   // A date that was changed before the Check In arrived can still be changed back.

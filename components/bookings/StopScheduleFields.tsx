@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { DateField } from '@/components/pickers/DateField';
 import { FieldRow } from '@/components/pickers/FieldRow';
 import { WindowField } from '@/components/pickers/WindowField';
@@ -11,6 +9,7 @@ import {
 } from '@/domain/bookings/bookingSchedule';
 import type { StopType } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
+import { t } from '@/translation';
 
 import { formatBookingError } from './formatBooking';
 
@@ -33,8 +32,6 @@ export function StopScheduleFields({
   dateErrorCode,
   windowErrorCode,
 }: StopScheduleFieldsProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <FieldRow>
       <DateField

@@ -5,12 +5,12 @@ import type { ScrollView } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { BookingInput } from '@/domain/bookings/bookingSchema';
 import type { Booking } from '@/domain/bookings/types';
+import { t } from '@/translation';
 
 import {
   type BookingFailure,
@@ -38,7 +38,6 @@ export function SummaryStep({
   onAcceptTurnover,
   onRemoved,
 }: SummaryStepProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const isCanceled = booking?.status === 'canceled';

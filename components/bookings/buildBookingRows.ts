@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { Booking } from '@/domain/bookings/types';
 import { toLocalDate } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 export const BOOKING_SEGMENTS = ['upcoming', 'active', 'past'] as const;
@@ -36,12 +36,12 @@ function getDateTitle(booking: Booking, today: CalendarDate): string {
   switch (getSegment(booking)) {
     case 'upcoming':
       return booking.start_date < today
-        ? translator.t('bookings.sections.lateDropoff')
+        ? t('bookings.sections.lateDropoff')
         : formatRelativeDate(booking.start_date, today);
     case 'active':
       return booking.end_date < today
-        ? translator.t('bookings.sections.latePickup')
-        : translator.t('bookings.sections.pickup', {
+        ? t('bookings.sections.latePickup')
+        : t('bookings.sections.pickup', {
             date: formatRelativeDate(booking.end_date, today),
           });
     case 'past':
@@ -74,7 +74,7 @@ export function buildBookingRows(
       titlesByKey.get(key) ??
       (groupBy === 'date'
         ? getDateTitle(booking, today)
-        : translator.t(`bookings.segments.${segment}`));
+        : t(`bookings.segments.${segment}`));
     titlesByKey.set(key, title);
     return title;
   }

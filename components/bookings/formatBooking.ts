@@ -9,7 +9,7 @@ import {
 } from '@/domain/time/formatDateFromToday';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Returns "Cart 42" or "Carts 2, 10", with "+3" for those beyond `maxCount`. */
 export function formatCartList(
@@ -20,12 +20,12 @@ export function formatCartList(
   const numbers = cartIds
     .flatMap((id) => cartsById[id]?.number ?? [])
     .sort(compareCartNumbers);
-  const carts = translator.t('bookings.carts', {
+  const carts = t('bookings.carts', {
     count: numbers.length,
     numbers: numbers.slice(0, maxCount).join(', '),
   });
   return numbers.length > maxCount
-    ? translator.t('bookings.moreCarts', {
+    ? t('bookings.moreCarts', {
         carts,
         count: numbers.length - maxCount,
       })
@@ -42,9 +42,7 @@ export function formatBookingDates(
 /** Returns the text for an error `message` of the booking schema. */
 export function formatBookingError(message: string): string {
   const code = BOOKING_ERROR_CODES.find((knownCode) => knownCode === message);
-  return translator.t(
-    code ? `bookings.errors.${code}` : 'failures.invalid_input'
-  );
+  return t(code ? `bookings.errors.${code}` : 'failures.invalid_input');
 }
 
 /** Returns "Sat, Jul 17 · 2–4 PM". */

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconCurrentLocation from '@tabler/icons-react-native/IconCurrentLocation';
 import IconCurrentLocationOff from '@tabler/icons-react-native/IconCurrentLocationOff';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -19,6 +18,7 @@ import { useData } from '@/hooks/useData';
 import { useLocationProblem } from '@/hooks/useLocationProblem';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useShiftSummary } from '@/hooks/useShiftSummaries';
+import { t } from '@/translation';
 
 import { ClockOutButton } from './ClockOutButton';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -32,7 +32,6 @@ interface ClockCardProps {
 }
 
 export function ClockCard({ todaySummaries }: ClockCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);

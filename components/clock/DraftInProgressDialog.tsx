@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import IconClipboardList from '@tabler/icons-react-native/IconClipboardList';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 export interface DraftInProgressDialogProps {
   visible: boolean;
@@ -19,7 +19,6 @@ export function DraftInProgressDialog({
   onClose,
   onDiscarded,
 }: DraftInProgressDialogProps): ReactElement | null {
-  const { t } = useTranslation();
   const { drafts, getDraftTitle, resumeDraft, discardDraft } =
     useInspectionDrafts();
   const [draft] = drafts;

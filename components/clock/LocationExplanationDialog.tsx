@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconCurrentLocation from '@tabler/icons-react-native/IconCurrentLocation';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useSession } from '@/contexts/sessionContext';
 import { logError } from '@/lib/utils/logError';
+import { t } from '@/translation';
 
 export interface LocationExplanationDialogProps {
   visible: boolean;
@@ -18,7 +18,6 @@ export function LocationExplanationDialog({
   visible,
   onClose,
 }: LocationExplanationDialogProps): ReactElement {
-  const { t } = useTranslation();
   const { tracker } = useSession();
 
   function requestPermission(): void {

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconCurrentLocationOff from '@tabler/icons-react-native/IconCurrentLocationOff';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { Banner } from '@/components/ui/Banner';
@@ -9,12 +8,12 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useSession } from '@/contexts/sessionContext';
 import { useLocationProblem } from '@/hooks/useLocationProblem';
+import { t } from '@/translation';
 
 import { LocationExplanationDialog } from './LocationExplanationDialog';
 
 /** Says why the open shift's mileage is not being tracked, with the action that fixes it. */
 export function LocationWarning(): ReactElement | null {
-  const { t } = useTranslation();
   const { tracker } = useSession();
   const { openPhoneSettings } = useLinks();
   const problem = useLocationProblem();

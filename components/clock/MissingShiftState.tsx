@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
 import IconClockQuestion from '@tabler/icons-react-native/IconClockQuestion';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { LoadState } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 /** Fills a screen whose shift is loading, unreachable or unknown. */
 export function MissingShiftState(loadState: LoadState): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <LoadGuard {...loadState}>
       <EmptyState

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
 import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
@@ -11,6 +10,7 @@ import { useTheme } from '@/contexts/themeContext';
 import { createProjection } from '@/domain/geo/createProjection';
 import type { LocationPoint } from '@/domain/shifts/types';
 import type { Instant } from '@/domain/time/types';
+import { t } from '@/translation';
 
 import { PathLegend } from './PathLegend';
 
@@ -52,7 +52,6 @@ export function PathDrawing({
   stopTimes,
   isShiftOpen,
 }: PathDrawingProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const vertices = path.map(createProjection(path, FRAME));
   const [start] = vertices;

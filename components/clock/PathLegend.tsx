@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 const SYMBOL_SIZE = 12;
 
@@ -15,7 +14,6 @@ interface PathLegendProps {
 }
 
 export function PathLegend({ isShiftOpen }: PathLegendProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (

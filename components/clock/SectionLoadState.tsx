@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { LoadState } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 interface SectionLoadStateProps {
   section: 'history' | 'path' | 'stops';
@@ -18,8 +18,6 @@ export function SectionLoadState({
   section,
   loadState,
 }: SectionLoadStateProps): ReactElement | null {
-  const { t } = useTranslation();
-
   switch (loadState.status) {
     case 'ready':
       return null;

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -13,6 +12,7 @@ import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useShiftSummary } from '@/hooks/useShiftSummaries';
+import { t } from '@/translation';
 
 import { LocationExplanationDialog } from './LocationExplanationDialog';
 import { ShiftWarnings } from './ShiftWarnings';
@@ -22,7 +22,6 @@ import { useClockIn } from './useClockIn';
 const MIN_WIDTH_FOR_MILES = 350;
 
 export function ShiftBanner(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useShiftSummary(useOpenShift());
   const { status } = useDataLoadState();

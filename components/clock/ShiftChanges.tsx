@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconDeviceMobile from '@tabler/icons-react-native/IconDeviceMobile';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -11,6 +10,7 @@ import type { Shift } from '@/domain/shifts/types';
 import { getCompanyDate } from '@/domain/time/companyTime';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { formatShiftRange } from './formatShiftText';
 
@@ -22,7 +22,6 @@ interface ShiftChangesProps {
 export function ShiftChanges({
   shift,
 }: ShiftChangesProps): ReactElement | null {
-  const { t } = useTranslation();
   const timeZone = useData((state) => state.company.timezone);
   const { clock_in, clock_out, corrections = [] } = shift;
   if (!hasServerTimes(shift)) return null;

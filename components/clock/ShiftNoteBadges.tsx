@@ -4,13 +4,13 @@ import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconRouteOff from '@tabler/icons-react-native/IconRouteOff';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import type { IconSource } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/theme';
 import type { ShiftNote } from '@/domain/shifts/shiftSummary';
+import { t } from '@/translation';
 
 const FLAG_STYLE = { tone: 'danger', icon: IconFlag } as const;
 const NOTE_STYLES: Record<ShiftNote, { tone: Tone; icon: IconSource }> = {
@@ -27,8 +27,6 @@ interface ShiftNoteBadgesProps {
 }
 
 export function ShiftNoteBadges({ notes }: ShiftNoteBadgesProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <BadgeRow>
       {notes.map((note) => (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import IconRouteOff from '@tabler/icons-react-native/IconRouteOff';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +11,7 @@ import { queryStopsCompletedByUser } from '@/domain/queries/shiftQueries';
 import type { ShiftSummary } from '@/domain/shifts/shiftSummary';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useShiftPath } from '@/hooks/useShiftPath';
+import { t } from '@/translation';
 
 import { PathDrawing } from './PathDrawing';
 import { SectionLoadState } from './SectionLoadState';
@@ -27,7 +27,6 @@ interface ShiftRouteProps {
 export function ShiftRoute({
   summary: { shift, start, end },
 }: ShiftRouteProps): ReactElement {
-  const { t } = useTranslation();
   const { path, ...pathState } = useShiftPath(shift);
   const { documents: stops, ...stopsState } = useDocuments(
     queryStopsCompletedByUser(

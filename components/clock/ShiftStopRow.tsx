@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +10,7 @@ import type { Stop } from '@/domain/stops/types';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import { useDocuments } from '@/hooks/useDocuments';
+import { t } from '@/translation';
 
 interface ShiftStopRowProps {
   stop: Stop;
@@ -22,7 +22,6 @@ export function ShiftStopRow({
   stop,
   markerNumber,
 }: ShiftStopRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const timeZone = useData((state) => state.company.timezone);
   const cartNumber = useData((state) => state.carts[stop.cart_id]?.number);

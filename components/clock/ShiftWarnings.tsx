@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconAlarm from '@tabler/icons-react-native/IconAlarm';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import {
@@ -11,12 +10,12 @@ import {
 } from '@/domain/shifts/shiftTimes';
 import { useNow } from '@/hooks/useNow';
 import { useOpenShift } from '@/hooks/useOpenShift';
+import { t } from '@/translation';
 
 import { LocationWarning } from './LocationWarning';
 
 /** The open shift's warnings: a possibly forgotten clock-out, and location problems. */
 export function ShiftWarnings(): ReactElement | null {
-  const { t } = useTranslation();
   const shift = useOpenShift();
   const now = useNow();
   if (!shift) return null;

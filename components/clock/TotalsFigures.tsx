@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 import {
@@ -11,6 +9,7 @@ import {
   formatMilesFigure,
 } from '@/domain/shifts/formatShifts';
 import type { ShiftTotals } from '@/domain/shifts/shiftSummary';
+import { t } from '@/translation';
 
 interface TotalsFiguresProps {
   totals: ShiftTotals;
@@ -22,7 +21,6 @@ export function TotalsFigures({
   totals: { minutes, miles },
   period,
 }: TotalsFiguresProps): ReactElement {
-  const { t } = useTranslation();
   const figures = [
     {
       value: formatDurationFigure(minutes),

@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { TruckCheckTile } from './TruckCheckTile';
 
 export function TruckCheckSection(): ReactElement | null {
-  const { t } = useTranslation();
   const hasTruck = useData((state) =>
     Object.values(state.trucks).some((truck) => !truck.retired)
   );

@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconSunrise from '@tabler/icons-react-native/IconSunrise';
 import IconSunset2 from '@tabler/icons-react-native/IconSunset2';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -16,6 +15,7 @@ import type { TruckInspectionKind } from '@/domain/inspections/types';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import { useTodayTruckCheck } from '@/hooks/useTodayTruckCheck';
+import { t } from '@/translation';
 
 const PENDING_ICONS = { truck_morning: IconSunrise, truck_eod: IconSunset2 };
 
@@ -25,7 +25,6 @@ interface TruckCheckTileProps {
 
 /** Shows whether today's truck check of `kind` is done, and opens a new one. */
 export function TruckCheckTile({ kind }: TruckCheckTileProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const trucks = useData((state) => state.trucks);
   const timeZone = useData((state) => state.company.timezone);

@@ -9,13 +9,13 @@ import { getCompanyDate } from '@/domain/time/companyTime';
 import { formatDateRangeFromToday } from '@/domain/time/formatDateFromToday';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import type { CalendarDate, Instant } from '@/domain/time/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Returns "7:28 AM – 4:05 PM". `openEndText` stands in for a null `end`. */
 export function formatShiftRange(
   { start, end }: { start: Instant; end: Instant | null },
   timeZone: string,
-  openEndText: string = translator.t('clock.now')
+  openEndText: string = t('clock.now')
 ): string {
   const endText = end
     ? formatShiftTime(end, getCompanyDate(start, timeZone), timeZone)
@@ -39,8 +39,8 @@ export function formatWeekTitle(
 ): string {
   const weeksAgo =
     countDaysBetween(weekStart, getWeekStart(today)) / DAYS_PER_WEEK;
-  if (weeksAgo === 0) return translator.t('clock.thisWeek');
+  if (weeksAgo === 0) return t('clock.thisWeek');
   return weeksAgo === 1
-    ? translator.t('clock.lastWeek')
+    ? t('clock.lastWeek')
     : formatWeekDates(weekStart, today);
 }

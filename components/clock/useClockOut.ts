@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import type { DraftInProgressDialogProps } from './DraftInProgressDialog';
 
@@ -18,7 +17,6 @@ interface ClockOutAction {
 }
 
 export function useClockOut(): ClockOutAction {
-  const { t } = useTranslation();
   const { tracker, drafts, services } = useSession();
   const timeZone = useData((state) => state.company.timezone);
   const [isDialogVisible, setIsDialogVisible] = useState(false);

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { SubmitFooter } from '@/components/team/SubmitFooter';
 import { formatFieldError } from '@/components/team/formatTeamErrors';
@@ -19,11 +18,11 @@ import {
 } from '@/domain/company/companySettingsSchema';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { TimeZoneField } from './TimeZoneField';
 
 export function CompanyForm(): ReactElement {
-  const { t } = useTranslation();
   const { name, timezone, yard_address, yard_lat } = useData(
     (state) => state.company
   );

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconWorld from '@tabler/icons-react-native/IconWorld';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatFieldError } from '@/components/team/formatTeamErrors';
 import { Banner } from '@/components/ui/Banner';
@@ -10,13 +9,13 @@ import { PickerField } from '@/components/ui/PickerField';
 import type { CompanySettings } from '@/domain/company/companySettingsSchema';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useNow } from '@/hooks/useNow';
+import { t } from '@/translation';
 
 import { TimeZoneSheet } from './TimeZoneSheet';
 import { getTimeZoneOption } from './timeZoneOptions';
 
 /** The `timezone` field of the surrounding `FormProvider`. */
 export function TimeZoneField(): ReactElement {
-  const { t } = useTranslation();
   const now = useNow().toISOString();
   const [isPicking, setIsPicking] = useState(false);
   const {

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Caption } from '@/components/ui/Caption';
 import { ItemList } from '@/components/ui/ItemList';
@@ -11,6 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useNow } from '@/hooks/useNow';
 import { useScrollReset } from '@/hooks/useScrollReset';
+import { t } from '@/translation';
 
 import { type TimeZoneOption, listTimeZoneOptions } from './timeZoneOptions';
 
@@ -26,7 +25,6 @@ export function TimeZoneSheet({
   onChange,
   onClose,
 }: TimeZoneSheetProps): ReactElement {
-  const { t } = useTranslation();
   const now = useNow().toISOString();
   const [searchText, setSearchText] = useState('');
   const listRef = useScrollReset<TimeZoneOption>(searchText);

@@ -3,7 +3,7 @@ import {
   splitSearchWords,
 } from '@/domain/search/normalizeSearchText';
 import { resolveTimeZone } from '@/domain/time/resolveTimeZone';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 // Hermes has no Intl.supportedValuesOf, so the zones cannot be enumerated.
 const LISTED_TIME_ZONES = [
@@ -38,8 +38,8 @@ export function getTimeZoneOption(timeZone: string): TimeZoneOption {
   return key
     ? {
         timeZone,
-        label: translator.t(`company.timeZones.${key}.name`),
-        hint: translator.t(`company.timeZones.${key}.hint`),
+        label: t(`company.timeZones.${key}.name`),
+        hint: t(`company.timeZones.${key}.hint`),
       }
     : { timeZone, label: timeZone.replace(/_/g, ' '), hint: '' };
 }
@@ -47,7 +47,7 @@ export function getTimeZoneOption(timeZone: string): TimeZoneOption {
 /** Includes the words of "Eastern Time" and "EST", which the list does not show. */
 function getSearchableText({ timeZone, label, hint }: TimeZoneOption): string {
   const abbreviations = findListedTimeZone(timeZone)?.abbreviations;
-  const suffixes = translator.t('company.timeZoneSuffixes');
+  const suffixes = t('company.timeZoneSuffixes');
   return normalizeSearchText(
     [timeZone, label, hint, abbreviations, suffixes].join(' ')
   );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,6 +18,7 @@ import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 import { useDispatchDay } from '@/hooks/useDispatchDay';
+import { t } from '@/translation';
 
 import { AssigneeRow } from './AssigneeRow';
 import { describeDispatchFailure } from './describeDispatchFailure';
@@ -36,7 +36,6 @@ export function AssignSheet({
   onClose,
   onSaved,
 }: AssignSheetProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((data) => data.today);
   // An overdue stop adds to today's work.

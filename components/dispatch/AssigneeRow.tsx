@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
@@ -10,6 +8,7 @@ import type {
   DispatchDay,
   DriverWorkload,
 } from '@/domain/dispatch/buildDispatchDay';
+import { t } from '@/translation';
 
 import { formatClockStatus } from './formatDispatchText';
 
@@ -29,7 +28,6 @@ export function AssigneeRow({
   isPending,
   onPress,
 }: AssigneeRowProps): ReactElement {
-  const { t } = useTranslation();
   const { driver, unfinishedStops } = workload;
   const towns = new Set(
     unfinishedStops.flatMap(

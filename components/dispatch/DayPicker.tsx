@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
-import { useTranslation } from 'react-i18next';
 
 import { DateDialog } from '@/components/pickers/DateDialog';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -14,6 +13,7 @@ import { spacing } from '@/constants/theme';
 import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 interface DayPickerProps {
@@ -23,7 +23,6 @@ interface DayPickerProps {
 
 /** A header button that offers today and the next seven days, and a calendar for any other. */
 export function DayPicker({ date, onChange }: DayPickerProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((data) => data.today);
   const [view, setView] = useState<'week' | 'calendar' | null>(null);
   const weekDates = Array.from({ length: DAYS_PER_WEEK + 1 }, (_, index) =>

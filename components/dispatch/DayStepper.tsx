@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { addCalendarDays, countDaysBetween } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 interface DayStepperProps {
@@ -21,7 +21,6 @@ interface DayStepperProps {
 }
 
 export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((data) => data.today);
   const dayOffset = countDaysBetween(today, date);
   const count = Math.abs(dayOffset);

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { SetupGuide } from '@/components/setup/SetupGuide';
 import { Banner } from '@/components/ui/Banner';
@@ -14,6 +13,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useBottomInset } from '@/components/ui/insets';
 import { shadows, sizes, spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
+import { t } from '@/translation';
 
 import { AssignSheet } from './AssignSheet';
 import { DispatchList } from './DispatchList';
@@ -26,7 +26,6 @@ interface DispatchOverviewProps {
 }
 
 export function DispatchOverview({ day }: DispatchOverviewProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const selection = useStopSelection(day.openStops);

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { StatTile } from '@/components/ui/StatTile';
 import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useUnresolvedAlerts } from '@/hooks/useUnresolvedAlerts';
+import { t } from '@/translation';
 
 /** The screen width that fits all four labels at the default text size. */
 const MIN_SINGLE_ROW_WIDTH = 384;
@@ -20,7 +20,6 @@ interface DispatchTilesProps {
 }
 
 export function DispatchTiles({ day }: DispatchTilesProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
   const alerts = useUnresolvedAlerts();

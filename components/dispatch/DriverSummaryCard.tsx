@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconPhone from '@tabler/icons-react-native/IconPhone';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { Card } from '@/components/ui/Card';
@@ -12,6 +11,7 @@ import type {
   DriverWorkload,
 } from '@/domain/dispatch/buildDispatchDay';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 import { WorkloadProgress } from './WorkloadProgress';
@@ -26,7 +26,6 @@ export function DriverSummaryCard({
   workload,
   day,
 }: DriverSummaryCardProps): ReactElement {
-  const { t } = useTranslation();
   const { openCall } = useLinks();
   const today = useData((data) => data.today);
   const { driver, doneStops, stopCount } = workload;

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import { formatStopAddress } from './formatDispatchText';
 
@@ -29,7 +28,6 @@ export function MoveStopSheet({
   onMove,
   onClose,
 }: MoveStopSheetProps): ReactElement {
-  const { t } = useTranslation();
   const precedingStops = [null, ...route.filter((other) => other !== stop)];
 
   return (

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { RescheduleStopSheet } from '@/components/bookings/RescheduleStopSheet';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { Booking } from '@/domain/bookings/types';
 import type { Stop } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import { AssignSheet } from './AssignSheet';
 import { PublishDialog } from './PublishDialog';
@@ -27,7 +26,6 @@ export function OfficeStopActions({
   onViewStop,
   onSaved,
 }: OfficeStopActionsProps): ReactElement {
-  const { t } = useTranslation();
   const [activeAction, setActiveAction] = useState<
     'assign' | 'publish' | 'reschedule' | null
   >(null);

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
-import { useTranslation } from 'react-i18next';
 
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
 import { useInspectionSubject } from '@/components/evidence/useInspectionSubject';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Video } from '@/domain/videos/types';
+import { t } from '@/translation';
 
 interface PendingVideoCardProps {
   video: Video;
@@ -19,7 +19,6 @@ interface PendingVideoCardProps {
 export function PendingVideoCard({
   video,
 }: PendingVideoCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const subject = useInspectionSubject(video);
   const { formatInstant, formatUser } = useEventFormatters();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconSpeakerphone from '@tabler/icons-react-native/IconSpeakerphone';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/showToast';
 import type { Stop } from '@/domain/stops/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import { describeDispatchFailure } from './describeDispatchFailure';
 import { formatSkippedStops } from './formatDispatchText';
@@ -23,7 +23,6 @@ export function PublishDialog({
   onClose,
   onSaved,
 }: PublishDialogProps): ReactElement {
-  const { t } = useTranslation();
   const { execute, isPending } = useCommand('publishStops');
 
   async function publishStops(): Promise<void> {

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
@@ -17,6 +16,7 @@ import { compareWindows } from '@/domain/stops/routeOrder';
 import type { Stop } from '@/domain/stops/types';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import { MoveStopSheet } from './MoveStopSheet';
 import { RouteOrderRow } from './RouteOrderRow';
@@ -36,7 +36,6 @@ export function RouteOrderEditor({
   day,
   onClose,
 }: RouteOrderEditorProps): ReactElement {
-  const { t } = useTranslation();
   const { execute, isPending } = useCommand('reorderRoute');
   const [orderedIds, setOrderedIds] = useState<string[]>([]);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
-import { useTranslation } from 'react-i18next';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/Card';
@@ -15,6 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import { formatStopAddress } from './formatDispatchText';
 import { useStopCaption } from './useStopCaption';
@@ -36,7 +36,6 @@ export function RouteOrderRow({
   onMove,
   onPress,
 }: RouteOrderRowProps): ReactElement {
-  const { t } = useTranslation();
   const caption = useStopCaption(stop, day.date);
   const address = formatStopAddress(stop, day);
   const detail = [

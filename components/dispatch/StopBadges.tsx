@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { StopStatusBadge } from '@/components/route/StopStatusBadge';
 import { StopTypeBadge } from '@/components/stops/StopTypeBadge';
 import { Badge } from '@/components/ui/Badge';
 import type { Stop } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 interface StopBadgesProps {
   stop: Stop;
 }
 
 export function StopBadges({ stop }: StopBadgesProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <>
       <StopTypeBadge type={stop.type} />

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Stop } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import type { StopSelection } from './useStopSelection';
 
@@ -19,7 +18,6 @@ export function StopGroupHeader({
   stops,
   selection,
 }: StopGroupHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const action = selection.areSelected(stops) ? 'clear' : 'selectAll';
 
   return (

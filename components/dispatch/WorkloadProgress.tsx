@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { isActiveDriver } from '@/domain/dispatch/assignment';
 import type { DriverWorkload } from '@/domain/dispatch/buildDispatchDay';
+import { t } from '@/translation';
 
 interface WorkloadProgressProps {
   workload: DriverWorkload;
@@ -18,7 +18,6 @@ interface WorkloadProgressProps {
 export function WorkloadProgress({
   workload,
 }: WorkloadProgressProps): ReactElement | null {
-  const { t } = useTranslation();
   const { driver, doneStops, stopCount, lateCount } = workload;
   if (stopCount === 0) return null;
 

@@ -4,7 +4,7 @@ import type {
   DriverWorkload,
 } from '@/domain/dispatch/buildDispatchDay';
 import type { Stop } from '@/domain/stops/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 export type DispatchRow = { key: string } & (
   | { kind: 'heading'; title: string; size?: 'small' }
@@ -54,7 +54,7 @@ function buildSelectableRows(
 ): DispatchRow[] {
   const overdueGroup = {
     key: 'overdue',
-    title: translator.t('route.overdue'),
+    title: t('route.overdue'),
     stops: stops.filter((stop) => stop.date < day.date),
   };
   return [
@@ -69,9 +69,7 @@ function groupStopsByTown(
 ): StopGroup[] {
   return groupByTown(
     stops,
-    (stop) =>
-      day.bookings[stop.booking_id]?.town ??
-      translator.t('route.missingBooking')
+    (stop) => day.bookings[stop.booking_id]?.town ?? t('route.missingBooking')
   ).map(({ town, items }) => ({
     key: `town/${town}`,
     title: town,
@@ -88,7 +86,7 @@ export function buildOpenRows(day: DispatchDay): DispatchRow[] {
 
 export function buildLateRows(day: DispatchDay): DispatchRow[] {
   const groups = [
-    { driverId: null, title: translator.t('dispatch.noDriver') },
+    { driverId: null, title: t('dispatch.noDriver') },
     ...day.workloads.map(({ driver }) => ({
       driverId: driver.id,
       title: driver.full_name,
@@ -124,8 +122,8 @@ export function buildOverviewRows(day: DispatchDay): DispatchRow[] {
   }));
   return [
     ...buildOpenRows(day),
-    ...addHeading(translator.t('dispatch.overdueOnRoutes'), overdueRows),
-    ...addHeading(translator.t('dispatch.drivers'), driverRows),
+    ...addHeading(t('dispatch.overdueOnRoutes'), overdueRows),
+    ...addHeading(t('dispatch.drivers'), driverRows),
   ];
 }
 
@@ -135,10 +133,10 @@ export function buildWorkloadRows(
 ): DispatchRow[] {
   return [
     ...buildSelectableRows(unfinishedStops, day, (stops) => [
-      { key: 'unfinished', title: translator.t('dispatch.route.toDo'), stops },
+      { key: 'unfinished', title: t('dispatch.route.toDo'), stops },
     ]),
     ...addHeading(
-      translator.t('route.doneStops', { count: doneStops.length }),
+      t('route.doneStops', { count: doneStops.length }),
       doneStops.map((stop) => ({ kind: 'link', key: stop.id, stop })),
       'small'
     ),

@@ -4,13 +4,10 @@ import type {
 } from '@/domain/dispatch/buildDispatchDay';
 import { findCurrentStop } from '@/domain/dispatch/findCurrentStop';
 import type { Stop } from '@/domain/stops/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 export function formatStopAddress(stop: Stop, day: DispatchDay): string {
-  return (
-    day.bookings[stop.booking_id]?.address ??
-    translator.t('route.missingBooking')
-  );
+  return day.bookings[stop.booking_id]?.address ?? t('route.missingBooking');
 }
 
 /** Returns "At 214 Sandpiper Lane", "Next: 8 Cove Road" or why there is no next stop. */
@@ -22,17 +19,14 @@ export function formatDriverActivity(
   if (stop) {
     const isAtStop =
       day.isToday && stop.date === day.date && stop.status === 'arrived';
-    return translator.t(
-      isAtStop ? 'dispatch.driver.at' : 'dispatch.driver.next',
-      {
-        address: formatStopAddress(stop, day),
-      }
-    );
+    return t(isAtStop ? 'dispatch.driver.at' : 'dispatch.driver.next', {
+      address: formatStopAddress(stop, day),
+    });
   }
   if (workload.unfinishedStops.length > 0) {
-    return translator.t('dispatch.driver.blocked');
+    return t('dispatch.driver.blocked');
   }
-  return translator.t(
+  return t(
     workload.stopCount > 0
       ? 'dispatch.driver.allDone'
       : 'dispatch.driver.noStops'
@@ -45,13 +39,13 @@ export function formatClockStatus(
   day: DispatchDay
 ): string | undefined {
   if (!day.isToday) return undefined;
-  return translator.t(
+  return t(
     openShift ? 'dispatch.driver.clockedIn' : 'dispatch.driver.clockedOut'
   );
 }
 
 export function formatSkippedStops(skippedCount: number): string | undefined {
   return skippedCount > 0
-    ? translator.t('dispatch.skipped', { count: skippedCount })
+    ? t('dispatch.skipped', { count: skippedCount })
     : undefined;
 }

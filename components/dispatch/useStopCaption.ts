@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Stop } from '@/domain/stops/types';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 /** Returns "Cart 12 · 1–3 PM", or "Cart 12 · Yesterday" for a stop not on `shownDate`. */
 export function useStopCaption(stop: Stop, shownDate: CalendarDate): string {
-  const { t } = useTranslation();
   const cart = useData((data) => data.carts[stop.cart_id]);
   const today = useData((data) => data.today);
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { findPrecedingDropoff } from '@/domain/stops/findPrecedingDropoff';
 import type { Stop } from '@/domain/stops/types';
 import { useRentalEvidence } from '@/hooks/useRentalEvidence';
+import { t } from '@/translation';
 
 import { InspectionCard } from './InspectionCard';
 
@@ -19,7 +19,6 @@ interface DropoffVideoLinkProps {
 export function DropoffVideoLink({
   pickup,
 }: DropoffVideoLinkProps): ReactElement | null {
-  const { t } = useTranslation();
   const { stops, inspections, status } = useRentalEvidence(pickup.booking_id);
   const dropoff = findPrecedingDropoff(stops, pickup);
   // A Check In that arrived after the office closed its stop is not linked from it.

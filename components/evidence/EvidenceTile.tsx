@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { StyleSheet } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import type { StopType } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import { type PosterState, VideoPoster } from './VideoPoster';
 
@@ -26,8 +25,6 @@ export function EvidenceTile({
   children,
   ...posterProps
 }: EvidenceTileProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Touchable
       disabled={!onPress}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
@@ -12,6 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { hasProblemReport } from '@/domain/inspections/problemReports';
 import type { Inspection } from '@/domain/inspections/types';
+import { t } from '@/translation';
 
 import { ProblemBadge } from './ProblemBadge';
 import { useEventFormatters } from './useEventFormatters';
@@ -28,7 +28,6 @@ export function InspectionCard({
   inspection,
   title,
 }: InspectionCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const subject = useInspectionSubject(inspection);
   const { formatInstant, formatUser } = useEventFormatters();

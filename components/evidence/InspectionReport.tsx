@@ -9,7 +9,6 @@ import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import IconUser from '@tabler/icons-react-native/IconUser';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useTranslation } from 'react-i18next';
 
 import { formatProblems } from '@/components/inspections/formatProblems';
 import { Badge } from '@/components/ui/Badge';
@@ -23,6 +22,7 @@ import { formatVideoDuration } from '@/domain/inspections/formatVideo';
 import { hasProblemReport } from '@/domain/inspections/problemReports';
 import type { Inspection } from '@/domain/inspections/types';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
+import { t } from '@/translation';
 
 import { InspectionVideo } from './InspectionVideo';
 import { useEventFormatters } from './useEventFormatters';
@@ -35,7 +35,6 @@ interface InspectionReportProps {
 export function InspectionReport({
   inspection,
 }: InspectionReportProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const subject = useInspectionSubject(inspection);
   const { formatInstant, formatUser } = useEventFormatters();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
@@ -15,6 +14,7 @@ import {
 import type { Inspection } from '@/domain/inspections/types';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { EvidenceTile } from './EvidenceTile';
 import { ProblemBadge } from './ProblemBadge';
@@ -30,7 +30,6 @@ export function InspectionTile({
   stop,
   inspection,
 }: InspectionTileProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstant } = useEventFormatters();
   const videoState = useVideoState(inspection);

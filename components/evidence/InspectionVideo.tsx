@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { VideoPreview } from '@/components/inspections/VideoPreview';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { Banner } from '@/components/ui/Banner';
 import { useSession } from '@/contexts/sessionContext';
 import type { DocumentResult } from '@/hooks/useMergedDocument';
+import { t } from '@/translation';
 
 import { PlayerNotice } from './PlayerNotice';
 import { UploadedVideoPlayer } from './UploadedVideoPlayer';
@@ -20,7 +20,6 @@ interface InspectionVideoProps {
 export function InspectionVideo({
   result: { document: video, ...loadState },
 }: InspectionVideoProps): ReactElement {
-  const { t } = useTranslation();
   const { userId } = useSession();
 
   if (video?.state === 'uploaded') {

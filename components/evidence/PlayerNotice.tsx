@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import type { IconSource } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { type Tone, spacing } from '@/constants/theme';
+import { t } from '@/translation';
 
 interface PlayerNoticeProps {
   icon: IconSource;
@@ -29,8 +29,6 @@ export function PlayerNotice({
   message,
   onRetry,
 }: PlayerNoticeProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Card
       variant="filled"

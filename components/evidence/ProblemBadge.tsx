@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import { useTranslation } from 'react-i18next';
 
 import { formatProblems } from '@/components/inspections/formatProblems';
 import { Badge } from '@/components/ui/Badge';
 import type { Inspection } from '@/domain/inspections/types';
+import { t } from '@/translation';
 
 interface ProblemBadgeProps {
   inspection: Inspection;
@@ -15,7 +15,6 @@ interface ProblemBadgeProps {
 export function ProblemBadge({
   inspection,
 }: ProblemBadgeProps): ReactElement | null {
-  const { t } = useTranslation();
   const label =
     formatProblems(inspection) ||
     (inspection.note.trim() && t('evidence.noteOnly'));

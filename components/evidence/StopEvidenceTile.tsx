@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { StopStatusBadge } from '@/components/route/StopStatusBadge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
@@ -11,6 +10,7 @@ import type { Stop, StopType } from '@/domain/stops/types';
 import { formatWindow } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import type { LoadStatus } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 import { EvidenceTile } from './EvidenceTile';
@@ -31,7 +31,6 @@ export function StopEvidenceTile({
   inspections,
   status,
 }: StopEvidenceTileProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const { formatUser } = useEventFormatters();

@@ -5,12 +5,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
-import { useTranslation } from 'react-i18next';
 
 import { radii } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { useTheme } from '@/contexts/themeContext';
 import type { VideoPlayerHandle } from '@/lib/services/videoPlayer';
+import { t } from '@/translation';
 
 import { PlayerNotice } from './PlayerNotice';
 import { usePlaybackUrl } from './usePlaybackUrl';
@@ -29,7 +29,6 @@ interface UploadedVideoPlayerProps {
 export function UploadedVideoPlayer({
   videoId,
 }: UploadedVideoPlayerProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { VideoPlayer } = useSession().services.views;
   const { state, reloadUrl, reportPlayerError } = usePlaybackUrl(videoId);

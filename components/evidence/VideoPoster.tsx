@@ -7,7 +7,6 @@ import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,6 +15,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing, tones } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import { formatVideoDuration } from '@/domain/inspections/formatVideo';
+import { t } from '@/translation';
 
 import type { EvidenceVideoState } from './useVideoState';
 
@@ -40,7 +40,6 @@ export function VideoPoster({
   state,
   durationS = 0,
 }: VideoPosterProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   if (state === 'loading') {
     return (

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { getCompanyDate } from '@/domain/time/companyTime';
 import { getCalendarYear } from '@/domain/time/formatDateFromToday';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import type { Instant } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 interface EventFormatters {
   /** Returns "Jul 3, 2:14 PM", with the year when it is not the current one. */
@@ -22,7 +21,6 @@ function joinWithNoBreakSpace(text: string): string {
 }
 
 export function useEventFormatters(): EventFormatters {
-  const { t } = useTranslation();
   const { user, users, today, timeZone } = useData((state) => ({
     user: state.user,
     users: state.users,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { BookingCard } from '@/components/bookings/BookingCard';
 import { CartActionsButton } from '@/components/rentals/CartActionsButton';
@@ -22,6 +21,7 @@ import { useDocuments } from '@/hooks/useDocuments';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useMergedDocuments } from '@/hooks/useMergedDocuments';
 import { usePagedDocuments } from '@/hooks/usePagedDocuments';
+import { t } from '@/translation';
 
 import { CartHistoryCard } from './CartHistoryCard';
 import { CartOfficeActions } from './CartOfficeActions';
@@ -35,7 +35,6 @@ interface CartDetailViewProps {
 }
 
 export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasOfficeRole = useHasOfficeRole();
   const holdersResult = useMergedDocuments(

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconListNumbers from '@tabler/icons-react-native/IconListNumbers';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +19,7 @@ import {
 } from '@/domain/fleet/parseCartNumbers';
 import type { Cart } from '@/domain/fleet/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import {
   type CartFormValues,
@@ -35,7 +35,6 @@ interface CartFormProps {
 }
 
 export function CartForm({ cart }: CartFormProps): ReactElement {
-  const { t } = useTranslation();
   const { createId } = useSession().services;
   const [requestId] = useState(createId);
   const addCarts = useCommand('addCarts');

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { ProblemBadge } from '@/components/evidence/ProblemBadge';
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
@@ -15,6 +14,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
+import { t } from '@/translation';
 
 interface CartHistoryCardProps {
   /** A done stop. */
@@ -22,7 +22,6 @@ interface CartHistoryCardProps {
 }
 
 export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstant, formatUser } = useEventFormatters();
   const { document: booking } = useMergedDocument('bookings', stop.booking_id);

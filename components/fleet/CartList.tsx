@@ -1,7 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 
 import type { FlashListRef } from '@shopify/flash-list';
-import { useTranslation } from 'react-i18next';
 
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { groupByHeldCart } from '@/domain/bookings/groupByHeldCart';
 import { findCurrentRental } from '@/domain/fleet/cartRentals';
 import type { Cart } from '@/domain/fleet/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { CartSummaryRow } from './CartSummaryRow';
 import { formatRentalEnd } from './formatRentalEnd';
@@ -29,7 +29,6 @@ export function CartList({
   emptyState,
   ref,
 }: CartListProps): ReactElement {
-  const { t } = useTranslation();
   const { formatDate } = useEventFormatters();
   const bookings = useData((state) => state.bookings);
   const today = useData((state) => state.today);

@@ -7,7 +7,6 @@ import IconArchive from '@tabler/icons-react-native/IconArchive';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconRestore from '@tabler/icons-react-native/IconRestore';
 import IconTool from '@tabler/icons-react-native/IconTool';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { RoundAction } from '@/components/ui/RoundAction';
@@ -15,6 +14,7 @@ import { showToast } from '@/components/ui/showToast';
 import { spacing } from '@/constants/theme';
 import type { Cart } from '@/domain/fleet/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import { MaintenanceSheet } from './MaintenanceSheet';
 
@@ -27,7 +27,6 @@ export function CartOfficeActions({
   cart,
   hasBookings,
 }: CartOfficeActionsProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { execute, isPending } = useCommand('setCartRetired');
   const [overlay, setOverlay] = useState<'maintenance' | 'retire' | null>(null);

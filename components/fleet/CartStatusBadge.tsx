@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '@/components/ui/Badge';
 import { getFleetStatus } from '@/domain/fleet/fleetStatus';
 import type { Cart } from '@/domain/fleet/types';
+import { t } from '@/translation';
 
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
@@ -13,7 +12,6 @@ interface CartStatusBadgeProps {
 }
 
 export function CartStatusBadge({ cart }: CartStatusBadgeProps): ReactElement {
-  const { t } = useTranslation();
   const status = getFleetStatus(cart);
 
   return (

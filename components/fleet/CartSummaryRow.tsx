@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
 import { CartTile } from '@/components/stops/CartTile';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Cart } from '@/domain/fleet/types';
+import { t } from '@/translation';
 
 import { CartStatusBadge } from './CartStatusBadge';
 
@@ -21,7 +20,6 @@ export function CartSummaryRow({
   subtitle,
   onPress,
 }: CartSummaryRowProps): ReactElement {
-  const { t } = useTranslation();
   const { formatInstant } = useEventFormatters();
   const lastSeenText = cart.last_seen_at
     ? t('fleet.lastSeen', { time: formatInstant(cart.last_seen_at) })

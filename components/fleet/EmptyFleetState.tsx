@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 
 import { SetupGuide } from '@/components/setup/SetupGuide';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
+import { t } from '@/translation';
 
 export function EmptyFleetState(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const loadState = useDataLoadState();
   const hasOfficeRole = useHasOfficeRole();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconFilterOff from '@tabler/icons-react-native/IconFilterOff';
 import IconMapOff from '@tabler/icons-react-native/IconMapOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,6 +12,7 @@ import { filterCarts } from '@/domain/fleet/fleetStatus';
 import type { Cart } from '@/domain/fleet/types';
 import { createCartMatcher } from '@/domain/search/createCartMatcher';
 import { useScrollReset } from '@/hooks/useScrollReset';
+import { t } from '@/translation';
 
 import { CartList } from './CartList';
 import { EmptyFleetState } from './EmptyFleetState';
@@ -28,7 +28,6 @@ export function FleetListView({
   onClearSearch,
   ...filterProps
 }: FleetListViewProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasMap = useSession().services.views.FleetMap !== null;
   const { carts, status, onStatusChange } = filterProps;

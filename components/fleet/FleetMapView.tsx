@@ -9,7 +9,6 @@ import {
 
 import { useNavigation } from '@react-navigation/native';
 import IconFocusCentered from '@tabler/icons-react-native/IconFocusCentered';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { FilterChip } from '@/components/ui/FilterChip';
@@ -31,6 +30,7 @@ import type {
   FleetMapProps,
   FleetMarker,
 } from '@/lib/services/fleetMap';
+import { t } from '@/translation';
 
 import { CartCountPin } from './CartCountPin';
 import { CartList } from './CartList';
@@ -55,7 +55,6 @@ export function FleetMapView({
   status,
   onStatusChange,
 }: FleetMapViewProps): ReactElement {
-  const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();

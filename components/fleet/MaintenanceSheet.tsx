@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { ReplaceCartSheet } from '@/components/bookings/ReplaceCartSheet';
 import { formatBookingDates } from '@/components/bookings/formatBooking';
@@ -29,6 +28,7 @@ import { queryCartHolders } from '@/domain/queries/inspectionQueries';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 import { useDocuments } from '@/hooks/useDocuments';
+import { t } from '@/translation';
 
 interface MaintenanceSheetProps {
   cartId: string;
@@ -45,7 +45,6 @@ export function MaintenanceSheet({
   onClose,
   onSaved,
 }: MaintenanceSheetProps): ReactElement | null {
-  const { t } = useTranslation();
   const { companyId } = useSession();
   const cart = useData((state) => state.carts[cartId]);
   const today = useData((state) => state.today);

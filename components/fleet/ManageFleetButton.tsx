@@ -5,14 +5,13 @@ import IconDots from '@tabler/icons-react-native/IconDots';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconTruck from '@tabler/icons-react-native/IconTruck';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { t } from '@/translation';
 
 export function ManageFleetButton(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
 

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Image } from 'expo-image';
 
 import IconExternalLink from '@tabler/icons-react-native/IconExternalLink';
-import { useTranslation } from 'react-i18next';
 
 import mapboxLogo from '@/assets/images/mapbox-logo.png';
 import { useLinks } from '@/components/links/useLinks';
@@ -20,6 +19,7 @@ import {
   spacing,
 } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 /** Mapbox's terms require its logo and these links on a map that shows its tiles. */
 const ATTRIBUTION_LINKS = [
@@ -29,7 +29,6 @@ const ATTRIBUTION_LINKS = [
 ] as const;
 
 export function MapAttribution(): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { openWebPage } = useLinks();
   const [isOpen, setIsOpen] = useState(false);

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconUser from '@tabler/icons-react-native/IconUser';
-import { useTranslation } from 'react-i18next';
 
 import { formatBookingDates } from '@/components/bookings/formatBooking';
 import { useLinks } from '@/components/links/useLinks';
@@ -19,6 +18,7 @@ import { findCurrentRental } from '@/domain/fleet/cartRentals';
 import type { Cart } from '@/domain/fleet/types';
 import type { Coordinates } from '@/domain/geo/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { CartSummaryRow } from './CartSummaryRow';
 import { formatRentalEnd } from './formatRentalEnd';
@@ -35,7 +35,6 @@ export function MapCartCard({
   position: { lat, lng },
   isCompact,
 }: MapCartCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { openDirections } = useLinks();
   const today = useData((state) => state.today);

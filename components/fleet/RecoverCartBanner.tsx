@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useData } from '@/hooks/useData';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
+import { t } from '@/translation';
 
 import { RecoverCartDialog } from './RecoverCartDialog';
 
@@ -19,7 +19,6 @@ export function RecoverCartBanner({
   cartId,
   reason,
 }: RecoverCartBannerProps): ReactElement {
-  const { t } = useTranslation();
   const hasOfficeRole = useHasOfficeRole();
   const number = useData((state) => state.carts[cartId]?.number ?? '');
   const [isConfirming, setIsConfirming] = useState(false);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconHomeCheck from '@tabler/icons-react-native/IconHomeCheck';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/showToast';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 interface RecoverCartDialogProps {
   cartId: string;
@@ -20,7 +20,6 @@ export function RecoverCartDialog({
   onClose,
   onSaved,
 }: RecoverCartDialogProps): ReactElement {
-  const { t } = useTranslation();
   const cart = useData((state) => state.carts[cartId]);
   const { execute, isPending } = useCommand('setCartStatus');
   const number = cart?.number ?? '';

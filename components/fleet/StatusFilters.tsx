@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { type FleetStatus, filterCarts } from '@/domain/fleet/fleetStatus';
 import { CART_STATUSES, type Cart } from '@/domain/fleet/types';
+import { t } from '@/translation';
 
 import { CART_STATUS_STYLES } from './cartStatusStyles';
 
@@ -23,7 +22,6 @@ export function StatusFilters({
   onStatusChange,
   variant,
 }: StatusFilterProps & { variant?: 'floating' }): ReactElement {
-  const { t } = useTranslation();
   const showsRetired =
     status === 'retired' || carts.some((cart) => cart.retired);
   const options: readonly FleetStatus[] = showsRetired

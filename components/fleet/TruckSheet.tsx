@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -15,6 +14,7 @@ import { truckNameSchema } from '@/domain/fleet/fleetSchemas';
 import type { Truck } from '@/domain/fleet/types';
 import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 const formSchema = object({ name: truckNameSchema });
 
@@ -26,7 +26,6 @@ interface TruckSheetProps {
 
 /** Open while it is mounted. */
 export function TruckSheet({ truck, onClose }: TruckSheetProps): ReactElement {
-  const { t } = useTranslation();
   const { createId } = useSession().services;
   const [truckId] = useState(() => truck?.id ?? createId());
   const { execute } = useCommand('saveTruck');

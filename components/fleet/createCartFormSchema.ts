@@ -6,7 +6,7 @@ import {
   MAX_CARTS_PER_REQUEST,
   MAX_CART_NUMBER_LENGTH,
 } from '@/domain/fleet/parseCartNumbers';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 const LIMITS = {
   maxNumberLength: MAX_CART_NUMBER_LENGTH,
@@ -30,16 +30,14 @@ export function createCartFormSchema(
         return (
           result.ok ||
           createError({
-            message: translator.t(`fleet.errors.${result.code}`, LIMITS),
+            message: t(`fleet.errors.${result.code}`, LIMITS),
           })
         );
       }),
     seats: string()
       .defined()
-      .test(
-        'range',
-        translator.t('fleet.errors.seats_invalid', LIMITS),
-        (text) => seatCountSchema.isValidSync(Number(text))
+      .test('range', t('fleet.errors.seats_invalid', LIMITS), (text) =>
+        seatCountSchema.isValidSync(Number(text))
       ),
   });
 }

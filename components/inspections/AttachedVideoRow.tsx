@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Icon } from '@/components/ui/Icon';
@@ -19,6 +18,7 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import type { VideoFile } from '@/domain/videos/types';
 import { useData } from '@/hooks/useData';
 import { useNow } from '@/hooks/useNow';
+import { t } from '@/translation';
 import { formatRelativeInstant } from '@/translation/formatRelativeDate';
 
 import { VideoPreview } from './VideoPreview';
@@ -36,7 +36,6 @@ export function AttachedVideoRow({
   video,
   trailing,
 }: AttachedVideoRowProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);

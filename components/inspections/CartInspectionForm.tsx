@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconMapPin from '@tabler/icons-react-native/IconMapPin';
-import { useTranslation } from 'react-i18next';
 
 import { WaiverBadge } from '@/components/stops/WaiverBadge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
@@ -15,6 +14,7 @@ import type { InspectionSubject } from '@/domain/inspections/drafts';
 import { getStopNotice } from '@/domain/inspections/getStopNotice';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { CartSection } from './CartSection';
 import { InspectionForm } from './InspectionForm';
@@ -32,7 +32,6 @@ export function CartInspectionForm({
   stop,
   booking,
 }: CartInspectionFormProps): ReactElement {
-  const { t } = useTranslation();
   const { userId } = useSession();
   const editor = useDraftEditor(subject);
   const carts = useData((state) => state.carts);

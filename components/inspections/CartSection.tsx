@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
-import { useTranslation } from 'react-i18next';
 
 import { CartTile } from '@/components/stops/CartTile';
 import { Badge } from '@/components/ui/Badge';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Cart } from '@/domain/fleet/types';
+import { t } from '@/translation';
 
 import { InspectedCartSheet } from './InspectedCartSheet';
 import { StepSection } from './StepSection';
@@ -29,7 +29,6 @@ export function CartSection({
   plannedCart,
   guestName,
 }: CartSectionProps): ReactElement {
-  const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   const isPlannedCart = cart.id === plannedCart.id;
 

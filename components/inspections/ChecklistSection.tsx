@@ -9,7 +9,6 @@ import IconPlug from '@tabler/icons-react-native/IconPlug';
 import IconSparkles from '@tabler/icons-react-native/IconSparkles';
 import IconTruckLoading from '@tabler/icons-react-native/IconTruckLoading';
 import IconWheel from '@tabler/icons-react-native/IconWheel';
-import { useTranslation } from 'react-i18next';
 
 import type { IconSource } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/OptionRow';
@@ -18,6 +17,7 @@ import {
   isTruckCheck,
 } from '@/domain/inspections/checklists';
 import type { ChecklistItem } from '@/domain/inspections/types';
+import { t } from '@/translation';
 
 import { StepSection } from './StepSection';
 import type { DraftEditor } from './useDraftEditor';
@@ -41,7 +41,6 @@ interface ChecklistSectionProps {
 export function ChecklistSection({
   editor,
 }: ChecklistSectionProps): ReactElement {
-  const { t } = useTranslation();
   const { kind, checklist } = editor.draft;
   const hints: Partial<Record<ChecklistItem, string>> =
     kind === 'checkout'

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import { useSession } from '@/contexts/sessionContext';
 import type { InspectionDraft } from '@/domain/inspections/drafts';
+import { t } from '@/translation';
 
 interface DiscardDraftButtonProps {
   draft: InspectionDraft;
@@ -18,7 +18,6 @@ export function DiscardDraftButton({
   draft,
   onDiscarded,
 }: DiscardDraftButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { drafts } = useSession();
   const [isConfirming, setIsConfirming] = useState(false);
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -14,6 +13,7 @@ import { compareCartNumbers } from '@/domain/fleet/compareCartNumbers';
 import type { Cart } from '@/domain/fleet/types';
 import { createCartMatcher } from '@/domain/search/createCartMatcher';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import type { DraftEditor } from './useDraftEditor';
 
@@ -29,7 +29,6 @@ export function InspectedCartSheet({
   plannedCart,
   onClose,
 }: InspectedCartSheetProps): ReactElement {
-  const { t } = useTranslation();
   const carts = useData((state) => state.carts);
   const [searchText, setSearchText] = useState('');
   const [unconfirmedCart, setUnconfirmedCart] = useState<Cart | null>(null);

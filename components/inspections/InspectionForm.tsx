@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
@@ -14,6 +13,7 @@ import { StackScreen } from '@/components/ui/StackScreen';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { DRAFT_STEPS } from '@/domain/inspections/getDraftProgress';
+import { t } from '@/translation';
 
 import { ChecklistSection } from './ChecklistSection';
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -37,7 +37,6 @@ export function InspectionForm({
   summary,
   children,
 }: InspectionFormProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const capture = useVideoCapture();
   const hasWriteFailed = useStore(

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -18,6 +17,7 @@ import {
   isNoteTooLong,
 } from '@/domain/inspections/problemReports';
 import { CART_PROBLEMS, type CartProblem } from '@/domain/inspections/types';
+import { t } from '@/translation';
 
 import { formatProblems } from './formatProblems';
 import type { DraftEditor } from './useDraftEditor';
@@ -32,7 +32,6 @@ export function ProblemReportSheet({
   editor: { draft, changeDraft },
   onClose,
 }: ProblemReportSheetProps): ReactElement {
-  const { t } = useTranslation();
   const isTruck = isTruckCheck(draft.kind);
   const failedItemsText = isTruck ? formatProblems(draft) : '';
 

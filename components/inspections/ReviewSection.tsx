@@ -2,7 +2,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconFlag from '@tabler/icons-react-native/IconFlag';
-import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
@@ -10,6 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { isTruckCheck } from '@/domain/inspections/checklists';
 import { hasProblemReport } from '@/domain/inspections/problemReports';
+import { t } from '@/translation';
 
 import { ProblemReportSheet } from './ProblemReportSheet';
 import { StepSection } from './StepSection';
@@ -25,7 +25,6 @@ export function ReviewSection({
   editor,
   summary,
 }: ReviewSectionProps): ReactElement {
-  const { t } = useTranslation();
   const [isReporting, setIsReporting] = useState(false);
   const { draft } = editor;
   const note = draft.note.trim();

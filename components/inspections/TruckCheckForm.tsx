@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { Truck } from '@/domain/fleet/types';
 import { findLastUsedTruck } from '@/domain/inspections/findLastUsedTruck';
 import type { TruckInspectionKind } from '@/domain/inspections/types';
 import { useData } from '@/hooks/useData';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 import { InspectionForm } from './InspectionForm';
 import { TruckSection } from './TruckSection';
@@ -27,7 +26,6 @@ export function TruckCheckForm({
   trucks,
   onChangeKind,
 }: TruckCheckFormProps): ReactElement {
-  const { t } = useTranslation();
   const { drafts } = useInspectionDrafts();
   const inspections = useData((state) => state.inspections);
   const lastUsedTruck = findLastUsedTruck(trucks, Object.values(inspections));

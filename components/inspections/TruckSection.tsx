@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconTruck from '@tabler/icons-react-native/IconTruck';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { sizes } from '@/constants/theme';
 import type { Truck } from '@/domain/fleet/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { StepSection } from './StepSection';
 import type { DraftEditor } from './useDraftEditor';
@@ -26,7 +26,6 @@ export function TruckSection({
   trucks,
   lastUsedTruckId,
 }: TruckSectionProps): ReactElement {
-  const { t } = useTranslation();
   const [isPicking, setIsPicking] = useState(false);
   // A draft keeps its truck when the office retires it, so `trucks` can lack it.
   const selectedTruck = useData(

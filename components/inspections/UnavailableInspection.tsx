@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconSource } from '@/components/ui/Icon';
 import type { LoadState } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 interface UnavailableInspectionProps {
   loadState: LoadState;
@@ -20,7 +20,6 @@ export function UnavailableInspection({
   loadState,
   ...emptyStateProps
 }: UnavailableInspectionProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (

@@ -3,13 +3,13 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { radii } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
 import { useTheme } from '@/contexts/themeContext';
 import { logError } from '@/lib/utils/logError';
+import { t } from '@/translation';
 
 interface VideoPreviewProps {
   localUri: string;
@@ -17,7 +17,6 @@ interface VideoPreviewProps {
 
 /** Plays a video that is stored on this phone. */
 export function VideoPreview({ localUri }: VideoPreviewProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { videoFiles, views } = useSession().services;
   // Undefined while resolving, and null when the file is missing or unplayable.

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import type { VideoSource } from '@/domain/videos/types';
 import { getCaptureChanges } from '@/lib/inspections/getCaptureChanges';
+import { t } from '@/translation';
 
 import { AttachedVideoRow } from './AttachedVideoRow';
 import { StepSection } from './StepSection';
@@ -25,7 +25,6 @@ export function VideoSection({
   editor,
   capture,
 }: VideoSectionProps): ReactElement {
-  const { t } = useTranslation();
   const [isRetaking, setIsRetaking] = useState(false);
   const { id, video, video_failure } = editor.draft;
 

@@ -4,7 +4,6 @@ import IconCameraOff from '@tabler/icons-react-native/IconCameraOff';
 import IconPhoto from '@tabler/icons-react-native/IconPhoto';
 import IconPhotoOff from '@tabler/icons-react-native/IconPhotoOff';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { VideoSource } from '@/domain/videos/types';
 import { VIDEO_SOURCES } from '@/lib/services/videoCapture';
+import { t } from '@/translation';
 
 interface VideoSourceButtonsProps {
   deniedSources: VideoSource[];
@@ -25,7 +25,6 @@ export function VideoSourceButtons({
   activeSource,
   onSelect,
 }: VideoSourceButtonsProps): ReactElement {
-  const { t } = useTranslation();
   const { openPhoneSettings } = useLinks();
   const allowedSources = VIDEO_SOURCES.filter(
     (source) => !deniedSources.includes(source)

@@ -4,17 +4,17 @@ import {
 } from '@/domain/inspections/checklists';
 import type { InspectionDraft } from '@/domain/inspections/drafts';
 import type { DraftProgress } from '@/domain/inspections/getDraftProgress';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 function describeUncheckedItems(draft: InspectionDraft): string {
   const labels = getUncheckedItems(draft).map((item) =>
-    translator.t(`inspections.items.${item}`)
+    t(`inspections.items.${item}`)
   );
   const values = { item: labels[0] ?? '', itemCount: labels.length };
   const key =
     `inspections.missing.${labels.length === 1 ? 'item' : 'items'}` as const;
-  if (isTruckCheck(draft.kind)) return translator.t(`${key}OrNote`, values);
-  return translator.t(draft.video ? key : `${key}AndVideo`, values);
+  if (isTruckCheck(draft.kind)) return t(`${key}OrNote`, values);
+  return t(draft.video ? key : `${key}AndVideo`, values);
 }
 
 /** Returns why Submit is disabled, or null when it is enabled. */
@@ -23,13 +23,11 @@ export function describeMissingInput(
   progress: DraftProgress
 ): string | null {
   if (!progress.subject) {
-    return translator.t(
+    return t(
       `inspections.missing.${isTruckCheck(draft.kind) ? 'truck' : 'cart'}`
     );
   }
   if (!progress.checklist) return describeUncheckedItems(draft);
-  if (!progress.video) return translator.t('inspections.missing.video');
-  return progress.review
-    ? null
-    : translator.t('inspections.missing.shorterNote');
+  if (!progress.video) return t('inspections.missing.video');
+  return progress.review ? null : t('inspections.missing.shorterNote');
 }

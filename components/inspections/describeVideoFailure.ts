@@ -3,7 +3,7 @@ import {
   formatVideoSize,
 } from '@/domain/inspections/formatVideo';
 import type { VideoFailure } from '@/domain/inspections/videoFailures';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 export function describeVideoFailure(failure: VideoFailure): {
   title: string;
@@ -14,8 +14,8 @@ export function describeVideoFailure(failure: VideoFailure): {
       ? (`inspections.video.${failure.code}.${failure.source}` as const)
       : (`inspections.video.${failure.code}` as const);
   return {
-    title: translator.t(`${key}.title`),
-    message: translator.t(`${key}.message`, {
+    title: t(`${key}.title`),
+    message: t(`${key}.message`, {
       duration:
         'duration_s' in failure ? formatVideoDuration(failure.duration_s) : '',
       size: 'bytes' in failure ? formatVideoSize(failure.bytes) : '',

@@ -3,7 +3,7 @@ import {
   isTruckCheck,
 } from '@/domain/inspections/checklists';
 import type { Inspection } from '@/domain/inspections/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Returns a cart's reported problems or a truck's failed items: "Lights, Ramp". */
 export function formatProblems(
@@ -11,10 +11,10 @@ export function formatProblems(
 ): string {
   const labels = isTruckCheck(inspection.kind)
     ? getUncheckedItems(inspection).map((item) =>
-        translator.t(`inspections.items.${item}`)
+        t(`inspections.items.${item}`)
       )
     : inspection.problems.map((problem) =>
-        translator.t(`inspections.problems.${problem}`)
+        t(`inspections.problems.${problem}`)
       );
   return labels.join(', ');
 }

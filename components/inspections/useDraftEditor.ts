@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { reportStorageError } from '@/components/ui/reportStorageError';
@@ -20,6 +19,7 @@ import {
   getDraftProgress,
 } from '@/domain/inspections/getDraftProgress';
 import { logError } from '@/lib/utils/logError';
+import { t } from '@/translation';
 
 export interface DraftEditor {
   draft: InspectionDraft;
@@ -38,7 +38,6 @@ export interface DraftEditor {
 
 /** Edits the draft of `subject`. Key the calling component by stop or kind. */
 export function useDraftEditor(subject: InspectionSubject): DraftEditor {
-  const { t } = useTranslation();
   const { drafts, services, tracker } = useSession();
   const [blankDraftId] = useState(() => services.createId());
   const [submittedDraft, setSubmittedDraft] = useState<InspectionDraft | null>(

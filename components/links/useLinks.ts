@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Coordinates } from '@/domain/geo/types';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
+import { t } from '@/translation';
 
 export interface LinkActions {
   openDirections: (destination: string | Coordinates) => void;
@@ -15,7 +14,6 @@ export interface LinkActions {
 
 /** Opens other apps, and shows a toast when a link does not open. */
 export function useLinks(): LinkActions {
-  const { t } = useTranslation();
   const { links } = useSession().services;
 
   async function reportFailure(

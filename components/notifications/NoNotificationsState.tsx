@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import IconBellOff from '@tabler/icons-react-native/IconBellOff';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useData } from '@/hooks/useData';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
+import { t } from '@/translation';
 
 import { useNotificationActions } from './useNotificationActions';
 
 export function NoNotificationsState(): ReactElement {
-  const { t } = useTranslation();
   const isEnabled = useData((state) => state.user.notifications_enabled);
   const audience = useHasOfficeRole() ? 'office' : 'driver';
   const { setEnabled } = useNotificationActions();

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 
 import { showToast } from '@/components/ui/showToast';
@@ -11,13 +10,13 @@ import type { StopPush } from '@/domain/notifications/stopPush';
 import type { StopNotification } from '@/domain/notifications/types';
 import { useData } from '@/hooks/useData';
 import { watchNotifications } from '@/lib/notifications/watchNotifications';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 import { useNotificationActions } from './useNotificationActions';
 
 /** Shows a toast for each new notification, and opens the stop of a tapped push. */
 export function NotificationListener(): null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
   const today = useData((state) => state.today);
@@ -25,7 +24,6 @@ export function NotificationListener(): null {
 
   function showNotificationToast(notification: StopNotification): void {
     const { title, body } = describeNotification(
-      t,
       notification,
       formatRelativeDate(notification.date, today)
     );

@@ -7,7 +7,6 @@ import IconClockEdit from '@tabler/icons-react-native/IconClockEdit';
 import IconMapPinPlus from '@tabler/icons-react-native/IconMapPinPlus';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
 import IconRouteOff from '@tabler/icons-react-native/IconRouteOff';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
@@ -25,6 +24,7 @@ import { getCompanyDate } from '@/domain/time/companyTime';
 import { formatDateFromToday } from '@/domain/time/formatDateFromToday';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeDate } from '@/translation/formatRelativeDate';
 
 const UNREAD_DOT_SIZE = 10;
@@ -47,7 +47,6 @@ export function NotificationRow({
   notification,
   onPress,
 }: NotificationRowProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);
@@ -57,7 +56,7 @@ export function NotificationRow({
     getCompanyDate(notification.sent_at, timeZone) === today
       ? formatRelativeDate(notification.date, today)
       : formatDateFromToday(notification.date, today);
-  const { title, body } = describeNotification(t, notification, dateText);
+  const { title, body } = describeNotification(notification, dateText);
   const timeText = formatInstantTime(notification.sent_at, timeZone);
   const { icon, tone } = KIND_STYLES[notification.kind];
   const isUnread = notification.read_at === null;

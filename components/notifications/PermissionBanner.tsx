@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import IconBellOff from '@tabler/icons-react-native/IconBellOff';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useLinks } from '@/components/links/useLinks';
 import { Banner } from '@/components/ui/Banner';
 import { useSession } from '@/contexts/sessionContext';
+import { t } from '@/translation';
 
 /** Renders nothing unless the phone blocks the notifications that the user turned on. */
 export function PermissionBanner(): ReactElement | null {
-  const { t } = useTranslation();
   const { openPhoneSettings } = useLinks();
   const { isRefused } = useStore(useSession().push.permission);
   if (!isRefused) return null;

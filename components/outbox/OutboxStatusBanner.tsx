@@ -4,12 +4,12 @@ import { useNavigation } from '@react-navigation/native';
 import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconCloudUpload from '@tabler/icons-react-native/IconCloudUpload';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
+import { t } from '@/translation';
 
 /** A normal send ends sooner, so it never moves the content under the banner. */
 export const SLOW_SEND_DELAY_MS = 5000;
@@ -29,7 +29,6 @@ function useIsSendSlow(isSending: boolean): boolean {
 
 /** Reports refused records, a missing connection and slow sends. */
 export function OutboxStatusBanner(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isConnected = useIsConnected();
   const { pendingCount, refusedCount } = useUnsentCounts();

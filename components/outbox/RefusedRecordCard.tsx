@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconTrash from '@tabler/icons-react-native/IconTrash';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,7 @@ import { useSession } from '@/contexts/sessionContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { discardRefusedGroup } from '@/lib/sync/discardRefusedGroup';
 import type { UnsentGroup } from '@/lib/sync/groupUnsentEntries';
+import { t } from '@/translation';
 
 import { UnsentRecordRow } from './UnsentRecordRow';
 import { useUnsentTitle } from './useUnsentTitle';
@@ -25,7 +25,6 @@ interface RefusedRecordCardProps {
 export function RefusedRecordCard({
   group,
 }: RefusedRecordCardProps): ReactElement {
-  const { t } = useTranslation();
   const session = useSession();
   const isConnected = useIsConnected();
   const title = useUnsentTitle(group);

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useData } from '@/hooks/useData';
 import type { DataState } from '@/lib/stores/createDataStore';
 import type { UnsentGroup } from '@/lib/sync/groupUnsentEntries';
 import type { OutboxRecord } from '@/lib/sync/outboxTypes';
+import { t } from '@/translation';
 
 function getCartId(
   record: OutboxRecord,
@@ -23,7 +22,6 @@ function getCartId(
 
 /** Returns a title such as "Cart 42 · Check In". */
 export function useUnsentTitle({ kind, firstEntry }: UnsentGroup): string {
-  const { t } = useTranslation();
   const number = useData((data) => {
     const cartId = getCartId(firstEntry.record, data);
     return cartId && data.carts[cartId]?.number;

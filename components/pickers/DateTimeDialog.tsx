@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { useSession } from '@/contexts/sessionContext';
 import { useTheme } from '@/contexts/themeContext';
 import type { DateTimePickerProps } from '@/lib/services/dateTimePicker';
+import { t } from '@/translation';
 
 interface DateTimeDialogProps extends Omit<
   DateTimePickerProps,
@@ -20,7 +19,6 @@ export function DateTimeDialog({
   title,
   ...pickerProps
 }: DateTimeDialogProps): ReactElement {
-  const { t } = useTranslation();
   const { scheme } = useTheme();
   const { DateTimePicker } = useSession().services.views;
 

@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { FieldMessage } from '@/components/ui/FieldMessage';
@@ -13,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { formatWindow } from '@/domain/time/formatTimes';
 import { type TimeWindow, createWindowFrom } from '@/domain/time/timeWindows';
 import type { TimeOfDay } from '@/domain/time/types';
+import { t } from '@/translation';
 
 import { FieldRow } from './FieldRow';
 import { TimeField } from './TimeField';
@@ -40,7 +39,6 @@ export function WindowSheet({
   onConfirm,
   onClose,
 }: WindowSheetProps): ReactElement {
-  const { t } = useTranslation();
   const [draft, setDraft] = useState(value);
   const isValid = draft.start < draft.end;
 

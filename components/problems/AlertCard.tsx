@@ -12,7 +12,6 @@ import IconMapPinExclamation from '@tabler/icons-react-native/IconMapPinExclamat
 import IconTool from '@tabler/icons-react-native/IconTool';
 import IconTruck from '@tabler/icons-react-native/IconTruck';
 import IconUser from '@tabler/icons-react-native/IconUser';
-import { useTranslation } from 'react-i18next';
 
 import { formatDateAndWindow } from '@/components/bookings/formatBooking';
 import { AppText } from '@/components/ui/AppText';
@@ -28,6 +27,7 @@ import { type AlertFix, listAlertFixes } from '@/domain/alerts/listAlertFixes';
 import type { Alert, AlertDetails } from '@/domain/alerts/types';
 import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeInstant } from '@/translation/formatRelativeDate';
 
 import { AlertProgressBadge } from './AlertProgressBadge';
@@ -56,7 +56,6 @@ export function AlertCard({
   pendingFixKind,
   onFix,
 }: AlertCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { today, timeZone, ...documents } = useData((data) => ({
     today: data.today,

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { BadgeRow } from '@/components/ui/BadgeRow';
 import type { AlertSubjects } from '@/domain/alerts/listAlertFixes';
 import type { AlertDetails } from '@/domain/alerts/types';
+import { t } from '@/translation';
 
 interface AlertProgressBadgeProps {
   details: AlertDetails;
@@ -42,7 +42,6 @@ function getProgress({
 export function AlertProgressBadge(
   props: AlertProgressBadgeProps
 ): ReactElement | null {
-  const { t } = useTranslation();
   const progress = getProgress(props);
   if (!progress) return null;
 

@@ -1,6 +1,6 @@
 import type { Alert } from '@/domain/alerts/types';
 import type { DocumentMaps } from '@/domain/database/collections';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 type AlertDocuments = Pick<
   DocumentMaps,
@@ -16,7 +16,6 @@ export function describeAlert(
   { details, user_id: userId }: Alert,
   { bookings, carts, trucks, users }: AlertDocuments
 ): AlertText {
-  const { t } = translator;
   const driver = users[userId]?.full_name ?? t('problems.unknown.driver');
 
   if (details.kind === 'shift_flagged') {

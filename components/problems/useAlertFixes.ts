@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { showToast } from '@/components/ui/showToast';
@@ -9,6 +8,7 @@ import { useSession } from '@/contexts/sessionContext';
 import { type AlertFix, isFinalFix } from '@/domain/alerts/listAlertFixes';
 import type { Alert } from '@/domain/alerts/types';
 import { sendCommand } from '@/lib/session/sendCommand';
+import { t } from '@/translation';
 
 import type { AlertFixSheetProps } from './AlertFixSheet';
 
@@ -25,7 +25,6 @@ interface AlertFixes {
 }
 
 export function useAlertFixes(): AlertFixes {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { services } = useSession();
   const { openCall } = useLinks();

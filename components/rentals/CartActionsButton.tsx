@@ -4,7 +4,6 @@ import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
 import IconDots from '@tabler/icons-react-native/IconDots';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { ReplaceCartSheet } from '@/components/bookings/ReplaceCartSheet';
 import { RescheduleStopSheet } from '@/components/bookings/RescheduleStopSheet';
@@ -19,6 +18,7 @@ import { compareStopsByWindow } from '@/domain/stops/routeOrder';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { CloseStopSheet } from './CloseStopSheet';
 
@@ -40,7 +40,6 @@ export function CartActionsButton({
   cart,
   stops,
 }: CartActionsButtonProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const unfinishedStops = stops

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { StopEvidenceTile } from '@/components/evidence/StopEvidenceTile';
 import { CartTile } from '@/components/stops/CartTile';
@@ -15,6 +14,7 @@ import type { CartEvidence } from '@/domain/rentals/listCartEvidence';
 import { useData } from '@/hooks/useData';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import type { RentalEvidence } from '@/hooks/useRentalEvidence';
+import { t } from '@/translation';
 
 import { CartActionsButton } from './CartActionsButton';
 
@@ -30,7 +30,6 @@ export function CartEvidenceCard({
   cartEvidence,
   rentalEvidence: { stops, inspections, status },
 }: CartEvidenceCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasOfficeRole = useHasOfficeRole();
   const { cartId } = cartEvidence;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import {
@@ -21,6 +20,7 @@ import type { Stop } from '@/domain/stops/types';
 import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 const formSchema = object({ reason: closeReasonSchema });
 
@@ -36,7 +36,6 @@ export function CloseStopSheet({
   onClose,
   onSaved,
 }: CloseStopSheetProps): ReactElement {
-  const { t } = useTranslation();
   const carts = useData((state) => state.carts);
   const today = useData((state) => state.today);
   const { execute } = useCommand('closeStop');

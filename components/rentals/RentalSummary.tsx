@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconNotes from '@tabler/icons-react-native/IconNotes';
-import { useTranslation } from 'react-i18next';
 
 import { BookingStatusBadge } from '@/components/bookings/BookingStatusBadge';
 import { formatBookingDates } from '@/components/bookings/formatBooking';
@@ -21,13 +20,13 @@ import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import type { Booking } from '@/domain/bookings/types';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 interface RentalSummaryProps {
   booking: Booking;
 }
 
 export function RentalSummary({ booking }: RentalSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
 
   return (

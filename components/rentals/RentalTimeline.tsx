@@ -7,7 +7,6 @@ import IconArrowUpLeft from '@tabler/icons-react-native/IconArrowUpLeft';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconMapPinCheck from '@tabler/icons-react-native/IconMapPinCheck';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { formatCartList } from '@/components/bookings/formatBooking';
 import { useEventFormatters } from '@/components/evidence/useEventFormatters';
@@ -18,6 +17,7 @@ import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import type { TimelineEvent } from '@/domain/rentals/buildTimeline';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 const EVENT_STYLES = {
   booked: { icon: IconCalendar, tone: 'neutral', role: 'office' },
@@ -38,7 +38,6 @@ interface RentalTimelineProps {
 }
 
 export function RentalTimeline({ events }: RentalTimelineProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const carts = useData((state) => state.carts);
   const { formatInstant, formatUser } = useEventFormatters();

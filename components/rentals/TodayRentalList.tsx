@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { BookingCard } from '@/components/bookings/BookingCard';
 import { SetupGuide } from '@/components/setup/SetupGuide';
@@ -20,6 +19,7 @@ import { createRentalMatcher } from '@/domain/search/createRentalMatcher';
 import { useData } from '@/hooks/useData';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useScrollReset } from '@/hooks/useScrollReset';
+import { t } from '@/translation';
 
 import { VisitBadges } from './VisitBadges';
 
@@ -50,7 +50,6 @@ export function TodayRentalList({
   onClearSearch,
   onShowWeek,
 }: TodayRentalListProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const carts = useData((state) => state.carts);
   const loadState = useDataLoadState();

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
-import { useTranslation } from 'react-i18next';
 
 import { formatCartList } from '@/components/bookings/formatBooking';
 import { AppText } from '@/components/ui/AppText';
@@ -25,6 +24,7 @@ import { formatCalendarDate } from '@/domain/time/formatDates';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { VisitTag } from './VisitTag';
 
@@ -41,7 +41,6 @@ export function TownGroup({
   group: { town, items: visits },
   date,
 }: TownGroupProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const carts = useData((state) => state.carts);

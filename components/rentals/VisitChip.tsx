@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
@@ -11,6 +10,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import type { RentalVisit } from '@/domain/rentals/rentalVisits';
 import { formatCalendarDate } from '@/domain/time/formatDates';
+import { t } from '@/translation';
 
 import { VisitTag } from './VisitTag';
 
@@ -21,7 +21,6 @@ interface VisitChipProps {
 export function VisitChip({
   visit: { booking, date, type },
 }: VisitChipProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { Badge } from '@/components/ui/Badge';
 import type { StopType } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 interface VisitTagProps {
   type: StopType;
@@ -12,7 +11,6 @@ interface VisitTagProps {
 
 /** "In" for a Check In and "Out" for a Check Out. */
 export function VisitTag({ type, count }: VisitTagProps): ReactElement {
-  const { t } = useTranslation();
   const tag = t(`rentals.tag.${type}`);
 
   return (

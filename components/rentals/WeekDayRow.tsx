@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -20,6 +18,7 @@ import { formatCalendarDate } from '@/domain/time/formatDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import type { LoadStatus } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 import { TownGroup } from './TownGroup';
 import { VisitChip } from './VisitChip';
@@ -40,7 +39,6 @@ export function WeekDayRow({
   status,
   onLayout,
 }: WeekDayRowProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isToday = useData((state) => state.today === date);
   const dateText = formatCalendarDate(date, 'long');

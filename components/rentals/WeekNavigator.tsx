@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,6 +17,7 @@ import {
 import { formatDateRangeFromToday } from '@/domain/time/formatDateFromToday';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 interface WeekNavigatorProps {
   weekStart: CalendarDate;
@@ -29,7 +29,6 @@ export function WeekNavigator({
   weekStart,
   onChange,
 }: WeekNavigatorProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const weekEnd = addCalendarDays(weekStart, DAYS_PER_WEEK - 1);
   const title = (

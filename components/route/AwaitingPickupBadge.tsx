@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import type { Stop } from '@/domain/stops/types';
 import { useIsAwaitingPickup } from '@/hooks/useIsAwaitingPickup';
+import { t } from '@/translation';
 
 interface AwaitingPickupBadgeProps {
   stop: Stop;
@@ -14,7 +14,6 @@ interface AwaitingPickupBadgeProps {
 export function AwaitingPickupBadge({
   stop,
 }: AwaitingPickupBadgeProps): ReactElement | null {
-  const { t } = useTranslation();
   if (!useIsAwaitingPickup(stop)) return null;
 
   return (

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import IconChevronDown from '@tabler/icons-react-native/IconChevronDown';
 import IconChevronUp from '@tabler/icons-react-native/IconChevronUp';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { t } from '@/translation';
 
 interface DoneStopsToggleProps {
   stopCount: number;
@@ -22,8 +22,6 @@ export function DoneStopsToggle({
   isExpanded,
   onPress,
 }: DoneStopsToggleProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Card
       variant="filled"

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { InspectionDraft } from '@/domain/inspections/drafts';
 import type { NextAction } from '@/domain/stops/getNextAction';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 interface DraftBannersProps {
   nextAction: NextAction | null;
@@ -16,7 +16,6 @@ interface DraftBannersProps {
 export function DraftBanners({
   nextAction,
 }: DraftBannersProps): ReactElement[] {
-  const { t } = useTranslation();
   const { drafts, getDraftTitle, resumeDraft } = useInspectionDrafts();
 
   function isNextAction(draft: InspectionDraft): boolean {

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { RoundAction } from '@/components/ui/RoundAction';
 import { spacing } from '@/constants/theme';
 import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import type { Booking } from '@/domain/bookings/types';
+import { t } from '@/translation';
 
 interface GuestActionsProps {
   booking: Booking;
@@ -23,7 +23,6 @@ export function GuestActions({
   booking,
   textBody,
 }: GuestActionsProps): ReactElement {
-  const { t } = useTranslation();
   const { openDirections, openCall, openText } = useLinks();
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import IconClockStop from '@tabler/icons-react-native/IconClockStop';
-import { useTranslation } from 'react-i18next';
 
 import { ClockOutButton } from '@/components/clock/ClockOutButton';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import type { TruckInspectionKind } from '@/domain/inspections/types';
 import type { NextAction } from '@/domain/stops/getNextAction';
+import { t } from '@/translation';
 
 import { NextActionHeading } from './NextActionHeading';
 import { NextStopCard } from './NextStopCard';
@@ -26,8 +26,6 @@ export function NextActionCard({
   ownership,
   onSkipTruckCheck,
 }: NextActionCardProps): ReactElement {
-  const { t } = useTranslation();
-
   switch (action.kind) {
     case 'stop':
       return (

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import IconNavigation from '@tabler/icons-react-native/IconNavigation';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +13,7 @@ import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import type { Booking } from '@/domain/bookings/types';
 import type { Stop } from '@/domain/stops/types';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { t } from '@/translation';
 
 import { StartInspectionButton } from './StartInspectionButton';
 
@@ -28,7 +28,6 @@ export function NextStopActions({
   booking,
   isPending,
 }: NextStopActionsProps): ReactElement {
-  const { t } = useTranslation();
   const { openDirections } = useLinks();
   const isNarrow = useIsNarrowWindow();
   const startButton = (

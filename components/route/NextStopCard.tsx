@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { CartTile } from '@/components/stops/CartTile';
 import { GateBadge } from '@/components/stops/GateBadge';
@@ -13,6 +12,7 @@ import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { AwaitingPickupBadge } from './AwaitingPickupBadge';
 import { NextActionHeading } from './NextActionHeading';
@@ -26,7 +26,6 @@ export function NextStopCard({
   isPending,
   ...accessibilityProps
 }: SwipeableStopProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const booking = useData((data) => data.bookings[stop.booking_id]);
   const cart = useData((data) => data.carts[stop.cart_id]);

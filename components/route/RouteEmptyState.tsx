@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,6 +8,7 @@ import type { DriverRoute } from '@/domain/stops/buildDriverRoute';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 import type { LoadState } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 import type { RouteSegment } from './buildRouteRows';
 
@@ -26,7 +26,6 @@ export function RouteEmptyState({
   loadState,
   onShowOpenStops,
 }: RouteEmptyStateProps): ReactElement {
-  const { t } = useTranslation();
   const syncedDate = useData((data) => data.syncedDate);
   const openCount = route.openStops.length;
   const hasDoneStops = route.doneStops.length > 0;

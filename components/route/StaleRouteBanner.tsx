@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconHistory from '@tabler/icons-react-native/IconHistory';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 import type { LoadStatus } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 interface StaleRouteBannerProps {
   /** The load status of today's data. */
@@ -16,7 +16,6 @@ interface StaleRouteBannerProps {
 export function StaleRouteBanner({
   status,
 }: StaleRouteBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   const syncedDate = useData((data) => data.syncedDate);
   if (!syncedDate || status === 'ready' || status === 'loading') return null;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { Stop } from '@/domain/stops/types';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 interface StartInspectionButtonProps extends Pick<
   ButtonProps,
@@ -18,7 +18,6 @@ export function StartInspectionButton({
   stop,
   ...buttonProps
 }: StartInspectionButtonProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasDraft = useInspectionDrafts().drafts.some(
     (draft) => draft.stop_id === stop.id

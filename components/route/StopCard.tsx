@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { CartTile } from '@/components/stops/CartTile';
 import { GateBadge } from '@/components/stops/GateBadge';
@@ -22,6 +21,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { spacing } from '@/constants/theme';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { AwaitingPickupBadge } from './AwaitingPickupBadge';
 import { StopStatusBadge } from './StopStatusBadge';
@@ -33,7 +33,6 @@ export function StopCard({
   isPending = false,
   ...accessibilityProps
 }: SwipeableStopProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const booking = useData((data) => data.bookings[stop.booking_id]);
   const cart = useData((data) => data.carts[stop.cart_id]);

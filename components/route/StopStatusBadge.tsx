@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconClockExclamation from '@tabler/icons-react-native/IconClockExclamation';
 import IconMapPinCheck from '@tabler/icons-react-native/IconMapPinCheck';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { isStopLate } from '@/domain/stops/isStopLate';
@@ -14,6 +13,7 @@ import { formatTimeOfDay } from '@/domain/time/formatTimes';
 import type { Instant } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { useNow } from '@/hooks/useNow';
+import { t } from '@/translation';
 
 interface StopStatusBadgeProps {
   stop: Stop;
@@ -23,7 +23,6 @@ interface StopStatusBadgeProps {
 export function StopStatusBadge({
   stop,
 }: StopStatusBadgeProps): ReactElement | null {
-  const { t } = useTranslation();
   const timeZone = useData((data) => data.company.timezone);
   const now = getCompanyDateTime(useNow(), timeZone);
 

@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 
 import {
   type SwipeAccessibilityProps,
@@ -10,6 +9,7 @@ import {
   SwipeRow,
 } from '@/components/ui/SwipeRow';
 import type { Stop, StopStatus } from '@/domain/stops/types';
+import { t } from '@/translation';
 
 import type { StopOwnership } from './useStopOwnership';
 
@@ -30,7 +30,6 @@ export function StopSwipeRow({
   ownership,
   children,
 }: StopSwipeRowProps): ReactElement {
-  const { t } = useTranslation();
   const isPending = ownership.pendingStopIds.includes(stop.id);
   const actions: Partial<Record<StopStatus, SwipeAction>> = {
     open: {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconSunrise from '@tabler/icons-react-native/IconSunrise';
 import IconSunset2 from '@tabler/icons-react-native/IconSunset2';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -11,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import type { TruckInspectionKind } from '@/domain/inspections/types';
 import { useInspectionDrafts } from '@/hooks/useInspectionDrafts';
+import { t } from '@/translation';
 
 import { NextActionHeading } from './NextActionHeading';
 
@@ -23,7 +23,6 @@ export function TruckCheckCard({
   kind,
   onSkip,
 }: TruckCheckCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const hasDraft = useInspectionDrafts().drafts.some(
     (draft) => draft.kind === kind

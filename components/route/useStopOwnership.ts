@@ -4,7 +4,7 @@ import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { type CommandResponse, sendCommand } from '@/lib/session/sendCommand';
 import type { SessionCore } from '@/lib/session/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 type OwnershipCommand = 'claimStop' | 'releaseStop';
 type FailureCode = Extract<
@@ -26,13 +26,13 @@ function showFailure(code: FailureCode): void {
     case 'stop_done':
     case 'stop_reassigned':
       return showToast({
-        title: translator.t(`route.refusal.${code}.title`),
-        message: translator.t(`route.refusal.${code}.message`),
+        title: t(`route.refusal.${code}.title`),
+        message: t(`route.refusal.${code}.message`),
         tone: 'warning',
       });
     default:
       return showToast({
-        title: translator.t(`failures.${code}`),
+        title: t(`failures.${code}`),
         tone: 'danger',
       });
   }
@@ -72,7 +72,7 @@ export function useStopOwnership(): StopOwnership {
     setPendingStopIds((ids) => ids.filter((id) => id !== stopId));
 
     if (response.ok) {
-      showToast({ title: translator.t(`route.success.${name}`) });
+      showToast({ title: t(`route.success.${name}`) });
     } else {
       showFailure(response.code);
     }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
-import { useTranslation } from 'react-i18next';
 
 import { ContactRows } from '@/components/team/ContactRows';
 import { AppText } from '@/components/ui/AppText';
@@ -14,9 +13,9 @@ import { Caption } from '@/components/ui/Caption';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 export function ProfileCard(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useData((state) => state.user);
   const companyName = useData((state) => state.company.name);

@@ -5,7 +5,6 @@ import IconClock from '@tabler/icons-react-native/IconClock';
 import IconDeviceMobile from '@tabler/icons-react-native/IconDeviceMobile';
 import IconLogout from '@tabler/icons-react-native/IconLogout';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -15,6 +14,7 @@ import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useOpenShift } from '@/hooks/useOpenShift';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
+import { t } from '@/translation';
 
 interface SignOutDialogProps {
   onClose: () => void;
@@ -22,7 +22,6 @@ interface SignOutDialogProps {
 
 /** Confirms sign-out. An open shift blocks it, and pending videos must be discarded. */
 export function SignOutDialog({ onClose }: SignOutDialogProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { sessionManager } = useAppRuntime();
   // A promoted driver can have an unsent clock-in or video, but no tab for either.

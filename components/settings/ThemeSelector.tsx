@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { reportStorageError } from '@/components/ui/reportStorageError';
 import {
@@ -9,9 +7,9 @@ import {
   type ThemeChoice,
   useThemeChoice,
 } from '@/contexts/themeChoiceContext';
+import { t } from '@/translation';
 
 export function ThemeSelector(): ReactElement {
-  const { t } = useTranslation();
   const { choice, saveChoice } = useThemeChoice();
 
   function selectTheme(nextChoice: ThemeChoice): void {

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { NextActionHeading } from '@/components/route/NextActionHeading';
 import { Card } from '@/components/ui/Card';
 import { spacing } from '@/constants/theme';
 import { useSetupSteps } from '@/hooks/useSetupSteps';
+import { t } from '@/translation';
 
 import { SetupStepCard } from './SetupStepCard';
 
@@ -18,7 +17,6 @@ interface SetupGuideProps {
 
 /** Leads the owner of a new company to its first booking. */
 export function SetupGuide({ children }: SetupGuideProps): ReactNode {
-  const { t } = useTranslation();
   const steps = useSetupSteps();
   if (!steps) return children;
 

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,6 +12,7 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
 import type { SetupStep } from '@/hooks/useSetupSteps';
+import { t } from '@/translation';
 
 const SCREEN_BY_STEP = {
   carts: 'CartForm',
@@ -32,7 +32,6 @@ export function SetupStepCard({
   stepNumber,
   isNext,
 }: SetupStepCardProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const title = t(`setup.steps.${name}.title`);

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 import { RecoveryScreen } from './RecoveryScreen';
 
@@ -35,10 +35,10 @@ export class CrashBoundary extends Component<
 
     return (
       <RecoveryScreen
-        title={translator.t('shell.crash.title')}
-        message={translator.t('shell.crash.message')}
+        title={t('shell.crash.title')}
+        message={t('shell.crash.message')}
         action={{
-          label: translator.t('shell.crash.action'),
+          label: t('shell.crash.action'),
           onPress: () => this.setState({ hasCrashed: false }),
         }}
       />

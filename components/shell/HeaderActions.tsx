@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconBell from '@tabler/icons-react-native/IconBell';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 export function HeaderActions(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const fullName = useData((state) => state.user.full_name);
   const unreadCount = useData(

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { LoadState } from '@/hooks/useLoadState';
+import { t } from '@/translation';
 
 interface PartialDataBannerProps {
   loadState: LoadState;
@@ -16,7 +16,6 @@ export function PartialDataBanner({
   loadState: { status, retryLoad },
   message,
 }: PartialDataBannerProps): ReactElement | null {
-  const { t } = useTranslation();
   if (status === 'ready' || status === 'loading') return null;
 
   return (

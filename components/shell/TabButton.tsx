@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconSource } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 interface TabButtonProps {
   label: string;
@@ -26,7 +25,6 @@ export function TabButton({
   isSelected,
   onPress,
 }: TabButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected ? 'link' : 'textSecondary';
 

@@ -8,7 +8,6 @@ import IconMapPinQuestion from '@tabler/icons-react-native/IconMapPinQuestion';
 import IconTool from '@tabler/icons-react-native/IconTool';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +26,7 @@ import {
 import { BLOCKED_REASONS, type BlockedReason } from '@/domain/stops/types';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
+import { t } from '@/translation';
 
 const REASON_ICONS: Record<BlockedReason, IconSource> = {
   guest_absent: IconUserOff,
@@ -46,7 +46,6 @@ export function BlockedStopSheet({
   stopId,
   onClose,
 }: BlockedStopSheetProps): ReactElement {
-  const { t } = useTranslation();
   const isConnected = useIsConnected();
   const recordStopEvent = useRecordStopEvent(stopId);
   const { control, handleSubmit, formState } = useForm({

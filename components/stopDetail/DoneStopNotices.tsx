@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import IconArrowsExchange from '@tabler/icons-react-native/IconArrowsExchange';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { InspectionCard } from '@/components/evidence/InspectionCard';
 import { Banner } from '@/components/ui/Banner';
@@ -10,6 +9,7 @@ import { listExtraInspections } from '@/domain/rentals/listCartEvidence';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useRentalEvidence } from '@/hooks/useRentalEvidence';
+import { t } from '@/translation';
 
 interface DoneStopNoticesProps {
   stop: Stop;
@@ -17,7 +17,6 @@ interface DoneStopNoticesProps {
 
 /** Shows how a done stop differs from its plan, and any extra inspection of it. */
 export function DoneStopNotices({ stop }: DoneStopNoticesProps): ReactElement {
-  const { t } = useTranslation();
   const { inspections } = useRentalEvidence(stop.booking_id);
   const extraInspections = listExtraInspections([stop], inspections);
   const inspection = inspections.find(({ id }) => id === stop.inspection_id);

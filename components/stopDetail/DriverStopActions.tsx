@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { StartInspectionButton } from '@/components/route/StartInspectionButton';
 import { useStopOwnership } from '@/components/route/useStopOwnership';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +9,7 @@ import { showToast } from '@/components/ui/showToast';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
+import { t } from '@/translation';
 
 import { BlockedStopSheet } from './BlockedStopSheet';
 import { ReleaseStopButton } from './ReleaseStopButton';
@@ -23,7 +22,6 @@ interface DriverStopActionsProps {
 export function DriverStopActions({
   stop,
 }: DriverStopActionsProps): ReactElement {
-  const { t } = useTranslation();
   const isSynced = useData((data) => stop.id in data.stops);
   const isDue = useData((data) => stop.date <= data.today);
   const { pendingStopIds, takeStop, giveBackStop } = useStopOwnership();

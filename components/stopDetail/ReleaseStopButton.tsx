@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { t } from '@/translation';
 
 interface ReleaseStopButtonProps {
   loading: boolean;
@@ -16,7 +16,6 @@ export function ReleaseStopButton({
   loading,
   onConfirm,
 }: ReleaseStopButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function confirmRelease(): void {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { OfficeStopActions } from '@/components/dispatch/OfficeStopActions';
 import { DropoffVideoLink } from '@/components/evidence/DropoffVideoLink';
@@ -16,6 +15,7 @@ import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useDriverRoute } from '@/hooks/useDriverRoute';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { t } from '@/translation';
 
 import { DriverStopActions } from './DriverStopActions';
 import { StopFactsCard } from './StopFactsCard';
@@ -31,7 +31,6 @@ export function StopDetailView({
   stop,
   booking,
 }: StopDetailViewProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useData((data) => data.user);
   const companyName = useData((data) => data.company.name);

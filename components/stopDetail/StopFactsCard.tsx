@@ -7,7 +7,6 @@ import IconMapPinCheck from '@tabler/icons-react-native/IconMapPinCheck';
 import IconNotes from '@tabler/icons-react-native/IconNotes';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import IconUser from '@tabler/icons-react-native/IconUser';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -16,6 +15,7 @@ import { formatE164 } from '@/domain/phone/phoneNumbers';
 import type { Stop } from '@/domain/stops/types';
 import { formatDateRange } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 import { formatRelativeInstant } from '@/translation/formatRelativeDate';
 
 interface StopFactsCardProps {
@@ -27,7 +27,6 @@ export function StopFactsCard({
   stop,
   booking,
 }: StopFactsCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { cart, driver, today, timeZone } = useData((data) => ({
     cart: data.carts[stop.cart_id],

@@ -5,12 +5,12 @@ import IconBan from '@tabler/icons-react-native/IconBan';
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useIsAwaitingPickup } from '@/hooks/useIsAwaitingPickup';
+import { t } from '@/translation';
 
 import { DoneStopNotices } from './DoneStopNotices';
 
@@ -20,7 +20,6 @@ interface StopNoticesProps {
 
 /** Explains each state of `stop` that changes what the user can do. */
 export function StopNotices({ stop }: StopNoticesProps): ReactElement {
-  const { t } = useTranslation();
   const user = useData((data) => data.user);
   const isSynced = useData((data) => stop.id in data.stops);
   const isAwaitingPickup = useIsAwaitingPickup(stop);

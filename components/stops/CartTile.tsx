@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 interface CartTileProps {
   number: string;
@@ -17,7 +16,6 @@ export function CartTile({
   number,
   variant = 'default',
 }: CartTileProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnDark = variant === 'onDark';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import IconBarrierBlock from '@tabler/icons-react-native/IconBarrierBlock';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { t } from '@/translation';
 
 interface GateBadgeProps {
   hasGatePass: boolean;
@@ -17,7 +17,6 @@ export function GateBadge({
   code,
   variant = 'default',
 }: GateBadgeProps): ReactElement | null {
-  const { t } = useTranslation();
   if (!hasGatePass && !code) return null;
 
   return (

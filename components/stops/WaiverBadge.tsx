@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconSignature from '@tabler/icons-react-native/IconSignature';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { t } from '@/translation';
 
 interface WaiverBadgeProps {
   isSigned: boolean;
@@ -15,8 +15,6 @@ export function WaiverBadge({
   isSigned,
   variant = 'default',
 }: WaiverBadgeProps): ReactElement {
-  const { t } = useTranslation();
-
   return isSigned ? (
     <Badge
       label={t('common.waiverSigned')}

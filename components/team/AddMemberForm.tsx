@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
@@ -18,6 +17,7 @@ import {
 } from '@/domain/users/memberSchemas';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { ProfileFields } from './ProfileFields';
 import { RoleSelector } from './RoleSelector';
@@ -33,7 +33,6 @@ const EMPTY_DETAILS: MemberDetails = {
 };
 
 export function AddMemberForm(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { execute } = useCommand('addMember');
   const { sendPasswordEmail } = usePasswordEmail();

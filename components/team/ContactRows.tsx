@@ -2,19 +2,17 @@ import type { ReactElement } from 'react';
 
 import IconMail from '@tabler/icons-react-native/IconMail';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
-import { useTranslation } from 'react-i18next';
 
 import { DetailRow } from '@/components/ui/DetailRow';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import type { User } from '@/domain/users/types';
+import { t } from '@/translation';
 
 interface ContactRowsProps {
   user: User;
 }
 
 export function ContactRows({ user }: ContactRowsProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <>
       <DetailRow

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import { useDemo } from '@/components/shell/useDemo';
 import { Banner } from '@/components/ui/Banner';
@@ -13,6 +12,7 @@ import { useSession } from '@/contexts/sessionContext';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+import { t } from '@/translation';
 
 import { DriverRemovalEffects } from './DriverRemovalEffects';
 import { formatMemberFailure } from './formatTeamErrors';
@@ -27,7 +27,6 @@ export function DeactivateMemberDialog({
   member,
   onClose,
 }: DeactivateMemberDialogProps): ReactElement {
-  const { t } = useTranslation();
   const { userId, services } = useSession();
   const { exitDemo } = useDemo();
   const { execute, isPending } = useCommand('setMemberActive');

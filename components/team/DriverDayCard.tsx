@@ -3,20 +3,19 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import { useData } from '@/hooks/useData';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+import { t } from '@/translation';
 
 interface DriverDayCardProps {
   userId: string;
 }
 
 export function DriverDayCard({ userId }: DriverDayCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const stops = useData((state) => state.stops);

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconRoute from '@tabler/icons-react-native/IconRoute';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { queryDriverUnfinishedStops } from '@/domain/queries/teamQueries';
 import type { User } from '@/domain/users/types';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+import { t } from '@/translation';
 
 interface DriverRemovalEffectsProps {
   driver: User;
@@ -18,7 +18,6 @@ interface DriverRemovalEffectsProps {
 export function DriverRemovalEffects({
   driver,
 }: DriverRemovalEffectsProps): ReactElement {
-  const { t } = useTranslation();
   const { openShift } = useMemberActivity(driver.id);
   // The phone syncs stops only until tomorrow, so the count needs the server.
   const { documents: stops, status } = useDocuments(

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
@@ -19,6 +18,7 @@ import {
 import type { Role, User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { ProfileFields } from './ProfileFields';
 import { RoleChangeDialog } from './RoleChangeDialog';
@@ -35,7 +35,6 @@ interface EditMemberFormProps {
 }
 
 export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
-  const { t } = useTranslation();
   const isOwnAccount = useSession().userId === member.id;
   const users = useData((state) => state.users);
   const { execute } = useCommand('updateMember');

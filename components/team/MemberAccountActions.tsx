@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import IconMailForward from '@tabler/icons-react-native/IconMailForward';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
@@ -10,6 +9,7 @@ import { showToast } from '@/components/ui/showToast';
 import { isLastOwner } from '@/domain/users/isLastOwner';
 import type { User } from '@/domain/users/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 import { DeactivateMemberDialog } from './DeactivateMemberDialog';
 import { usePasswordEmail } from './usePasswordEmail';
@@ -22,7 +22,6 @@ interface MemberAccountActionsProps {
 export function MemberAccountActions({
   member,
 }: MemberAccountActionsProps): ReactElement {
-  const { t } = useTranslation();
   const users = useData((state) => state.users);
   const { sendPasswordEmail, isSending } = usePasswordEmail();
   const [isConfirming, setIsConfirming] = useState(false);

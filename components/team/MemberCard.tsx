@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
@@ -15,6 +14,7 @@ import { useSession } from '@/contexts/sessionContext';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import type { User } from '@/domain/users/types';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+import { t } from '@/translation';
 
 import { PendingVideosBadge } from './PendingVideosBadge';
 
@@ -23,7 +23,6 @@ interface MemberCardProps {
 }
 
 export function MemberCard({ member }: MemberCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
   const { openShift, pendingVideoCount } = useMemberActivity(member.id);

@@ -6,7 +6,6 @@ import { useNavigation } from '@react-navigation/native';
 import IconCalendarTime from '@tabler/icons-react-native/IconCalendarTime';
 import IconMessage from '@tabler/icons-react-native/IconMessage';
 import IconPhone from '@tabler/icons-react-native/IconPhone';
-import { useTranslation } from 'react-i18next';
 
 import { useLinks } from '@/components/links/useLinks';
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +16,7 @@ import { RoundAction } from '@/components/ui/RoundAction';
 import { spacing } from '@/constants/theme';
 import type { User } from '@/domain/users/types';
 import { useMemberActivity } from '@/hooks/useMemberActivity';
+import { t } from '@/translation';
 
 import { PendingVideosBadge } from './PendingVideosBadge';
 
@@ -26,7 +26,6 @@ interface MemberSummaryProps {
 
 /** A member's name and role, above the Call, Text and Timesheet actions. */
 export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { openCall, openText } = useLinks();
   const { pendingVideoCount } = useMemberActivity(member.id);

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
-import { useTranslation } from 'react-i18next';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
+import { t } from '@/translation';
 
 /** The screen for a member who is still loading or is not in the company. */
 export function MissingMember(): ReactElement {
-  const { t } = useTranslation();
   const loadState = useDataLoadState();
 
   return (

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import IconLock from '@tabler/icons-react-native/IconLock';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useIsOwner } from '@/hooks/useIsOwner';
+import { t } from '@/translation';
 
 interface OwnerGuardProps {
   title: string;
@@ -14,7 +14,6 @@ interface OwnerGuardProps {
 
 /** Renders the screen in `children` for an owner, and a refusal for other roles. */
 export function OwnerGuard({ title, children }: OwnerGuardProps): ReactElement {
-  const { t } = useTranslation();
   const isOwner = useIsOwner();
   if (isOwner) return children;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import IconVideo from '@tabler/icons-react-native/IconVideo';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { t } from '@/translation';
 
 interface PendingVideosBadgeProps {
   count: number;
@@ -12,7 +12,6 @@ interface PendingVideosBadgeProps {
 export function PendingVideosBadge({
   count,
 }: PendingVideosBadgeProps): ReactElement | null {
-  const { t } = useTranslation();
   if (count === 0) return null;
 
   return (

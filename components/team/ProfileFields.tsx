@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { ProfileDetails } from '@/domain/users/memberSchemas';
+import { t } from '@/translation';
 
 import { formatFieldError } from './formatTeamErrors';
 
@@ -20,7 +20,6 @@ export function ProfileFields({
   isOwnProfile = false,
   onFocusNext,
 }: ProfileFieldsProps): ReactElement {
-  const { t } = useTranslation();
   const { control, setFocus } = useFormContext<ProfileDetails>();
 
   return (

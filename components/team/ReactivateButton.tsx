@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import IconUserCheck from '@tabler/icons-react-native/IconUserCheck';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/showToast';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
+import { t } from '@/translation';
 
 import { formatMemberFailure } from './formatTeamErrors';
 
@@ -17,7 +17,6 @@ interface ReactivateButtonProps {
 export function ReactivateButton({
   member,
 }: ReactivateButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { execute, isPending } = useCommand('setMemberActive');
 
   async function reactivateMember(): Promise<void> {

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { Role, User } from '@/domain/users/types';
+import { t } from '@/translation';
 
 import { DriverRemovalEffects } from './DriverRemovalEffects';
 import { ROLE_ICONS } from './RoleSelector';
@@ -23,7 +22,6 @@ export function RoleChangeDialog({
   onConfirm,
   onCancel,
 }: RoleChangeDialogProps): ReactElement {
-  const { t } = useTranslation();
   const isDriver = member.role === 'driver';
 
   return (

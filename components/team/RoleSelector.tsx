@@ -6,7 +6,6 @@ import IconHeadset from '@tabler/icons-react-native/IconHeadset';
 import IconKey from '@tabler/icons-react-native/IconKey';
 import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Caption } from '@/components/ui/Caption';
 import type { IconSource } from '@/components/ui/Icon';
@@ -14,6 +13,7 @@ import { OptionRow } from '@/components/ui/OptionRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/theme';
 import { ROLES, type Role } from '@/domain/users/types';
+import { t } from '@/translation';
 
 export const ROLE_ICONS: Record<Role, IconSource> = {
   driver: IconSteeringWheel,
@@ -30,7 +30,6 @@ interface RoleSelectorProps {
 export function RoleSelector({
   isLastOwner = false,
 }: RoleSelectorProps): ReactElement {
-  const { t } = useTranslation();
   const { value, onChange } = useController<{ role: Role }>({
     name: 'role',
   }).field;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import IconLock from '@tabler/icons-react-native/IconLock';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { t } from '@/translation';
 
 interface SignInEmailCardProps {
   email: string;
@@ -12,8 +12,6 @@ interface SignInEmailCardProps {
 
 /** Shows an account's email in a form, where it is read-only. */
 export function SignInEmailCard({ email }: SignInEmailCardProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <Card variant="filled">
       <DetailRow

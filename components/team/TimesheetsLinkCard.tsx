@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { useTranslation } from 'react-i18next';
 
 import { NextActionHeading } from '@/components/route/NextActionHeading';
 import { Card } from '@/components/ui/Card';
@@ -12,9 +11,9 @@ import { sumTotals } from '@/domain/shifts/shiftSummary';
 import { getWeekStart } from '@/domain/time/calendarDates';
 import { useData } from '@/hooks/useData';
 import { useShiftWeek } from '@/hooks/useShiftWeek';
+import { t } from '@/translation';
 
 export function TimesheetsLinkCard(): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useData((state) => state.today);
   const { summaries, status } = useShiftWeek(getWeekStart(today));

@@ -3,7 +3,7 @@ import {
   splitSearchWords,
 } from '@/domain/search/normalizeSearchText';
 import type { User } from '@/domain/users/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 const SECTIONS = ['drivers', 'office', 'deactivated'] as const;
 type TeamSection = (typeof SECTIONS)[number];
@@ -24,9 +24,7 @@ export function buildTeamRows(
   const matchingUsers = users
     .filter(({ full_name, email, phone, role }) => {
       const text = normalizeSearchText(
-        [full_name, email, phone, translator.t(`common.roles.${role}`)].join(
-          ' '
-        )
+        [full_name, email, phone, t(`common.roles.${role}`)].join(' ')
       );
       return searchWords.every((word) => text.includes(word));
     })

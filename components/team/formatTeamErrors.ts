@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/domain/validation/limits';
 import type { CommandResponse } from '@/lib/session/sendCommand';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 const FIELD_ERROR_CODES = [
   'name_required',
@@ -15,14 +15,14 @@ const FIELD_ERROR_CODES = [
 export function formatFieldError(message: string): string {
   const code = FIELD_ERROR_CODES.find((errorCode) => errorCode === message);
   return code
-    ? translator.t(`team.errors.${code}`, { limit: MAX_NAME_LENGTH })
-    : translator.t('failures.invalid_input');
+    ? t(`team.errors.${code}`, { limit: MAX_NAME_LENGTH })
+    : t('failures.invalid_input');
 }
 
 export function formatMemberFailure({
   code,
 }: Extract<CommandResponse<'updateMember'>, { ok: false }>): string {
-  return translator.t(
+  return t(
     code === 'last_owner' ? 'team.errors.last_owner' : `failures.${code}`
   );
 }

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { useAppRuntime } from '@/contexts/appContext';
 import { useSession } from '@/contexts/sessionContext';
+import { t } from '@/translation';
 
 interface PasswordEmailHandle {
   isSending: boolean;
@@ -15,7 +14,6 @@ interface PasswordEmailHandle {
 
 /** Sends Firebase's password reset email, with which a member also sets their first password. */
 export function usePasswordEmail(): PasswordEmailHandle {
-  const { t } = useTranslation();
   const { sessionManager } = useAppRuntime();
   const { isDemo } = useSession().services;
   const [isSending, setIsSending] = useState(false);

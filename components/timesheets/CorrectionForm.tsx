@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconClockPlay from '@tabler/icons-react-native/IconClockPlay';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formatShiftRange } from '@/components/clock/formatShiftText';
 import { DateField } from '@/components/pickers/DateField';
@@ -35,13 +34,13 @@ import { formatCalendarDate } from '@/domain/time/formatDates';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 import { useNow } from '@/hooks/useNow';
+import { t } from '@/translation';
 
 interface CorrectionFormProps {
   summary: ShiftSummary;
 }
 
 export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
-  const { t } = useTranslation();
   const now = useNow();
   const { shift } = summary;
   const { today, timeZone, driverName } = useData((state) => ({

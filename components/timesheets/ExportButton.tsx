@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { showToast } from '@/components/ui/showToast';
@@ -10,6 +9,7 @@ import type { Timesheet } from '@/domain/shifts/timesheets';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { logError } from '@/lib/utils/logError';
+import { t } from '@/translation';
 
 import { buildTimesheetCsv } from './buildTimesheetCsv';
 
@@ -22,7 +22,6 @@ export function ExportButton({
   timesheets,
   weekStart,
 }: ExportButtonProps): ReactElement {
-  const { t } = useTranslation();
   const { fileSharing } = useSession().services;
   const timeZone = useData((state) => state.company.timezone);
   const [isSharing, setIsSharing] = useState(false);

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { ShiftNoteBadges } from '@/components/clock/ShiftNoteBadges';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatDuration, formatMiles } from '@/domain/shifts/formatShifts';
 import type { Timesheet } from '@/domain/shifts/timesheets';
+import { t } from '@/translation';
 
 import { DayBars } from './DayBars';
 
@@ -22,7 +21,6 @@ export function TimesheetCard({
   timesheet,
   onPress,
 }: TimesheetCardProps): ReactElement {
-  const { t } = useTranslation();
   const { user, summaries, minutes, miles, days, notes } = timesheet;
   const hasShifts = summaries.length > 0;
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
-import { useTranslation } from 'react-i18next';
 
 import { formatWeekDates } from '@/components/clock/formatShiftText';
 import { AppText } from '@/components/ui/AppText';
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
+import { t } from '@/translation';
 
 interface WeekSelectorProps {
   weekStart: CalendarDate;
@@ -24,7 +24,6 @@ export function WeekSelector({
   weekStart,
   onChange,
 }: WeekSelectorProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const nextWeekStart = addCalendarDays(weekStart, DAYS_PER_WEEK);
 

@@ -10,7 +10,7 @@ import type { Timesheet } from '@/domain/shifts/timesheets';
 import { getCompanyDateTime } from '@/domain/time/companyTime';
 import type { Instant } from '@/domain/time/types';
 import type { User } from '@/domain/users/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Without it, Excel reads accented names in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -22,7 +22,6 @@ function buildRow(
   summary: ShiftSummary,
   timeZone: string
 ): Record<string, string> {
-  const { t } = translator;
   const { shift, date, start, end, minutes, miles } = summary;
   const correction = getLastCorrection(shift);
 

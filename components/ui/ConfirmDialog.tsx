@@ -7,11 +7,11 @@ import {
   useWindowDimensions,
 } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -54,7 +54,6 @@ export function ConfirmDialog({
   loading = false,
   children,
 }: ConfirmDialogProps): ReactElement | null {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   useAnnouncement(visible ? title : undefined);

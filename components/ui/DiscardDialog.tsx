@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
+import { t } from '@/translation';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -19,8 +19,6 @@ export function DiscardDialog({
   title,
   message,
 }: DiscardDialogProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <ConfirmDialog
       visible={visible}

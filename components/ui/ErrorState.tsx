@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
-import { useTranslation } from 'react-i18next';
+
+import { t } from '@/translation';
 
 import { EmptyState } from './EmptyState';
 
@@ -20,7 +21,6 @@ export function ErrorState({
   title,
   message,
 }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation();
   const isOffline = variant === 'offline';
   const textKey = isOffline ? 'common.offline' : 'common.loadError';
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import IconSearch from '@tabler/icons-react-native/IconSearch';
-import { useTranslation } from 'react-i18next';
+
+import { t } from '@/translation';
 
 import { EmptyState } from './EmptyState';
 
@@ -14,8 +15,6 @@ export function NoResultsState({
   query,
   onClear,
 }: NoResultsStateProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <EmptyState
       icon={IconSearch}

@@ -4,10 +4,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useTranslation } from 'react-i18next';
 
 import { radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 import { BareInput } from './BareInput';
 import { Icon } from './Icon';
@@ -30,7 +30,6 @@ export function SearchField({
   'aria-label': accessibleName,
   style,
 }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (

@@ -3,7 +3,6 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import IconX from '@tabler/icons-react-native/IconX';
-import { useTranslation } from 'react-i18next';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   SlideOutDown,
@@ -15,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -47,7 +47,6 @@ export function SheetPanel({
   layout,
   ...layoutProps
 }: SheetPanelProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const paddingTop = useTopPadding() + spacing.xl;
   const offsetY = useSharedValue(useWindowDimensions().height);

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, View } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { radii, spacing } from '@/constants/theme';
+import { t } from '@/translation';
 
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
@@ -16,8 +15,6 @@ interface SkeletonListProps {
 export function SkeletonList({
   rowCount = 4,
 }: SkeletonListProps): ReactElement {
-  const { t } = useTranslation();
-
   return (
     <View
       accessible

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useTranslation } from 'react-i18next';
-
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 export function Spinner(): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (

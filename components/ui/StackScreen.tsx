@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/themeContext';
+import { t } from '@/translation';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -35,7 +35,6 @@ export function StackScreen({
   onBack,
   ...layoutProps
 }: StackScreenProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const paddingTop = useTopPadding();

@@ -4,9 +4,9 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import IconEye from '@tabler/icons-react-native/IconEye';
 import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
-import { useTranslation } from 'react-i18next';
 
 import { spacing } from '@/constants/theme';
+import { t } from '@/translation';
 
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldFrame } from './FieldFrame';
@@ -33,7 +33,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/translation';
 
 interface NoVideosStateProps {
   /** True while the list shows only the videos that need attention. */
@@ -16,7 +16,6 @@ export function NoVideosState({
   isFiltered,
   onClearFilter,
 }: NoVideosStateProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   return isFiltered ? (

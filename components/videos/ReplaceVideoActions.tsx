@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { useVideoCapture } from '@/components/inspections/useVideoCapture';
 import { useLinks } from '@/components/links/useLinks';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +9,7 @@ import { reportStorageError } from '@/components/ui/reportStorageError';
 import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Video, VideoSource } from '@/domain/videos/types';
+import { t } from '@/translation';
 
 const SOURCES: VideoSource[] = ['library', 'camera'];
 
@@ -21,7 +20,6 @@ interface ReplaceVideoActionsProps {
 export function ReplaceVideoActions({
   video,
 }: ReplaceVideoActionsProps): ReactElement {
-  const { t } = useTranslation();
   const { uploads } = useSession();
   const { openPhoneSettings } = useLinks();
   const { captureVideo, deniedSources, activeSource } = useVideoCapture();

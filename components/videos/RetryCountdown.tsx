@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { useSession } from '@/contexts/sessionContext';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import type { Instant } from '@/domain/time/types';
+import { t } from '@/translation';
 
 interface RetryCountdownProps {
   retryAt: Instant;
@@ -12,7 +11,6 @@ interface RetryCountdownProps {
 
 /** Renders the text "Trying again in 2 min", and counts the last minute in seconds. */
 export function RetryCountdown({ retryAt }: RetryCountdownProps): string {
-  const { t } = useTranslation();
   const { clock } = useSession().services;
   const [now, setNow] = useState(() => clock.getNow());
 

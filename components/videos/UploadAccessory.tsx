@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import type { UploadStatus } from '@/lib/uploads/types';
+import { t } from '@/translation';
 
 interface UploadAccessoryProps {
   status: UploadStatus;
@@ -22,8 +22,6 @@ export function UploadAccessory({
   percent,
   onRetry,
 }: UploadAccessoryProps): ReactElement | null {
-  const { t } = useTranslation();
-
   switch (status) {
     case 'sending':
       return (

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import {
@@ -26,6 +25,7 @@ import {
   getSentPercent,
   needsAttention,
 } from '@/lib/uploads/uploadPhases';
+import { t } from '@/translation';
 
 import { ReplaceVideoActions } from './ReplaceVideoActions';
 import { UploadAccessory } from './UploadAccessory';
@@ -39,7 +39,6 @@ interface UploadCardProps {
 }
 
 export function UploadCard({ item }: UploadCardProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { uploads } = useSession();
   const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import type { UploadItem } from '@/lib/uploads/types';
+import { t } from '@/translation';
 
 interface UploadNoticeProps {
   items: readonly UploadItem[];
@@ -14,7 +14,6 @@ interface UploadNoticeProps {
 export function UploadNotice({
   items,
 }: UploadNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
   const offlineCount = items.filter(
     ({ status }) => status === 'waiting_for_signal'
   ).length;

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useTranslation } from 'react-i18next';
-
 import { AppText } from '@/components/ui/AppText';
 import { formatMegabytes } from '@/domain/inspections/formatVideo';
 import { BYTES_PER_MEGABYTE } from '@/domain/validation/limits';
 import { useData } from '@/hooks/useData';
 import type { UploadItem } from '@/lib/uploads/types';
 import { needsAttention } from '@/lib/uploads/uploadPhases';
+import { t } from '@/translation';
 import { formatRelativeInstant } from '@/translation/formatRelativeDate';
 
 import { RetryCountdown } from './RetryCountdown';
@@ -21,7 +20,6 @@ export function UploadStatusLine({
   item,
   sentBytes,
 }: UploadStatusLineProps): ReactElement {
-  const { t } = useTranslation();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);
 

@@ -1,6 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import { formatWindow } from '@/domain/time/formatTimes';
+import { t } from '@/translation';
 
 import type { StopNotification } from './types';
 
@@ -12,7 +11,6 @@ export interface NotificationText {
 
 /** Returns the text of a push, toast or list row. `dateText` is the stop's formatted date. */
 export function describeNotification(
-  t: TFunction,
   notification: StopNotification,
   dateText: string
 ): NotificationText {

@@ -1,9 +1,7 @@
-import { createInstance } from 'i18next';
 import { type InferType, object } from 'yup';
 
 import { idSchema } from '@/domain/database/idSchema';
 import { formatCalendarDate } from '@/domain/time/formatDates';
-import { notifications } from '@/translation/en/notifications';
 
 import {
   type NotificationText,
@@ -27,20 +25,11 @@ export interface StopPush extends NotificationText {
   data: StopPushData;
 }
 
-// The app's translator depends on React, which the server does not load.
-const pushTranslator = createInstance();
-void pushTranslator.init({
-  lng: 'en',
-  resources: { en: { translation: { notifications } } },
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
-
 export function createStopPush(notification: StopNotification): StopPush {
   // A push can stay on the Lock Screen past midnight, so its date is absolute.
   const dateText = formatCalendarDate(notification.date, 'medium');
   return {
-    ...describeNotification(pushTranslator.t, notification, dateText),
+    ...describeNotification(notification, dateText),
     data: {
       notification_id: notification.id,
       user_id: notification.user_id,

@@ -8,7 +8,7 @@ import {
   isStopPushData,
 } from '@/domain/notifications/stopPush';
 import type { PushService } from '@/lib/services/pushService';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 import { UPLOAD_NOTIFICATION_SOURCE } from './createUploadNotifications';
 
@@ -50,7 +50,7 @@ export function createPushService(): PushService {
       // Android 13 shows no prompt until the app has a channel.
       if (Platform.OS === 'android') {
         await Notifications.setNotificationChannelAsync(STOP_CHANNEL_ID, {
-          name: translator.t('notifications.channelName'),
+          name: t('notifications.channelName'),
           importance: Notifications.AndroidImportance.HIGH,
         });
       }

@@ -17,7 +17,7 @@ import {
 
 import type { LockScreenUpload } from '@/lib/services/lockScreen';
 import type { Unsubscribe } from '@/lib/services/types';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** The value of `data.source`, and the id of the Android channel. */
 export const UPLOAD_NOTIFICATION_SOURCE = 'uploads';
@@ -51,7 +51,7 @@ function getRevision({
 async function presentUpload(upload: LockScreenUpload): Promise<void> {
   if (Platform.OS === 'android') {
     await setNotificationChannelAsync(UPLOAD_NOTIFICATION_SOURCE, {
-      name: translator.t('videos.lockScreen.channelName'),
+      name: t('videos.lockScreen.channelName'),
       // Android hides channels of lower importance from the lock screen.
       importance: AndroidImportance.DEFAULT,
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,

@@ -4,7 +4,7 @@ import type { LocationPermission } from '@/lib/services/locationService';
 import type { SessionServices } from '@/lib/session/types';
 import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Why an open shift is not being recorded. */
 export type LocationProblem =
@@ -45,8 +45,8 @@ export function createLocationController(
     }
     updateState = 'unknown';
     await location.startUpdates({
-      title: translator.t('clock.recordingNotice.title'),
-      body: translator.t('clock.recordingNotice.body'),
+      title: t('clock.recordingNotice.title'),
+      body: t('clock.recordingNotice.body'),
     });
     updateState = 'running';
   }

@@ -3,7 +3,7 @@ import type { Shift } from '@/domain/shifts/types';
 import type { SessionServices } from '@/lib/session/types';
 import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 /** Schedules the reminder for `shift`, or cancels it for null. Never rejects. */
 export type SyncReminder = (shift: Shift | null) => Promise<void>;
@@ -20,9 +20,9 @@ export function createReminderScheduler({
     const dueAt = new Date(Date.parse(shift.clock_in) + SHIFT_REMINDER_MS);
     if (dueAt <= clock.getNow()) return;
     await shiftReminder.scheduleReminder({
-      title: translator.t('clock.reminder.title'),
-      body: translator.t('clock.reminder.body'),
-      channelName: translator.t('clock.reminder.channelName'),
+      title: t('clock.reminder.title'),
+      body: t('clock.reminder.body'),
+      channelName: t('clock.reminder.channelName'),
       dueAt,
     });
   }

@@ -1,13 +1,13 @@
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 import type { UploadItem } from './types';
 
 /** Names the cart or truck and never the guest, because the Lock Screen shows it. */
 export function formatUploadTitle({ video, vehicleName }: UploadItem): string {
-  const kind = translator.t(`videos.kind.${video.kind}`);
+  const kind = t(`videos.kind.${video.kind}`);
   if (!vehicleName) return kind;
   const vehicle = video.cart_id
-    ? translator.t('common.cartNumber', { number: vehicleName })
+    ? t('common.cartNumber', { number: vehicleName })
     : vehicleName;
   return `${vehicle} · ${kind}`;
 }

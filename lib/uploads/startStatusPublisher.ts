@@ -9,7 +9,7 @@ import type { Unsubscribe } from '@/lib/services/types';
 import type { SessionCore } from '@/lib/session/types';
 import { createMutex } from '@/lib/utils/createMutex';
 import { logError } from '@/lib/utils/logError';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 import { formatUploadTitle } from './formatUploadTitle';
 import type { ProgressState, UploadItem } from './types';
@@ -42,7 +42,7 @@ function toLockScreenUpload(
     title: formatUploadTitle(item),
     phase: UPLOAD_PHASES[status],
     progress: percent / 100,
-    statusText: translator.t(`videos.lockScreen.status.${status}`, {
+    statusText: t(`videos.lockScreen.status.${status}`, {
       percent,
       time: retryAt ? formatInstantTime(retryAt, timeZone) : '',
     }),
@@ -60,7 +60,7 @@ function getBackgroundWork(
     0
   );
   return {
-    title: translator.t('videos.lockScreen.serviceTitle'),
+    title: t('videos.lockScreen.serviceTitle'),
     description: summary,
     progress: progressSum / activeUploads.length,
   };
@@ -106,7 +106,7 @@ export function startStatusPublisher(
     publishedAtMs = clock.getNow().getTime();
 
     const summary = summarizeUploads(items);
-    const staleText = translator.t('videos.lockScreen.stale', {
+    const staleText = t('videos.lockScreen.stale', {
       time: formatInstantTime(clock.getNow().toISOString(), timezone),
     });
     cancelRefresh?.();

@@ -1,5 +1,5 @@
 import type { LockScreenUpload } from '@/lib/services/lockScreen';
-import { translator } from '@/translation';
+import { t } from '@/translation';
 
 import type { UploadItem, UploadStatus } from './types';
 
@@ -40,11 +40,11 @@ export function summarizeUploads(items: readonly UploadItem[]): string {
     const count = items.filter(
       (item) => UPLOAD_PHASES[item.status] === phase
     ).length;
-    return count > 0 ? translator.t(`videos.summary.${phase}`, { count }) : [];
+    return count > 0 ? t(`videos.summary.${phase}`, { count }) : [];
   });
   // Three phrases wrap on a small phone, and the second matters least.
   if (phrases.length === UNSENT_PHASES.length) phrases.splice(1, 1);
-  return phrases.join(' · ') || translator.t('videos.summary.allSent');
+  return phrases.join(' · ') || t('videos.summary.allSent');
 }
 
 /** Returns a whole percentage. Only the server's confirmation counts as 100. */
