@@ -45,7 +45,7 @@ const lightColors = {
 
 export type ColorToken = keyof typeof lightColors;
 export type Palette = Record<ColorToken, string>;
-export type ColorScheme = 'light' | 'dark';
+export type SchemeName = 'light' | 'dark';
 
 const darkColors: Palette = {
   ...sharedColors,
@@ -76,7 +76,7 @@ const darkColors: Palette = {
   cartOutline: '#EFFAD1',
 };
 
-export const palettes: Record<ColorScheme, Palette> = {
+export const palettes: Record<SchemeName, Palette> = {
   light: lightColors,
   dark: darkColors,
 };

@@ -11,7 +11,7 @@ import { createVersionedStorage } from '@/lib/storage/createVersionedStorage';
 import { logError } from '@/lib/utils/logError';
 
 import { useAppRuntime } from './appContext';
-import { ThemeProvider } from './themeContext';
+import { AppThemeProvider } from './appThemeContext';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
@@ -60,7 +60,7 @@ export function ThemeChoiceProvider({
 
   return (
     <ThemeChoiceContext value={{ choice, saveChoice }}>
-      <ThemeProvider choice={choice}>{children}</ThemeProvider>
+      <AppThemeProvider choice={choice}>{children}</AppThemeProvider>
     </ThemeChoiceContext>
   );
 }

@@ -21,7 +21,7 @@ import { useData } from '@/hooks/useData';
 import { useDispatchDay } from '@/hooks/useDispatchDay';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 export function DispatchStopsScreen({
   route,
@@ -49,7 +49,7 @@ export function DispatchStopsScreen({
   return (
     <StackScreen
       title={t(`dispatch.lists.${filter}.title`)}
-      caption={formatRelativeDate(date, today)}
+      caption={formatDayLabel(date, today)}
       layout="fill"
       toolbar={isReady && !isConnected && <StaleDataBanner />}
       footer={

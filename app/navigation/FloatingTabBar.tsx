@@ -9,7 +9,7 @@ import { TabList } from '@/components/ui/TabList';
 import { useTabBarOffset } from '@/components/ui/insets';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { useUploadCounts } from '@/hooks/useUploadCounts';
 import { t } from '@/translation';
 
@@ -24,7 +24,7 @@ export function FloatingTabBar({
   state,
   navigation,
 }: FloatingTabBarProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { attentionCount } = useUploadCounts();
   const bottom = useTabBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();

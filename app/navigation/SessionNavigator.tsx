@@ -9,8 +9,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { DemoFrame } from '@/components/shell/DemoFrame';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { useSession } from '@/contexts/sessionContext';
-import { useTheme } from '@/contexts/themeContext';
 import { useData } from '@/hooks/useData';
 
 import { RoleTabs } from './RoleTabs';
@@ -41,7 +41,7 @@ function renderScreen<Name extends ScreenName>(name: Name): ReactElement {
 
 /** The screens of a signed-in user. A role change resets them. */
 export function SessionNavigator(): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useAppTheme();
   const role = useData((state) => state.user.role);
   const Frame = useSession().services.isDemo ? DemoFrame : Fragment;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

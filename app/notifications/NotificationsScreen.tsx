@@ -25,7 +25,7 @@ import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 export function NotificationsScreen(): ReactElement {
   const notifications = useData((state) => Object.values(state.notifications));
@@ -54,7 +54,7 @@ export function NotificationsScreen(): ReactElement {
     if (row.type === 'date') {
       return (
         <View style={index > 0 && styles.laterDate}>
-          <SectionHeader title={formatRelativeDate(row.key, today)} />
+          <SectionHeader title={formatDayLabel(row.key, today)} />
         </View>
       );
     }

@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useIsConnected } from '@/hooks/useIsConnected';
@@ -41,7 +41,7 @@ export function UnsentRecordsScreen({
     await outbox.sendPending();
     setIsSending(false);
     if (groupPendingEntries(outbox.store.getState().entries).length > 0) {
-      showToast({ title: t('failures.unreachable'), tone: 'warning' });
+      presentToast({ title: t('failures.unreachable'), tone: 'warning' });
     }
   }
 

@@ -8,7 +8,7 @@ import { SubmitFooter } from '@/components/team/SubmitFooter';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import {
@@ -35,7 +35,7 @@ export function EditProfileScreen(): ReactElement {
       return setError('root', { message: t(`failures.${response.code}`) });
     }
 
-    showToast({ title: t('team.form.saved') });
+    presentToast({ title: t('team.form.saved') });
     closeForm();
   }
 

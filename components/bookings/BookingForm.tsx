@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FieldMessage } from '@/components/ui/FieldMessage';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { GUEST_FIELDS } from '@/domain/bookings/bookingDetails';
 import type { BookingInput } from '@/domain/bookings/bookingSchema';
@@ -73,7 +73,7 @@ export function BookingForm({
     }
 
     void notificationAsync(NotificationFeedbackType.Success);
-    showToast({
+    presentToast({
       title: t('bookings.form.saved'),
       ...(response.has_coordinates
         ? {

@@ -5,7 +5,7 @@ import IconTrash from '@tabler/icons-react-native/IconTrash';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import type { Booking } from '@/domain/bookings/types';
 import { useCommand } from '@/hooks/useCommand';
 import { t } from '@/translation';
@@ -44,7 +44,7 @@ export function RemoveBookingButton({
     const response = await execute({ booking_id: booking.id });
     if (!response.ok) return setFailure(response);
 
-    showToast({ title: t(`bookings.${action}.done`) });
+    presentToast({ title: t(`bookings.${action}.done`) });
     onRemoved();
   }
 

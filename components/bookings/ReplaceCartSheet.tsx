@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import type { Booking } from '@/domain/bookings/types';
 import type { Cart } from '@/domain/fleet/types';
 import { useCheckedInCartIds } from '@/hooks/useCheckedInCartIds';
@@ -47,7 +47,7 @@ export function ReplaceCartSheet({
     });
     if (!response.ok) return setFailure(response);
 
-    showToast({ title: t('bookings.replace.done') });
+    presentToast({ title: t('bookings.replace.done') });
     onSaved?.();
     onClose();
   }

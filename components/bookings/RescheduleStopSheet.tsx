@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { definesBookingDate } from '@/domain/bookings/bookingProgress';
 import {
   type StopSchedule,
@@ -61,7 +61,7 @@ export function RescheduleStopSheet({
     });
     if (!response.ok) return setFailure(response);
 
-    showToast({
+    presentToast({
       title: t('bookings.reschedule.done'),
       message: formatDateAndWindow(schedule, today),
     });

@@ -4,7 +4,7 @@ import type { Booking } from '@/domain/bookings/types';
 import { toLocalDate } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 export const BOOKING_SEGMENTS = ['upcoming', 'active', 'past'] as const;
 export type BookingSegment = (typeof BOOKING_SEGMENTS)[number];
@@ -37,12 +37,12 @@ function getDateTitle(booking: Booking, today: CalendarDate): string {
     case 'upcoming':
       return booking.start_date < today
         ? t('bookings.sections.lateDropoff')
-        : formatRelativeDate(booking.start_date, today);
+        : formatDayLabel(booking.start_date, today);
     case 'active':
       return booking.end_date < today
         ? t('bookings.sections.latePickup')
         : t('bookings.sections.pickup', {
-            date: formatRelativeDate(booking.end_date, today),
+            date: formatDayLabel(booking.end_date, today),
           });
     case 'past':
       return format(toLocalDate(booking.end_date), 'MMMM yyyy');

@@ -6,7 +6,7 @@ import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 
 import { Card } from '@/components/ui/Card';
 import { fontFamilies, spacing, textStyles } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { createProjection } from '@/domain/geo/createProjection';
 import type { LocationPoint } from '@/domain/shifts/types';
 import type { Instant } from '@/domain/time/types';
@@ -52,7 +52,7 @@ export function PathDrawing({
   stopTimes,
   isShiftOpen,
 }: PathDrawingProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const vertices = path.map(createProjection(path, FRAME));
   const [start] = vertices;
   const end = vertices.at(-1);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
@@ -28,7 +28,7 @@ export function useClockOut(): ClockOutAction {
       timeZone
     );
     await tracker.clockOut();
-    showToast({ title: t('clock.clockedOutAt', { time }) });
+    presentToast({ title: t('clock.clockedOutAt', { time }) });
   }
 
   function clockOut(): void {

@@ -10,7 +10,7 @@ import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type CompanySettings,
@@ -44,7 +44,7 @@ export function CompanyForm(): ReactElement {
     }
 
     const title = t('company.saved');
-    showToast(
+    presentToast(
       settings.yard_address && !response.has_coordinates
         ? { title, tone: 'warning', message: t('company.yardNotFound') }
         : { title }

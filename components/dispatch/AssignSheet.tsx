@@ -8,7 +8,7 @@ import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FailureBanner } from '@/components/ui/FailureBanner';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import {
   changesAssignment,
   isActiveDriver,
@@ -60,7 +60,7 @@ export function AssignSheet({
     setPendingDriverId(null);
     if (!response.ok) return setFailureText(describeDispatchFailure(response));
 
-    showToast({
+    presentToast({
       title: t('dispatch.assign.done', {
         count: response.stop_count,
         name: driver.full_name,

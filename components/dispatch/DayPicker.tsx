@@ -14,7 +14,7 @@ import { DAYS_PER_WEEK, addCalendarDays } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 interface DayPickerProps {
   date: CalendarDate;
@@ -57,7 +57,7 @@ export function DayPicker({ date, onChange }: DayPickerProps): ReactElement {
             <OptionRow
               key={weekDate}
               role="radio"
-              label={formatRelativeDate(weekDate, today)}
+              label={formatDayLabel(weekDate, today)}
               checked={weekDate === date}
               onPress={() => {
                 setView(null);

@@ -13,7 +13,7 @@ import { addCalendarDays, countDaysBetween } from '@/domain/time/calendarDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 interface DayStepperProps {
   date: CalendarDate;
@@ -32,7 +32,7 @@ export function DayStepper({ date, onChange }: DayStepperProps): ReactElement {
           ? t(dayOffset > 0 ? 'dispatch.day.future' : 'dispatch.day.past', {
               count,
             })
-          : formatRelativeDate(date, today)
+          : formatDayLabel(date, today)
       }
       trailing={
         <View style={styles.controls}>

@@ -12,7 +12,7 @@ import type {
 } from '@/domain/dispatch/buildDispatchDay';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 import { WorkloadProgress } from './WorkloadProgress';
 import { formatClockStatus, formatDriverActivity } from './formatDispatchText';
@@ -29,7 +29,7 @@ export function DriverSummaryCard({
   const { openCall } = useLinks();
   const today = useData((data) => data.today);
   const { driver, doneStops, stopCount } = workload;
-  const date = formatRelativeDate(day.date, today);
+  const date = formatDayLabel(day.date, today);
 
   return (
     <Card variant="filled">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconSpeakerphone from '@tabler/icons-react-native/IconSpeakerphone';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import type { Stop } from '@/domain/stops/types';
 import { useCommand } from '@/hooks/useCommand';
 import { t } from '@/translation';
@@ -28,13 +28,13 @@ export function PublishDialog({
   async function publishStops(): Promise<void> {
     const response = await execute({ stop_ids: stops.map((stop) => stop.id) });
     if (!response.ok) {
-      return showToast({
+      return presentToast({
         title: describeDispatchFailure(response),
         tone: 'danger',
       });
     }
 
-    showToast({
+    presentToast({
       title: t('dispatch.publish.done', { count: response.stop_count }),
       message: formatSkippedStops(stops.length - response.stop_count),
     });

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { spacing } from '@/constants/theme';
 import { applyStopOrder } from '@/domain/dispatch/applyStopOrder';
 import type { DispatchDay } from '@/domain/dispatch/buildDispatchDay';
@@ -69,12 +69,12 @@ export function RouteOrderEditor({
       stop_ids: orderedStops.map((stop) => stop.id),
     });
     if (!response.ok) {
-      return showToast({
+      return presentToast({
         title: describeDispatchFailure(response),
         tone: 'danger',
       });
     }
-    showToast({ title: t('dispatch.reorder.done') });
+    presentToast({ title: t('dispatch.reorder.done') });
     onClose();
   }
 

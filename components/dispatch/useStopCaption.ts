@@ -3,7 +3,7 @@ import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 /** Returns "Cart 12 · 1–3 PM", or "Cart 12 · Yesterday" for a stop not on `shownDate`. */
 export function useStopCaption(stop: Stop, shownDate: CalendarDate): string {
@@ -14,7 +14,7 @@ export function useStopCaption(stop: Stop, shownDate: CalendarDate): string {
     cart && t('common.cartNumber', { number: cart.number }),
     stop.date === shownDate
       ? formatWindow(stop.window_start, stop.window_end, 'compact')
-      : formatRelativeDate(stop.date, today),
+      : formatDayLabel(stop.date, today),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -11,7 +11,7 @@ import { formatWindow } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import type { LoadStatus } from '@/hooks/useLoadState';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 import { EvidenceTile } from './EvidenceTile';
 import { InspectionTile } from './InspectionTile';
@@ -62,7 +62,7 @@ export function StopEvidenceTile({
     );
   }
 
-  const scheduleText = `${formatRelativeDate(stop.date, today)}, ${formatWindow(stop.window_start, stop.window_end, 'compact')}`;
+  const scheduleText = `${formatDayLabel(stop.date, today)}, ${formatWindow(stop.window_start, stop.window_end, 'compact')}`;
   const driverText = stop.driver_id
     ? formatUser(stop.driver_id, 'driver')
     : t('evidence.unassigned');

@@ -7,8 +7,8 @@ import IconCloudOff from '@tabler/icons-react-native/IconCloudOff';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 
 import { radii } from '@/constants/theme';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { useSession } from '@/contexts/sessionContext';
-import { useTheme } from '@/contexts/themeContext';
 import type { VideoPlayerHandle } from '@/lib/services/videoPlayer';
 import { t } from '@/translation';
 
@@ -29,7 +29,7 @@ interface UploadedVideoPlayerProps {
 export function UploadedVideoPlayer({
   videoId,
 }: UploadedVideoPlayerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { VideoPlayer } = useSession().services.views;
   const { state, reloadUrl, reportPlayerError } = usePlaybackUrl(videoId);
   const [isPlayerReady, setIsPlayerReady] = useState(false);

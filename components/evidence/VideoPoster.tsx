@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { formatVideoDuration } from '@/domain/inspections/formatVideo';
 import { t } from '@/translation';
 
@@ -40,7 +40,7 @@ export function VideoPoster({
   state,
   durationS = 0,
 }: VideoPosterProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   if (state === 'loading') {
     return (
       <Skeleton

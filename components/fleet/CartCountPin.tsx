@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 const PIN_SIZE = 34;
 
@@ -18,7 +18,7 @@ export function CartCountPin({
   cartCount,
   color,
 }: CartCountPinProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       // A flattened view would give the marker its text as a second child.

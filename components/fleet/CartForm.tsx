@@ -10,7 +10,7 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
 import {
@@ -58,7 +58,7 @@ export function CartForm({ cart }: CartFormProps): ReactElement {
       ? updateCart.execute({ cart_id: cart.id, number: values.numbers, seats })
       : addCarts.execute({ request_id: requestId, numbers, seats }));
     if (response.ok) {
-      showToast({
+      presentToast({
         title: cart
           ? t('fleet.form.saved')
           : t('fleet.form.added', { count: numbers.length }),

@@ -10,7 +10,7 @@ import IconTool from '@tabler/icons-react-native/IconTool';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { RoundAction } from '@/components/ui/RoundAction';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { spacing } from '@/constants/theme';
 import type { Cart } from '@/domain/fleet/types';
 import { useCommand } from '@/hooks/useCommand';
@@ -38,7 +38,7 @@ export function CartOfficeActions({
 
   function confirmRetirement(): void {
     if (hasBookings) {
-      showToast({ title: t('fleet.retire.inUse'), tone: 'warning' });
+      presentToast({ title: t('fleet.retire.inUse'), tone: 'warning' });
     } else {
       setOverlay('retire');
     }
@@ -48,13 +48,13 @@ export function CartOfficeActions({
     const response = await execute({ cart_id: cart.id, retired });
     closeOverlay();
     if (response.ok) {
-      return showToast({
+      return presentToast({
         title: t(retired ? 'fleet.retire.done' : 'fleet.retire.restored', {
           number,
         }),
       });
     }
-    showToast({
+    presentToast({
       title:
         response.code === 'cart_in_use'
           ? t('fleet.retire.inUse')

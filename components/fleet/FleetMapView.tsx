@@ -15,7 +15,7 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useBottomInset } from '@/components/ui/insets';
 import { sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import {
   type CartGroup,
   getCartPosition,
@@ -55,7 +55,7 @@ export function FleetMapView({
   status,
   onStatusChange,
 }: FleetMapViewProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useAppTheme();
   const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { height: windowHeight, fontScale } = useWindowDimensions();

@@ -16,7 +16,7 @@ import { FailureBanner } from '@/components/ui/FailureBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Booking } from '@/domain/bookings/types';
 import {
@@ -70,7 +70,7 @@ export function MaintenanceSheet({
     });
     if (!response.ok) return setFailureText(t(`failures.${response.code}`));
 
-    showToast({ title: t(`fleet.maintenance.${action}Done`, { number }) });
+    presentToast({ title: t(`fleet.maintenance.${action}Done`, { number }) });
     onSaved?.();
     onClose();
   }

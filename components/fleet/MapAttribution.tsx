@@ -18,7 +18,7 @@ import {
   sizes,
   spacing,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 /** Mapbox's terms require its logo and these links on a map that shows its tiles. */
@@ -29,7 +29,7 @@ const ATTRIBUTION_LINKS = [
 ] as const;
 
 export function MapAttribution(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { openWebPage } = useLinks();
   const [isOpen, setIsOpen] = useState(false);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconHomeCheck from '@tabler/icons-react-native/IconHomeCheck';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useCommand } from '@/hooks/useCommand';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
@@ -31,13 +31,13 @@ export function RecoverCartDialog({
       is_recovered: true,
     });
     if (!response.ok) {
-      return showToast({
+      return presentToast({
         title: t(`failures.${response.code}`),
         tone: 'danger',
       });
     }
 
-    showToast({ title: t('fleet.recover.done', { number }) });
+    presentToast({ title: t('fleet.recover.done', { number }) });
     onSaved?.();
     onClose();
   }

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import { truckNameSchema } from '@/domain/fleet/fleetSchemas';
 import type { Truck } from '@/domain/fleet/types';
@@ -39,7 +39,7 @@ export function TruckSheet({ truck, onClose }: TruckSheetProps): ReactElement {
   async function saveTruck(name: string, retired: boolean): Promise<void> {
     const response = await execute({ truck_id: truckId, name, retired });
     if (response.ok) {
-      showToast({
+      presentToast({
         title: t(
           retired && !isRetired ? 'fleet.trucks.retired' : 'fleet.trucks.saved',
           { name }

@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import {
   formatVideoDuration,
   formatVideoSize,
@@ -19,7 +19,7 @@ import type { VideoFile } from '@/domain/videos/types';
 import { useData } from '@/hooks/useData';
 import { useNow } from '@/hooks/useNow';
 import { t } from '@/translation';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+import { formatRelativeInstant } from '@/translation/formatDayLabel';
 
 import { VideoPreview } from './VideoPreview';
 import { VideoThumbnail } from './VideoThumbnail';
@@ -36,7 +36,7 @@ export function AttachedVideoRow({
   video,
   trailing,
 }: AttachedVideoRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);
   const ageMs = useNow().getTime() - Date.parse(video.captured_at);

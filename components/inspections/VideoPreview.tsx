@@ -6,8 +6,8 @@ import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 
 import { Banner } from '@/components/ui/Banner';
 import { radii } from '@/constants/theme';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { useSession } from '@/contexts/sessionContext';
-import { useTheme } from '@/contexts/themeContext';
 import { logError } from '@/lib/utils/logError';
 import { t } from '@/translation';
 
@@ -17,7 +17,7 @@ interface VideoPreviewProps {
 
 /** Plays a video that is stored on this phone. */
 export function VideoPreview({ localUri }: VideoPreviewProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { videoFiles, views } = useSession().services;
   // Undefined while resolving, and null when the file is missing or unplayable.
   const [uri, setUri] = useState<string | null>();

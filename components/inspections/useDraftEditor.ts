@@ -4,8 +4,8 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 
 import { useStore } from 'zustand';
 
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import {
   type InspectionDraft,
@@ -81,7 +81,7 @@ export function useDraftEditor(subject: InspectionSubject): DraftEditor {
 
     const { isConnected } = services.deviceStatus.getState();
     void notificationAsync(NotificationFeedbackType.Success);
-    showToast({
+    presentToast({
       title: t('inspections.submitted.title', {
         kind: t(`inspections.kind.${draft.kind}`),
       }),

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useStore } from 'zustand';
 
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { VideoFile, VideoSource } from '@/domain/videos/types';
 import type {
@@ -56,7 +56,7 @@ export function useVideoCapture(): VideoCaptureControls {
   ): Promise<VideoFile | null> {
     const result = await requestCapture(request);
     if (result?.status === 'failed') {
-      showToast({ ...describeVideoFailure(result.failure), tone: 'danger' });
+      presentToast({ ...describeVideoFailure(result.failure), tone: 'danger' });
     }
     return result?.status === 'captured' ? result.file : null;
   }

@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Coordinates } from '@/domain/geo/types';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
@@ -22,7 +22,7 @@ export function useLinks(): LinkActions {
     phone = ''
   ): Promise<void> {
     if (await request) return;
-    showToast({
+    presentToast({
       title: t(`links.${kind}.title`),
       message: t(`links.${kind}.message`, { phone: formatE164(phone) }),
       tone: 'warning',

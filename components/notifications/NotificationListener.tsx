@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import Toast from 'react-native-toast-message';
 
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import { describeNotification } from '@/domain/notifications/describeNotification';
 import type { StopPush } from '@/domain/notifications/stopPush';
@@ -11,7 +11,7 @@ import type { StopNotification } from '@/domain/notifications/types';
 import { useData } from '@/hooks/useData';
 import { watchNotifications } from '@/lib/notifications/watchNotifications';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 import { useNotificationActions } from './useNotificationActions';
 
@@ -25,9 +25,9 @@ export function NotificationListener(): null {
   function showNotificationToast(notification: StopNotification): void {
     const { title, body } = describeNotification(
       notification,
-      formatRelativeDate(notification.date, today)
+      formatDayLabel(notification.date, today)
     );
-    showToast({
+    presentToast({
       title,
       message: body,
       tone: 'info',
@@ -46,7 +46,7 @@ export function NotificationListener(): null {
       if (notification && notifications.length === 1) {
         return showNotificationToast(notification);
       }
-      showToast({
+      presentToast({
         title: t('notifications.several.title', {
           count: notifications.length,
         }),
@@ -57,7 +57,7 @@ export function NotificationListener(): null {
     }
   );
   const announcePush = useEffectEvent((push: StopPush) =>
-    showToast({
+    presentToast({
       title: push.title,
       message: push.body,
       tone: 'info',

@@ -14,7 +14,7 @@ import type { IconSource } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Touchable } from '@/components/ui/Touchable';
 import { type Tone, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { describeNotification } from '@/domain/notifications/describeNotification';
 import type {
   NotificationKind,
@@ -25,7 +25,7 @@ import { formatDateFromToday } from '@/domain/time/formatDateFromToday';
 import { formatInstantTime } from '@/domain/time/formatTimes';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 const UNREAD_DOT_SIZE = 10;
 
@@ -47,14 +47,14 @@ export function NotificationRow({
   notification,
   onPress,
 }: NotificationRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const today = useData((state) => state.today);
   const timeZone = useData((state) => state.company.timezone);
 
   // Under an earlier day's header, "Today" could mean that day.
   const dateText =
     getCompanyDate(notification.sent_at, timeZone) === today
-      ? formatRelativeDate(notification.date, today)
+      ? formatDayLabel(notification.date, today)
       : formatDateFromToday(notification.date, today);
   const { title, body } = describeNotification(notification, dateText);
   const timeText = formatInstantTime(notification.sent_at, timeZone);

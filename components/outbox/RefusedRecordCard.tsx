@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import { useIsConnected } from '@/hooks/useIsConnected';
 import { discardRefusedGroup } from '@/lib/sync/discardRefusedGroup';
@@ -35,7 +35,7 @@ export function RefusedRecordCard({
     session.outbox
       .retryRefused()
       .then(
-        () => showToast({ title: message, tone: 'info' }),
+        () => presentToast({ title: message, tone: 'info' }),
         reportStorageError
       );
   }
@@ -43,7 +43,7 @@ export function RefusedRecordCard({
   function discardRecords(): void {
     setIsConfirming(false);
     discardRefusedGroup(session, group).then(
-      () => showToast({ title: t('unsent.discarded') }),
+      () => presentToast({ title: t('unsent.discarded') }),
       reportStorageError
     );
   }

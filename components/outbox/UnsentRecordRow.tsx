@@ -14,7 +14,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useData } from '@/hooks/useData';
 import type { UnsentGroup, UnsentKind } from '@/lib/sync/groupUnsentEntries';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+import { formatRelativeInstant } from '@/translation/formatDayLabel';
 
 import { useUnsentTitle } from './useUnsentTitle';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { useSession } from '@/contexts/sessionContext';
-import { useTheme } from '@/contexts/themeContext';
 import type { DateTimePickerProps } from '@/lib/services/dateTimePicker';
 import { t } from '@/translation';
 
@@ -19,7 +19,7 @@ export function DateTimeDialog({
   title,
   ...pickerProps
 }: DateTimeDialogProps): ReactElement {
-  const { scheme } = useTheme();
+  const { scheme } = useAppTheme();
   const { DateTimePicker } = useSession().services.views;
 
   return (

@@ -28,7 +28,7 @@ import type { Alert, AlertDetails } from '@/domain/alerts/types';
 import { formatFullAddress } from '@/domain/bookings/formatFullAddress';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+import { formatRelativeInstant } from '@/translation/formatDayLabel';
 
 import { AlertProgressBadge } from './AlertProgressBadge';
 import { describeAlert } from './describeAlert';

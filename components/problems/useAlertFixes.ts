@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import { useLinks } from '@/components/links/useLinks';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import { type AlertFix, isFinalFix } from '@/domain/alerts/listAlertFixes';
 import type { Alert } from '@/domain/alerts/types';
@@ -44,10 +44,10 @@ export function useAlertFixes(): AlertFixes {
     setPendingFixKinds((kinds) => ({ ...kinds, [alert.id]: kind }));
     const response = await sendCommand(services, name, { alert_id: alert.id });
     setPendingFixKinds((kinds) => ({ ...kinds, [alert.id]: undefined }));
-    if (response.ok) return showToast({ title: t(`problems.done.${name}`) });
+    if (response.ok) return presentToast({ title: t(`problems.done.${name}`) });
 
     const { code } = response;
-    showToast({
+    presentToast({
       title:
         code === 'cart_not_collected' || code === 'cart_already_collected'
           ? t(`problems.refusals.${code}`)

@@ -14,7 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { FailureBanner } from '@/components/ui/FailureBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { closeReasonSchema } from '@/domain/commands/closeStop';
 import type { Stop } from '@/domain/stops/types';
 import { MAX_NOTE_LENGTH } from '@/domain/validation/limits';
@@ -60,7 +60,7 @@ export function CloseStopSheet({
             : t(`failures.${code}`),
       });
     }
-    showToast({ title: t('rentals.close.done') });
+    presentToast({ title: t('rentals.close.done') });
     onSaved?.();
     onClose();
   }

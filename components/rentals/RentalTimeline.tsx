@@ -14,7 +14,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Caption } from '@/components/ui/Caption';
 import { IconTile } from '@/components/ui/IconTile';
 import { spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import type { TimelineEvent } from '@/domain/rentals/buildTimeline';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
@@ -38,7 +38,7 @@ interface RentalTimelineProps {
 }
 
 export function RentalTimeline({ events }: RentalTimelineProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const carts = useData((state) => state.carts);
   const { formatInstant, formatUser } = useEventFormatters();
 

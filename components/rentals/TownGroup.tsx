@@ -13,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import type { TownItems } from '@/domain/bookings/groupByTown';
 import {
   type RentalVisit,
@@ -41,7 +41,7 @@ export function TownGroup({
   group: { town, items: visits },
   date,
 }: TownGroupProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const carts = useData((state) => state.carts);
   const [rowLimit, setRowLimit] = useState(0);

@@ -7,7 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import type { RentalVisit } from '@/domain/rentals/rentalVisits';
 import { formatCalendarDate } from '@/domain/time/formatDates';
 import { t } from '@/translation';
@@ -21,7 +21,7 @@ interface VisitChipProps {
 export function VisitChip({
   visit: { booking, date, type },
 }: VisitChipProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
 
   return (

@@ -11,7 +11,7 @@ import {
   sizes,
   spacing,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { groupByTown } from '@/domain/bookings/groupByTown';
 import type { RentalVisit } from '@/domain/rentals/rentalVisits';
 import { formatCalendarDate } from '@/domain/time/formatDates';
@@ -39,7 +39,7 @@ export function WeekDayRow({
   status,
   onLayout,
 }: WeekDayRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isToday = useData((state) => state.today === date);
   const dateText = formatCalendarDate(date, 'long');
 

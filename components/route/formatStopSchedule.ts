@@ -1,7 +1,7 @@
 import type { Stop } from '@/domain/stops/types';
 import { formatWindow } from '@/domain/time/formatTimes';
 import type { CalendarDate } from '@/domain/time/types';
-import { formatRelativeDate } from '@/translation/formatRelativeDate';
+import { formatDayLabel } from '@/translation/formatDayLabel';
 
 /** Returns "1:00–3:00 PM" for a stop on `today`, and otherwise "Tomorrow, 1–3 PM". */
 export function formatStopSchedule(
@@ -10,5 +10,5 @@ export function formatStopSchedule(
 ): string {
   return date === today
     ? formatWindow(window_start, window_end)
-    : `${formatRelativeDate(date, today)}, ${formatWindow(window_start, window_end, 'compact')}`;
+    : `${formatDayLabel(date, today)}, ${formatWindow(window_start, window_end, 'compact')}`;
 }

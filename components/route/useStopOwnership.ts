@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import { type CommandResponse, sendCommand } from '@/lib/session/sendCommand';
 import type { SessionCore } from '@/lib/session/types';
@@ -25,13 +25,13 @@ function showFailure(code: FailureCode): void {
     case 'stop_canceled':
     case 'stop_done':
     case 'stop_reassigned':
-      return showToast({
+      return presentToast({
         title: t(`route.refusal.${code}.title`),
         message: t(`route.refusal.${code}.message`),
         tone: 'warning',
       });
     default:
-      return showToast({
+      return presentToast({
         title: t(`failures.${code}`),
         tone: 'danger',
       });
@@ -72,7 +72,7 @@ export function useStopOwnership(): StopOwnership {
     setPendingStopIds((ids) => ids.filter((id) => id !== stopId));
 
     if (response.ok) {
-      showToast({ title: t(`route.success.${name}`) });
+      presentToast({ title: t(`route.success.${name}`) });
     } else {
       showFailure(response.code);
     }

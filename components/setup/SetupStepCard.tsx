@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import type { SetupStep } from '@/hooks/useSetupSteps';
 import { t } from '@/translation';
 
@@ -32,7 +32,7 @@ export function SetupStepCard({
   stepNumber,
   isNext,
 }: SetupStepCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const title = t(`setup.steps.${name}.title`);
 

@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
 import { ToastHost } from '@/components/ui/ToastHost';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { logError } from '@/lib/utils/logError';
 
 interface AppFrameProps {
@@ -15,7 +15,7 @@ interface AppFrameProps {
 
 /** Themes the system UI, keeps every screen and sheet above the keyboard, and shows toasts. */
 export function AppFrame({ children }: AppFrameProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useAppTheme();
 
   useEffect(() => {
     setBackgroundColorAsync(colors.background).catch(logError);

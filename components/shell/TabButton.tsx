@@ -7,7 +7,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconSource } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 interface TabButtonProps {
@@ -25,7 +25,7 @@ export function TabButton({
   isSelected,
   onPress,
 }: TabButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const color = isSelected ? 'link' : 'textSecondary';
 
   return (

@@ -16,8 +16,8 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import type { IconSource } from '@/components/ui/Icon';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { createFormResolver } from '@/components/ui/createFormResolver';
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import { spacing } from '@/constants/theme';
 import {
   type BlockedReport,
@@ -71,7 +71,7 @@ export function BlockedStopSheet({
   }, [submitCount]);
 
   function confirmReport(): void {
-    showToast({
+    presentToast({
       title: t('stopDetail.blocked.saved'),
       message: t(
         `stopDetail.blocked.${isConnected ? 'sending' : 'sendingLater'}`

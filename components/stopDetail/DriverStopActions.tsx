@@ -4,8 +4,8 @@ import { StartInspectionButton } from '@/components/route/StartInspectionButton'
 import { useStopOwnership } from '@/components/route/useStopOwnership';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import type { Stop } from '@/domain/stops/types';
 import { useData } from '@/hooks/useData';
 import { useRecordStopEvent } from '@/hooks/useRecordStopEvent';
@@ -31,7 +31,7 @@ export function DriverStopActions({
 
   function undoArrival(): void {
     recordStopEvent({ kind: 'arrival_undone', reason: null, note: '' }).then(
-      () => showToast({ title: t('stopDetail.arrivalUndone') }),
+      () => presentToast({ title: t('stopDetail.arrivalUndone') }),
       reportStorageError
     );
   }

@@ -16,7 +16,7 @@ import type { Stop } from '@/domain/stops/types';
 import { formatDateRange } from '@/domain/time/formatDates';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+import { formatRelativeInstant } from '@/translation/formatDayLabel';
 
 interface StopFactsCardProps {
   stop: Stop;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 interface CartTileProps {
@@ -16,7 +16,7 @@ export function CartTile({
   number,
   variant = 'default',
 }: CartTileProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isOnDark = variant === 'onDark';
 
   return (

@@ -9,7 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
 import { EMAIL_INPUT_PROPS } from '@/components/ui/inputPresets';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type MemberDetails,
@@ -67,10 +67,10 @@ export function AddMemberForm(): ReactElement {
     const { ok, message } = await sendPasswordEmail(email);
     const title = t('team.form.added', { name });
     if (ok) {
-      showToast({ title, message });
+      presentToast({ title, message });
       closeForm();
     } else {
-      showToast({
+      presentToast({
         tone: 'warning',
         title,
         message: t('team.passwordEmail.retryHint'),

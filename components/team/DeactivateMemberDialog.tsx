@@ -7,7 +7,7 @@ import { useDemo } from '@/components/shell/useDemo';
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { FailureBanner } from '@/components/ui/FailureBanner';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
@@ -39,7 +39,7 @@ export function DeactivateMemberDialog({
     setFailureText(null);
     const response = await execute({ user_id: member.id, active: false });
     if (!response.ok) return setFailureText(formatMemberFailure(response));
-    showToast({ title: t('team.deactivate.done', { name }) });
+    presentToast({ title: t('team.deactivate.done', { name }) });
     onClose();
     // Only a real session watches its account and signs out by itself.
     if (isOwnAccount && services.isDemo) await exitDemo();

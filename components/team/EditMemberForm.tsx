@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import { useSession } from '@/contexts/sessionContext';
 import { isActiveDriver } from '@/domain/dispatch/assignment';
@@ -65,7 +65,7 @@ export function EditMemberForm({ member }: EditMemberFormProps): ReactElement {
       return setError('root', { message: formatMemberFailure(response) });
     }
 
-    showToast({ title: t('team.form.saved') });
+    presentToast({ title: t('team.form.saved') });
     // A change of the signed-in user's role replaces the navigator.
     if (isOwnAccount && newRole) return allowLeaving();
     closeForm();

@@ -5,7 +5,7 @@ import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 
 import { Button } from '@/components/ui/Button';
 import { Caption } from '@/components/ui/Caption';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { isLastOwner } from '@/domain/users/isLastOwner';
 import type { User } from '@/domain/users/types';
 import { useData } from '@/hooks/useData';
@@ -28,7 +28,7 @@ export function MemberAccountActions({
 
   async function resendPasswordEmail(): Promise<void> {
     const { ok, message } = await sendPasswordEmail(member.email);
-    showToast({
+    presentToast({
       tone: ok ? 'success' : 'danger',
       title: t(ok ? 'team.passwordEmail.sent' : 'team.passwordEmail.failed'),
       message,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconUserCheck from '@tabler/icons-react-native/IconUserCheck';
 
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import type { User } from '@/domain/users/types';
 import { useCommand } from '@/hooks/useCommand';
 import { t } from '@/translation';
@@ -21,7 +21,7 @@ export function ReactivateButton({
 
   async function reactivateMember(): Promise<void> {
     const response = await execute({ user_id: member.id, active: true });
-    showToast(
+    presentToast(
       response.ok
         ? { title: t('team.reactivate.done', { name: member.full_name }) }
         : { tone: 'danger', title: formatMemberFailure(response) }

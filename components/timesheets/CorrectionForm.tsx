@@ -18,7 +18,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { createFormResolver } from '@/components/ui/createFormResolver';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useFormExit } from '@/components/ui/useFormExit';
 import {
   type CorrectionFormValues,
@@ -94,13 +94,13 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
     if (timesError) return;
     const result = await execute({ shift_id: shift.id, reason, ...times });
     if (!result.ok) {
-      showToast({
+      presentToast({
         title: t(`timesheets.errors.${result.code}`),
         tone: 'danger',
       });
       return;
     }
-    showToast({ title: t('timesheets.correction.saved') });
+    presentToast({ title: t('timesheets.correction.saved') });
     closeForm();
   }
 

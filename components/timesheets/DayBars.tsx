@@ -9,7 +9,7 @@ import {
   radii,
   spacing,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import {
   MINUTES_PER_HOUR,
   formatDuration,
@@ -36,7 +36,7 @@ function getBarColor({
 }
 
 export function DayBars({ days, height }: DayBarsProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const description = days
     .filter((day) => day.minutes > 0)
     .map(

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import IconShare2 from '@tabler/icons-react-native/IconShare2';
 
 import { Button } from '@/components/ui/Button';
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Timesheet } from '@/domain/shifts/timesheets';
 import type { CalendarDate } from '@/domain/time/types';
@@ -35,7 +35,7 @@ export function ExportButton({
       );
     } catch (error) {
       logError(error);
-      showToast({ title: t('timesheets.exportFailed'), tone: 'danger' });
+      presentToast({ title: t('timesheets.exportFailed'), tone: 'danger' });
     }
     setIsSharing(false);
   }

@@ -14,7 +14,7 @@ import {
   type TextVariant,
   textStyles,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -34,7 +34,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   // A fixed line height does not shrink with the font, so after a rounding error
   // in the frame's height iOS reduces the font to its minimum size. Android
   // scales it beyond `maxFontSizeMultiplier`.

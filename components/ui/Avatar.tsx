@@ -8,7 +8,7 @@ import {
   radii,
   tones,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 
@@ -35,7 +35,7 @@ export function Avatar({
   size = 'regular',
   tone = 'selected',
 }: AvatarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, radii, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -19,7 +19,7 @@ export function Badge({
   tone = 'muted',
   icon,
 }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { text, fill } = tones[tone];
 
   return (

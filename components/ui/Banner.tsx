@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 
 import { type Tone, radii, sizes, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -34,7 +34,7 @@ export function Banner({
   actionPosition = 'trailing',
   onPress,
 }: BannerProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   useAnnouncement(tone === 'danger' ? [title, message].join(' ') : undefined);
   const { text, fill } = tones[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[fill] }];

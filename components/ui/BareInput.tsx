@@ -8,7 +8,7 @@ import {
   sizes,
   textStyles,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { useInputText } from './useInputText';
 
@@ -27,7 +27,7 @@ export function BareInput({
   style,
   ...inputProps
 }: BareInputProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useAppTheme();
   const [text, changeText] = useInputText(value, onChangeText);
   // lineHeight is omitted because it misaligns single-line inputs on iOS.
   const { fontFamily, fontSize } = textStyles[variant];

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { radii, sizes, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -48,7 +48,7 @@ export function Button({
   'aria-label': accessibleName = label,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { text, fill } = disabled ? tones.muted : VARIANT_COLORS[variant];
   const isLink = variant === 'link';
 

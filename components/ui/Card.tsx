@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 
 import { type Tone, radii, shadows, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { Touchable } from './Touchable';
 
@@ -30,7 +30,7 @@ export function Card({
   style,
   ...viewProps
 }: CardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const backgroundColor = {
     outlined: colors.background,
     floating: colors.background,

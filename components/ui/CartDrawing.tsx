@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { Circle, G, Path } from 'react-native-svg';
 
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 /** The cart's shapes in a 204 × 132 coordinate space. Render it inside an `Svg`. */
 export function CartDrawing(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <G

@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { radii } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { CartDrawing } from './CartDrawing';
 
@@ -20,7 +20,7 @@ export function CartScene({
   isSquare = false,
   style,
 }: CartSceneProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme } = useAppTheme();
 
   return (
     <View

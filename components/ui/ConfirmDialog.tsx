@@ -10,7 +10,7 @@ import {
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 import { AppText } from './AppText';
@@ -54,7 +54,7 @@ export function ConfirmDialog({
   loading = false,
   children,
 }: ConfirmDialogProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { height, fontScale } = useWindowDimensions();
   useAnnouncement(visible ? title : undefined);
   if (!visible) return null;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 
@@ -19,7 +19,7 @@ export function CountBadge({
   count,
   style,
 }: CountBadgeProps): ReactElement | null {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   if (count === 0) return null;
 
   return (

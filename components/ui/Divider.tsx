@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 export function Divider(): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return <View style={{ height: 1, backgroundColor: colors.border }} />;
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { FieldMessage } from './FieldMessage';
@@ -24,7 +24,7 @@ export function FieldFrame({
   isFocused = false,
   children,
 }: FieldFrameProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const validColor = isFocused ? colors.link : colors.inputBorder;
 
   return (

@@ -9,7 +9,7 @@ import {
   sizes,
   spacing,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -30,7 +30,7 @@ export function FilterChip({
   dotColor,
   variant = 'outlined',
 }: FilterChipProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <Touchable

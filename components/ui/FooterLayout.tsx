@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { LayoutBody, type LayoutBodyProps } from './LayoutBody';
 import { BottomInsetContext, useBottomPadding } from './insets';
@@ -18,7 +18,7 @@ export function FooterLayout({
   footer,
   ...bodyProps
 }: FooterLayoutProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const paddingBottom = useBottomPadding();
   const borderColor =
     bodyProps.layout === 'fit' ? colors.transparent : colors.border;

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 export type IconSource = ComponentType<{
   size?: number;
@@ -25,7 +25,7 @@ export function Icon({
   color = 'textHeading',
   strokeWidth = 2,
 }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View aria-hidden>

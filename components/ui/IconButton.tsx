@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { radii, shadows, sizes, spacing, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { CountBadge } from './CountBadge';
 import { Icon, type IconSource } from './Icon';
@@ -36,7 +36,7 @@ export function IconButton({
   disabled = false,
   style,
 }: IconButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { text, fill } = VARIANT_COLORS[variant];
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, radii, tones } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { Icon, type IconSource } from './Icon';
 
@@ -20,7 +20,7 @@ export function IconTile({
   size = 44,
   shape = 'circle',
 }: IconTileProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 
 import { sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -43,7 +43,7 @@ export function ListRow({
   'aria-label': accessibleName,
   children,
 }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
   const rowStyle = [
     styles.row,

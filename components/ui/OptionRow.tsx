@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
 
 import { radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -44,7 +44,7 @@ export function OptionRow({
   'aria-label': accessibleName,
   children,
 }: OptionRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const hasLargeText = useHasLargeText();
 
   function selectOption(): void {

@@ -23,7 +23,7 @@ import {
 } from '@react-navigation/native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { OverlayContext } from './OverlayHost';
 
@@ -102,7 +102,7 @@ function Portal({ children }: Pick<OverlayProps, 'children'>): null {
 function Backdrop({
   onDismiss,
 }: Pick<OverlayProps, 'onDismiss'>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const dismissOverlay = useEffectEvent(onDismiss);
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 const BAR_HEIGHT = 8;
 const CAP_WIDTH = 3 * BAR_HEIGHT;
@@ -25,7 +25,7 @@ export function ProgressBar({
   progress,
   label,
 }: ProgressBarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const capStyle = useAnimatedStyle(() => ({
     left: withTiming(`${progress * 100}%` as const, TIMING),

@@ -6,7 +6,7 @@ import IconSearch from '@tabler/icons-react-native/IconSearch';
 import IconX from '@tabler/icons-react-native/IconX';
 
 import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 import { BareInput } from './BareInput';
@@ -30,7 +30,7 @@ export function SearchField({
   'aria-label': accessibleName,
   style,
 }: SearchFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

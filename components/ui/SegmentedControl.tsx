@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, shadows, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { TabList } from './TabList';
@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string | number | null>({
   onChange,
   'aria-label': accessibleName,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <TabList

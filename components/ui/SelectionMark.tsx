@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 
 import { radii } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -20,7 +20,7 @@ export function SelectionMark({
   checked,
   stepNumber,
 }: SelectionMarkProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   return (
     <View

@@ -13,7 +13,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 import { AppText } from './AppText';
@@ -47,7 +47,7 @@ export function SheetPanel({
   layout,
   ...layoutProps
 }: SheetPanelProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const paddingTop = useTopPadding() + spacing.xl;
   const offsetY = useSharedValue(useWindowDimensions().height);
   const offsetStyle = useAnimatedStyle(() => ({

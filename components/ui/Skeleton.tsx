@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { radii } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 const PULSE_DURATION_MS = 800;
 
@@ -25,7 +25,7 @@ export function Skeleton({
   height = 14,
   radius = radii.badge,
 }: SkeletonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const opacity = useSharedValue(0.9);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import IconChevronLeft from '@tabler/icons-react-native/IconChevronLeft';
 
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { t } from '@/translation';
 
 import { AppText } from './AppText';
@@ -35,7 +35,7 @@ export function StackScreen({
   onBack,
   ...layoutProps
 }: StackScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const navigation = useNavigation();
   const paddingTop = useTopPadding();
 

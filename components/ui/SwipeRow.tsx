@@ -13,7 +13,7 @@ import {
   spacing,
   tones,
 } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Icon, type IconSource } from './Icon';
@@ -44,7 +44,7 @@ export function SwipeRow({
   action,
   children,
 }: SwipeRowProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
 

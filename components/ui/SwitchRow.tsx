@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import type { IconSource } from './Icon';
 import { ListRow } from './ListRow';
@@ -25,7 +25,7 @@ export function SwitchRow({
   icon,
   disabled = false,
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
 
   // The whole row is the control, so the native switch only displays the value.
   return (

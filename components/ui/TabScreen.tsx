@@ -8,7 +8,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -35,7 +35,7 @@ export function TabScreen({
   isFullBleed = false,
   ...bodyProps
 }: TabScreenProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const sharedActions = useContext(TabHeaderActionsContext);
   const paddingTop = useTopPadding();
   const tabBarOffset = useTabBarOffset();

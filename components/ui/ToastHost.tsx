@@ -19,7 +19,7 @@ import { Card } from './Card';
 import type { IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { useTopPadding } from './insets';
-import type { ToastTone } from './showToast';
+import type { ToastTone } from './presentToast';
 
 const TONE_ICONS: Record<ToastTone, IconSource> = {
   success: IconCheck,
@@ -91,7 +91,7 @@ const TOAST_RENDERERS: ToastConfig = {
   ),
 };
 
-/** Displays what `showToast` requests. Render it last, so that it covers sheets and dialogs. */
+/** Displays what `presentToast` requests. Render it last, so that it covers sheets and dialogs. */
 export function ToastHost(): ReactElement {
   return (
     <Toast

@@ -1,10 +1,10 @@
 import { logError } from '@/lib/utils/logError';
 import { t } from '@/translation';
 
-import { showToast } from './showToast';
+import { presentToast } from './presentToast';
 
 /** Logs a failed write to the phone's storage and tells the user. */
 export function reportStorageError(error: unknown): void {
   logError(error);
-  showToast({ title: t('failures.storage_error'), tone: 'danger' });
+  presentToast({ title: t('failures.storage_error'), tone: 'danger' });
 }

@@ -5,8 +5,8 @@ import { useLinks } from '@/components/links/useLinks';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Caption } from '@/components/ui/Caption';
+import { presentToast } from '@/components/ui/presentToast';
 import { reportStorageError } from '@/components/ui/reportStorageError';
-import { showToast } from '@/components/ui/showToast';
 import { useSession } from '@/contexts/sessionContext';
 import type { Video, VideoSource } from '@/domain/videos/types';
 import { t } from '@/translation';
@@ -29,7 +29,7 @@ export function ReplaceVideoActions({
     const file = await captureVideo({ source, targetId: video.id });
     if (!file) return;
     await uploads.replaceFile(video, file);
-    showToast({ title: t('videos.replaced') });
+    presentToast({ title: t('videos.replaced') });
   }
 
   if (sources.length === 0) {

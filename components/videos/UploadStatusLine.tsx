@@ -7,7 +7,7 @@ import { useData } from '@/hooks/useData';
 import type { UploadItem } from '@/lib/uploads/types';
 import { needsAttention } from '@/lib/uploads/uploadPhases';
 import { t } from '@/translation';
-import { formatRelativeInstant } from '@/translation/formatRelativeDate';
+import { formatRelativeInstant } from '@/translation/formatDayLabel';
 
 import { RetryCountdown } from './RetryCountdown';
 

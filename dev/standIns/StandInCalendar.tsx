@@ -16,7 +16,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes } from '@/constants/theme';
-import { useTheme } from '@/contexts/themeContext';
+import { useAppTheme } from '@/contexts/appThemeContext';
 import { DAYS_PER_WEEK } from '@/domain/time/calendarDates';
 
 const CELL_COUNT = 6 * DAYS_PER_WEEK;
@@ -34,7 +34,7 @@ export function StandInCalendar({
   maximumDate,
   onChange,
 }: StandInCalendarProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [month, setMonth] = useState(startOfMonth(value));
   const days = Array.from({ length: CELL_COUNT }, (_, index) =>
     addDays(startOfWeek(month), index)

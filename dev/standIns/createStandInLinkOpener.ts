@@ -1,4 +1,4 @@
-import { showToast } from '@/components/ui/showToast';
+import { presentToast } from '@/components/ui/presentToast';
 import { formatE164 } from '@/domain/phone/phoneNumbers';
 import type { LinkOpener } from '@/lib/services/linkOpener';
 
@@ -6,7 +6,11 @@ async function announceLink(
   appName: string,
   message?: string
 ): Promise<boolean> {
-  showToast({ title: `A phone opens ${appName} here`, message, tone: 'info' });
+  presentToast({
+    title: `A phone opens ${appName} here`,
+    message,
+    tone: 'info',
+  });
   return true;
 }
 

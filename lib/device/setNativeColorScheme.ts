@@ -1,7 +1,7 @@
 import { Appearance } from 'react-native';
 
-import type { ColorScheme } from '@/constants/theme';
+import type { SchemeName } from '@/constants/theme';
 
-export function setNativeColorScheme(choice: ColorScheme | 'system'): void {
+export function setNativeColorScheme(choice: SchemeName | 'system'): void {
   Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
 }

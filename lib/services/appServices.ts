@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { ColorScheme } from '@/constants/theme';
+import type { SchemeName } from '@/constants/theme';
 import type { Clock } from '@/domain/services/clock';
 
 import type { ServerConnection } from './authService';
@@ -52,6 +52,6 @@ export interface AppServices {
   push: PushService;
   fileSharing: FileSharing;
   /** Themes what the system draws in the app, such as date pickers. */
-  setNativeColorScheme: (choice: ColorScheme | 'system') => void;
+  setNativeColorScheme: (choice: SchemeName | 'system') => void;
   views: NativeViews;
 }

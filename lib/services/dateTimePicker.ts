@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ColorScheme } from '@/constants/theme';
+import type { SchemeName } from '@/constants/theme';
 
 /**
  * A picker that is open while it is mounted. Only the local fields of its
@@ -11,7 +11,7 @@ export interface DateTimePickerProps {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
-  colorScheme: ColorScheme;
+  colorScheme: SchemeName;
   onConfirm: (value: Date) => void;
   onDismiss: () => void;
   /** Puts an inline control in a sheet, on a platform that has no dialog. */

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 
-import type { ColorScheme } from '@/constants/theme';
+import type { SchemeName } from '@/constants/theme';
 import type { Coordinates } from '@/domain/geo/types';
 
 export interface FleetMarker extends Coordinates {
@@ -30,7 +30,7 @@ export interface FleetMapProps {
   selectedMarkerId: string | null;
   /** The heights that controls cover at the top and bottom. */
   insets: { top: number; bottom: number };
-  scheme: ColorScheme;
+  scheme: SchemeName;
   onMarkerPress: (markerId: string) => void;
   onMapPress: () => void;
   ref?: Ref<FleetMapHandle>;

@@ -7,7 +7,7 @@ import type { CalendarDate, Instant } from '@/domain/time/types';
 import { t } from './index';
 
 /** Returns "Yesterday", "Today", "Tomorrow" or "Sat, Jul 17". */
-export function formatRelativeDate(
+export function formatDayLabel(
   date: CalendarDate,
   today: CalendarDate
 ): string {
@@ -30,5 +30,5 @@ export function formatRelativeInstant(
   timeZone: string
 ): string {
   const { date, time } = getCompanyDateTime(instant, timeZone);
-  return `${formatRelativeDate(date, today)}, ${formatTimeOfDay(time)}`;
+  return `${formatDayLabel(date, today)}, ${formatTimeOfDay(time)}`;
 }

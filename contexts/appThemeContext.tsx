@@ -7,24 +7,24 @@ import {
 
 import { useColorScheme } from 'react-native';
 
-import { type ColorScheme, type Palette, palettes } from '@/constants/theme';
+import { type Palette, type SchemeName, palettes } from '@/constants/theme';
 
 interface Theme {
-  scheme: ColorScheme;
+  scheme: SchemeName;
   colors: Palette;
 }
 
-interface ThemeProviderProps {
-  choice: ColorScheme | 'system';
+interface AppThemeProviderProps {
+  choice: SchemeName | 'system';
   children: ReactNode;
 }
 
-const ColorSchemeContext = createContext<ColorScheme>('light');
+const ColorSchemeContext = createContext<SchemeName>('light');
 
-export function ThemeProvider({
+export function AppThemeProvider({
   choice,
   children,
-}: ThemeProviderProps): ReactElement {
+}: AppThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   return (
@@ -34,7 +34,7 @@ export function ThemeProvider({
   );
 }
 
-export function useTheme(): Theme {
+export function useAppTheme(): Theme {
   const scheme = useContext(ColorSchemeContext);
   return { scheme, colors: palettes[scheme] };
 }

@@ -14,7 +14,7 @@ interface ToastRequest {
 const SUCCESS_DURATION_MS = 3000;
 const DEFAULT_DURATION_MS = 6000;
 
-export function showToast({
+export function presentToast({
   title,
   message,
   tone = 'success',
