@@ -1,7 +1,5 @@
-import { format } from 'date-fns/format';
-
 import type { Booking } from '@/domain/bookings/types';
-import { toLocalDate } from '@/domain/time/calendarDates';
+import { formatCalendarDate } from '@/domain/time/formatDates';
 import type { CalendarDate } from '@/domain/time/types';
 import { t } from '@/translation';
 import { formatDayLabel } from '@/translation/formatDayLabel';
@@ -45,7 +43,7 @@ function getDateTitle(booking: Booking, today: CalendarDate): string {
             date: formatDayLabel(booking.end_date, today),
           });
     case 'past':
-      return format(toLocalDate(booking.end_date), 'MMMM yyyy');
+      return formatCalendarDate(booking.end_date, 'monthYear');
   }
 }
 

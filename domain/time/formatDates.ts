@@ -1,31 +1,47 @@
-import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 
 import { toLocalDate } from './calendarDates';
 import type { CalendarDate } from './types';
 
-const DATE_PATTERNS = {
+/** Uses UTC, because `new Date` reads a calendar date as UTC midnight. */
+function createDateFormat(
+  options: Intl.DateTimeFormatOptions
+): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
+}
+
+const DATE_FORMATS = {
   /** Saturday, July 10 */
-  long: 'EEEE, MMMM d',
+  long: createDateFormat({ weekday: 'long', month: 'long', day: 'numeric' }),
   /** Sat, Jul 10 */
-  medium: 'EEE, MMM d',
+  medium: createDateFormat({
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  }),
   /** Jul 10 */
-  short: 'MMM d',
+  short: createDateFormat({ month: 'short', day: 'numeric' }),
   /** Jul 10, 2027 */
-  withYear: 'MMM d, yyyy',
+  withYear: createDateFormat({
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  }),
   /** July 10 */
-  monthDay: 'MMMM d',
+  monthDay: createDateFormat({ month: 'long', day: 'numeric' }),
+  /** July 2027 */
+  monthYear: createDateFormat({ month: 'long', year: 'numeric' }),
   /** Sat */
-  weekday: 'EEE',
+  weekday: createDateFormat({ weekday: 'short' }),
   /** 10 */
-  day: 'd',
+  day: createDateFormat({ day: 'numeric' }),
 };
 
 export function formatCalendarDate(
   date: CalendarDate,
-  style: keyof typeof DATE_PATTERNS
+  style: keyof typeof DATE_FORMATS
 ): string {
-  return format(toLocalDate(date), DATE_PATTERNS[style]);
+  return DATE_FORMATS[style].format(new Date(date));
 }
 
 /** Returns "Jul 10", "Jul 10–17" or "Jul 28 – Aug 4". */
