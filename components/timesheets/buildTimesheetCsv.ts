@@ -1,5 +1,3 @@
-import { unparse } from 'papaparse';
-
 import {
   MINUTES_PER_HOUR,
   formatMilesFigure,
@@ -10,12 +8,8 @@ import type { Timesheet } from '@/domain/shifts/timesheets';
 import { getCompanyDateTime } from '@/domain/time/companyTime';
 import type { Instant } from '@/domain/time/types';
 import type { User } from '@/domain/users/types';
+import { formatCsv } from '@/lib/utils/formatCsv';
 import { t } from '@/translation';
-
-/** Without it, Excel reads accented names in the system's legacy encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
-/** Papa Parse's default pattern misses a formula that contains a line break. */
-const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 function buildRow(
   user: User,
@@ -65,5 +59,5 @@ export function buildTimesheetCsv(
   const rows = timesheets.flatMap(({ user, summaries }) =>
     summaries.map((summary) => buildRow(user, summary, timeZone))
   );
-  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  return formatCsv(rows);
 }
