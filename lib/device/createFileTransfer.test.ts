@@ -32,6 +32,8 @@ beforeEach(() => {
   writeVideoFile(VIDEO);
 });
 
+afterEach(() => jest.useRealTimers());
+
 it('returns the status and deletes the temporary part', async () => {
   const response = createFileTransfer().sendPart(buildPartRequest());
   expect(listPhoneFiles()).toHaveLength(2);
@@ -42,7 +44,8 @@ it('returns the status and deletes the temporary part', async () => {
   expect(listPhoneFiles()).toEqual(['file-1.mp4']);
 });
 
-it('does not release the task as soon as its request completes', async () => {
+it('releases a completed task only after a delay', async () => {
+  jest.useFakeTimers();
   const release = jest.fn();
   jest.spyOn(File.prototype, 'createUploadTask').mockReturnValueOnce({
     uploadAsync: async () => ({ status: 200 }),
@@ -50,8 +53,10 @@ it('does not release the task as soon as its request completes', async () => {
   });
 
   await createFileTransfer().sendPart(buildPartRequest());
-
   expect(release).not.toHaveBeenCalled();
+
+  jest.runOnlyPendingTimers();
+  expect(release).toHaveBeenCalledTimes(1);
 });
 
 it('returns network when the request is aborted', async () => {

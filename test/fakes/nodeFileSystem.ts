@@ -3,7 +3,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { type UploadTaskOptions, startUploadTask } from './nodeUploadTask';
+import {
+  type UploadTask,
+  type UploadTaskOptions,
+  startUploadTask,
+  systemUploader,
+} from './nodeUploadTask';
 
 export const fileSystem: {
   rootPath: string;
@@ -98,14 +103,16 @@ export class File extends FileSystemEntry {
     return new FileHandle(fs.openSync(this.path, mode));
   }
 
-  createUploadTask(
-    url: string,
-    options: UploadTaskOptions
-  ): { uploadAsync(): Promise<{ status: number }>; release(): void } {
-    return {
-      uploadAsync: () => startUploadTask(this, url, options),
-      release: () => {},
+  createUploadTask(url: string, options: UploadTaskOptions): UploadTask {
+    const { unreleasedTasks } = systemUploader;
+    const task: UploadTask = {
+      uploadAsync: () =>
+        startUploadTask(this, url, options).finally(() =>
+          unreleasedTasks.add(task)
+        ),
+      release: () => void unreleasedTasks.delete(task),
     };
+    return task;
   }
 }
 

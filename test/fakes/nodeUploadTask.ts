@@ -10,8 +10,13 @@ export interface UploadTaskOptions {
   onProgress(progress: { bytesSent: number }): void;
 }
 
+export interface UploadTask {
+  uploadAsync(): Promise<{ status: number }>;
+  release(): void;
+}
+
 /** One request that the app handed to the system uploader. */
-export interface UploadRequest extends UploadTaskOptions {
+interface UploadRequest extends UploadTaskOptions {
   partNumber: number;
   isPending: boolean;
   /** Sends the file and returns the HTTP status, without notifying the app. */
@@ -30,7 +35,15 @@ export const systemUploader: {
   proxyPort: string | null;
   /** The body bytes of all requests, including failed ones. */
   sentBytes: number;
-} = { requests: [], isPaused: false, proxyPort: null, sentBytes: 0 };
+  /** The tasks that have settled, until the app releases them. */
+  unreleasedTasks: Set<UploadTask>;
+} = {
+  requests: [],
+  isPaused: false,
+  proxyPort: null,
+  sentBytes: 0,
+  unreleasedTasks: new Set(),
+};
 
 async function putFile(
   filePath: string,

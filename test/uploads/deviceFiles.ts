@@ -18,6 +18,14 @@ beforeEach(() => {
 
 afterEach(() => fs.rmSync(fileSystem.rootPath, { recursive: true }));
 
+// The app releases each task from a real timer, which would outlive the test file.
+afterAll(() =>
+  waitForValue(
+    () => systemUploader.unreleasedTasks.size,
+    (taskCount) => taskCount === 0
+  )
+);
+
 /** Writes random content for `video` and returns its SHA-256. */
 export function writeVideoFile(video) {
   const content = randomBytes(video.bytes);
@@ -47,7 +55,7 @@ export function getRequestedPartNumbers() {
   return systemUploader.requests.map((request) => request.partNumber);
 }
 
-/** Sends the pending requests, and lets later ones through. */
+/** Completes the pending requests, and unpauses the uploader. */
 export async function resumeUploader() {
   systemUploader.isPaused = false;
   await Promise.all(
