@@ -6,11 +6,15 @@ const SCRIPT = `
   const { toLocalTime, toTimeOfDay } = require('./timeWindows.ts');
   const results = Intl.supportedValuesOf('timeZone').map((timeZone) => {
     process.env.TZ = timeZone;
+    // The module creates its formatters when it loads.
+    delete require.cache[require.resolve('./formatDates.ts')];
+    const { formatCalendarDate } = require('./formatDates.ts');
     const pickedDate = new Date(2027, 6, 17, 23);
     return {
       offsetMinutes: pickedDate.getTimezoneOffset(),
       savedDate: toCalendarDate(pickedDate),
       displayedDay: toLocalDate('2027-07-17').getDate(),
+      dateText: formatCalendarDate('2027-07-17', 'long'),
       savedTime: toTimeOfDay(toLocalTime('02:30')),
     };
   });
@@ -34,6 +38,10 @@ it('saves a date picked at 11 PM as that date in every time zone', () => {
 
 it('opens the picker on the stored date in every time zone', () => {
   expect(listDistinctValues('displayedDay')).toEqual([17]);
+});
+
+it('formats the stored date in every time zone', () => {
+  expect(listDistinctValues('dateText')).toEqual(['Saturday, July 17']);
 });
 
 it('keeps a time of day in every time zone', () => {
