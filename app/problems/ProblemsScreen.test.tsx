@@ -57,6 +57,10 @@ it.each([
     { ...INSPECTION_REFERENCES, kind: 'delivered_after_cancel' },
   ],
   [
+    'Cart 42 went out early',
+    { ...INSPECTION_REFERENCES, kind: 'delivered_early' },
+  ],
+  [
     'Truck 1: Lights',
     {
       kind: 'truck_problem',

@@ -41,6 +41,7 @@ const ALERT_ICONS: Record<AlertDetails['kind'], IconSource> = {
   cart_collected_elsewhere: IconArrowsExchange,
   cart_left_behind: IconMapPinExclamation,
   delivered_after_cancel: IconCalendarX,
+  delivered_early: IconCalendar,
   truck_problem: IconTruck,
   shift_flagged: IconClockExclamation,
 };

@@ -104,6 +104,10 @@ function listSpecificFixes(
         : [];
     case 'delivered_after_cancel':
       return listPickupFixes('reschedule', 'assign');
+    case 'delivered_early':
+      return booking
+        ? [{ kind: 'call_guest', phone: booking.guest_phone }]
+        : [];
     case 'truck_problem':
       return driver?.phone
         ? [{ kind: 'call_driver', phone: driver.phone }]

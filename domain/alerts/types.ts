@@ -38,7 +38,9 @@ export type AlertDetails =
       kind: 'cart_collected_elsewhere';
       other_booking_id: string;
     })
-  | (CartInspectionReferences & { kind: 'delivered_after_cancel' })
+  | (CartInspectionReferences & {
+      kind: 'delivered_after_cancel' | 'delivered_early';
+    })
   | {
       kind: 'truck_problem';
       truck_id: string;

@@ -36,10 +36,7 @@ export function allowsTurnover(
 }
 
 /** Returns whether the two bookings cannot share a cart. Dates are inclusive. */
-export function hasDateConflict(
-  subject: ConflictSubject,
-  other: Booking
-): boolean {
+function hasDateConflict(subject: ConflictSubject, other: Booking): boolean {
   const isTurnoverChosen =
     subject.turnover_booking_ids.includes(other.id) ||
     other.turnover_booking_ids.includes(subject.id);
@@ -52,28 +49,37 @@ export function hasDateConflict(
   );
 }
 
+/** Returns the conflicting holders of `cartId`, with `start_date` moved to its early drop-off. */
+export function listConflictingHolders(
+  subject: ConflictSubject,
+  cartId: string,
+  bookings: readonly Booking[]
+): Booking[] {
+  return bookings
+    .filter((other) => other.held_cart_ids.includes(cartId))
+    .map((other) => ({
+      ...other,
+      start_date: other.early_dropoff_dates?.[cartId] ?? other.start_date,
+    }))
+    .filter((other) => hasDateConflict(subject, other));
+}
+
 export function findCartConflicts(
   subject: ConflictSubject,
   carts: readonly Cart[],
   otherBookings: readonly Booking[]
 ): CartConflict[] {
   return carts.flatMap((cart) =>
-    otherBookings
-      .filter(
-        (other) =>
-          other.held_cart_ids.includes(cart.id) &&
-          hasDateConflict(subject, other)
-      )
-      .map((other) => ({
-        booking_id: other.id,
-        cart_number: cart.number,
-        guest_name: other.guest_name,
-        start_date: other.start_date,
-        end_date: other.end_date,
-        shares_boundary_day:
-          other.end_date === subject.start_date ||
-          other.start_date === subject.end_date,
-        allows_turnover: allowsTurnover(subject, other),
-      }))
+    listConflictingHolders(subject, cart.id, otherBookings).map((other) => ({
+      booking_id: other.id,
+      cart_number: cart.number,
+      guest_name: other.guest_name,
+      start_date: other.start_date,
+      end_date: other.end_date,
+      shares_boundary_day:
+        other.end_date === subject.start_date ||
+        other.start_date === subject.end_date,
+      allows_turnover: allowsTurnover(subject, other),
+    }))
   );
 }

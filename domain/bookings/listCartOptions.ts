@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/time/types';
 import {
   type ConflictSubject,
   allowsTurnover,
-  hasDateConflict,
+  listConflictingHolders,
 } from './cartConflicts';
 import { groupByHeldCart } from './groupByHeldCart';
 import type { Booking } from './types';
@@ -27,16 +27,22 @@ const AVAILABILITY_ORDER: CartAvailability['kind'][] = [
   'maintenance',
 ];
 
-/** `conflicting` and `overdue` are bookings that hold `cart`. */
 function getAvailability(
   cart: Cart,
   subject: ConflictSubject,
-  conflicting: Booking[] = [],
-  overdue: Booking[] = []
+  holders: Booking[],
+  today: CalendarDate
 ): CartAvailability {
-  if (overdue[0]) return { kind: 'overdue', booking: overdue[0] };
+  const overdueBooking = holders.find(
+    (other) =>
+      other.id !== subject.id &&
+      other.status !== 'booked' &&
+      other.end_date < today
+  );
+  if (overdueBooking) return { kind: 'overdue', booking: overdueBooking };
   if (cart.status === 'maintenance') return { kind: 'maintenance' };
 
+  const conflicting = listConflictingHolders(subject, cart.id, holders);
   const blockingBooking = conflicting.find(
     (booking) => !allowsTurnover(subject, booking)
   );
@@ -53,25 +59,15 @@ export function listCartOptions(
   bookings: readonly Booking[],
   today: CalendarDate
 ): CartOption[] {
-  const conflicting = groupByHeldCart(
-    bookings.filter((other) => hasDateConflict(subject, other))
-  );
-  const overdue = groupByHeldCart(
-    bookings.filter(
-      (other) =>
-        other.id !== subject.id &&
-        other.status !== 'booked' &&
-        other.end_date < today
-    )
-  );
+  const holdersByCartId = groupByHeldCart(bookings);
   return carts
     .map((cart) => ({
       cart,
       availability: getAvailability(
         cart,
         subject,
-        conflicting.get(cart.id),
-        overdue.get(cart.id)
+        holdersByCartId.get(cart.id) ?? [],
+        today
       ),
     }))
     .sort(

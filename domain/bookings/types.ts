@@ -23,6 +23,8 @@ export interface Booking extends CompanyDocument {
   held_cart_ids: string[];
   /** Carts still with the guest, because their pickup collected another cart. */
   uncollected_cart_ids: string[];
+  /** By cart id, the date of a drop-off that was completed before `start_date`. */
+  early_dropoff_dates?: Record<string, CalendarDate>;
   /** Bookings with which a same-day turnover was chosen. */
   turnover_booking_ids: string[];
   gate_pass: boolean;

@@ -6,6 +6,7 @@ import type { Booking } from '@/domain/bookings/types';
 import type { Company } from '@/domain/company/types';
 import type { Cart } from '@/domain/fleet/types';
 import type { Stop } from '@/domain/stops/types';
+import { getCompanyDate } from '@/domain/time/companyTime';
 import type { Instant } from '@/domain/time/types';
 
 import { type CartHandover, moveCart } from './moveCart';
@@ -150,6 +151,13 @@ export function completeStop(
     { ...rental.booking, uncollected_cart_ids: uncollectedCartIds },
     stops
   );
+  const date = getCompanyDate(completion.completed_at, target.company.timezone);
+  if (stop.type === 'dropoff' && date < booking.start_date) {
+    nextBooking.early_dropoff_dates = {
+      ...booking.early_dropoff_dates,
+      [cart.id]: date,
+    };
+  }
   const handover = getHandover(
     target,
     { booking: nextBooking, stops },

@@ -5,8 +5,8 @@ import { getCompanyDate } from '@/domain/time/companyTime';
 import type { AppliedInspection } from './applyInspection';
 import { hasProblemReport } from './problemReports';
 
-/** Flags the other bookings whose cart was handled out of plan. */
-function listOtherBookingAlerts(
+/** Flags the bookings whose cart was handled early, or for another booking. */
+function listHolderAlerts(
   { inspection, target }: AppliedInspection,
   cartHolders: readonly Booking[]
 ): AlertDetails[] {
@@ -15,28 +15,37 @@ function listOtherBookingAlerts(
 
   const isDropoff = stop.type === 'dropoff';
   const date = getCompanyDate(inspection.completed_at, company.timezone);
+  const isEarlyDropoff = isDropoff && date < booking.start_date;
 
   function isAffected(holder: Booking): boolean {
     if (holder.uncollected_cart_ids.includes(cart.id)) return false;
     if (!booking.held_cart_ids.includes(cart.id)) {
       return holder.start_date <= (isDropoff ? booking.end_date : date);
     }
-    // A postponed booking does not hold its cart before the new `start_date`.
+    // An active rental that ends on `date` can have an unsent Check Out.
     return (
-      isDropoff &&
-      date < booking.start_date &&
-      date < holder.end_date &&
-      holder.start_date < booking.start_date
+      isEarlyDropoff &&
+      holder.id !== booking.id &&
+      holder.end_date <= booking.start_date &&
+      (date < holder.end_date || holder.status === 'booked')
     );
   }
 
-  return cartHolders.filter(isAffected).map((holder) => ({
+  const references = { cart_id: cart.id, inspection_id: inspection.id };
+  const alerts = cartHolders.filter(isAffected).map((holder): AlertDetails => ({
+    ...references,
     kind: isDropoff ? 'cart_delivered_elsewhere' : 'cart_collected_elsewhere',
     booking_id: holder.id,
     other_booking_id: booking.id,
-    cart_id: cart.id,
-    inspection_id: inspection.id,
   }));
+  if (isEarlyDropoff && stop.status !== 'canceled') {
+    alerts.push({
+      ...references,
+      kind: 'delivered_early',
+      booking_id: booking.id,
+    });
+  }
+  return alerts;
 }
 
 /** A late Check In can reveal that an earlier Check Out left its cart behind. */
@@ -86,7 +95,7 @@ export function listCartAlerts(
     inspection_id: id,
   };
   const alerts = [
-    ...listOtherBookingAlerts(applied, cartHolders),
+    ...listHolderAlerts(applied, cartHolders),
     ...listLeftBehindAlerts(applied),
   ];
 

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 
 import {
   buildAssignedStop,
-  buildBooking,
   buildCart,
   buildInspection,
   buildPickupStop,
@@ -55,27 +54,6 @@ describe('the stop changed before the inspection arrived', () => {
 
     expect(server.database.listDocuments('notifications')).toMatchObject([
       { kind: 'unassigned', user_id: 'driver-2', stop_id: 'stop-1' },
-    ]);
-  });
-
-  it('flags the booking that holds the cart until a postponed drop-off', async () => {
-    const server = createInspectionServer({
-      bookings: [
-        buildBooking({ start_date: '2027-07-15' }),
-        buildBooking({ id: 'booking-2', end_date: '2027-07-14' }),
-        buildBooking({
-          id: 'booking-3',
-          start_date: '2027-07-18',
-          end_date: '2027-07-24',
-        }),
-      ],
-      stops: [buildStop({ date: '2027-07-15' }), buildPickupStop()],
-    });
-
-    await server.receiveInspections(buildInspection());
-
-    expect(server.listAlertDetails()).toMatchObject([
-      { kind: 'cart_delivered_elsewhere', booking_id: 'booking-2' },
     ]);
   });
 

@@ -35,12 +35,17 @@ export const problems = {
   cart_collected_elsewhere: {
     title: 'Cart {{cart}} was picked up by mistake',
     message:
-      '{{driver}} collected it at the pickup for {{otherGuest}}, but it’s rented to {{guest}}.',
+      '{{driver}} collected it at the pickup for {{otherGuest}}, but it’s rented to {{guest}}. If they still need one, choose another cart first, then close this cart’s pickup.',
   },
   delivered_after_cancel: {
     title: 'Cart {{cart}} went out after a cancellation',
     message:
       '{{driver}} made a drop-off that was canceled, so the cart has to be picked up.',
+  },
+  delivered_early: {
+    title: 'Cart {{cart}} went out early',
+    message:
+      '{{driver}} dropped it off before the rental’s first day. Nobody else can book it for the days in between.',
   },
   truck_problem: {
     title: '{{truck}}: {{problems}}',

@@ -108,6 +108,14 @@ const officeScenarios: ScreenshotScenario[] = [
     prepareScreen: openProblems,
   },
   {
+    name: 'early-dropoff',
+    replaceDocuments: replaceAlerts({
+      ...RENTAL_REFERENCES,
+      kind: 'delivered_early',
+    }),
+    prepareScreen: openProblems,
+  },
+  {
     name: 'other-kinds',
     replaceDocuments: replaceAlerts(
       {
