@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   NOW,
+  buildBooking,
   buildCart,
   buildInspection,
   buildPickupStop,
@@ -12,6 +13,7 @@ import {
   buildDeliveredRental,
   buildLeftBehindRental,
 } from '@/test/builders/rentals';
+import { buildMistakenPickup } from '@/test/harness/buildMistakenPickup';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderScreen } from '@/test/ui/renderScreen';
 
@@ -59,6 +61,30 @@ describe('CartDetail', () => {
     });
 
     expect(await screen.findByText('Took cart 51')).toBeOnTheScreen();
+  });
+
+  it('lists the pickup of another booking that collected the cart', async () => {
+    await renderCart(await buildMistakenPickup());
+
+    const rows = screen.getAllByRole('button', { name: /Drop-off|Pickup/ });
+    expect(rows[0]).toHaveTextContent(/Tom Lindqvist.*Instead of cart 17/);
+  });
+
+  it('keeps the rental current after its cart was collected by mistake', async () => {
+    await renderCart(await buildMistakenPickup());
+
+    expect(screen.getByText('Current rental')).toBeOnTheScreen();
+    expect(screen.getByText('No upcoming bookings.')).toBeOnTheScreen();
+  });
+
+  it('lists an active booking under Upcoming until this cart is dropped off', async () => {
+    await renderCart({
+      ...buildBookedRental(),
+      bookings: [buildBooking({ status: 'active' })],
+    });
+
+    expect(screen.getByText('Dana Whitfield')).toBeOnTheScreen();
+    expect(screen.queryByText('Current rental')).toBeNull();
   });
 
   it('lists the affected bookings before setting maintenance', async () => {

@@ -11,9 +11,16 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { StackScreen } from '@/components/ui/StackScreen';
 import type { Booking } from '@/domain/bookings/types';
+import {
+  findDeliveredRental,
+  mergeCartHistory,
+} from '@/domain/fleet/cartHistory';
 import { findCurrentRental, listCartHolders } from '@/domain/fleet/cartRentals';
 import type { Cart } from '@/domain/fleet/types';
-import { queryCartHistory } from '@/domain/queries/evidenceQueries';
+import {
+  queryCartHistory,
+  queryUnplannedPickups,
+} from '@/domain/queries/evidenceQueries';
 import { queryCartHolders } from '@/domain/queries/inspectionQueries';
 import { queryBookingStops } from '@/domain/queries/syncQueries';
 import { combineLoadStates } from '@/hooks/combineLoadStates';
@@ -44,8 +51,17 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
     queryCartHistory(cart.company_id, cart.id),
     PAGE_SIZE
   );
+  const unplannedPickups = useDocuments(
+    queryUnplannedPickups(cart.company_id, cart.id)
+  );
+  const historyStops = mergeCartHistory(
+    history.documents,
+    unplannedPickups.documents
+  );
   const holders = listCartHolders(cart.id, holdersResult.documents);
-  const rental = findCurrentRental(cart, holders);
+  const rental =
+    findCurrentRental(cart, holders) ??
+    findDeliveredRental(holders, historyStops);
   const upcoming = holders.filter((booking) => booking !== rental);
   const { documents: rentalStops } = useDocuments(
     rental && hasOfficeRole
@@ -72,9 +88,14 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
       layout="fill"
     >
       <ItemList
-        data={history.documents}
+        data={historyStops}
         keyExtractor={(stop) => stop.id}
-        renderItem={({ item }) => <CartHistoryCard stop={item} />}
+        renderItem={({ item }) => (
+          <CartHistoryCard
+            cartId={cart.id}
+            stop={item}
+          />
+        )}
         onEndReached={history.loadNextPage}
         ListHeaderComponent={
           <>
@@ -86,7 +107,11 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
               />
             )}
             <PartialDataBanner
-              loadState={combineLoadStates(holdersResult, history)}
+              loadState={combineLoadStates(
+                holdersResult,
+                history,
+                unplannedPickups
+              )}
               message={t('fleet.detail.partial')}
             />
             {holders.some((booking) =>
@@ -127,7 +152,7 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
             {hasLoadedHolders && upcoming.length === 0 && (
               <Caption>{t('fleet.detail.noUpcoming')}</Caption>
             )}
-            {(history.status === 'ready' || history.documents.length > 0) && (
+            {(history.status === 'ready' || historyStops.length > 0) && (
               <SectionHeader title={t('fleet.detail.history')} />
             )}
           </>

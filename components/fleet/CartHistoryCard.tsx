@@ -17,11 +17,15 @@ import { useMergedDocument } from '@/hooks/useMergedDocument';
 import { t } from '@/translation';
 
 interface CartHistoryCardProps {
-  /** A done stop. */
+  cartId: string;
+  /** A done stop that was planned for `cartId`, or that collected it. */
   stop: Stop;
 }
 
-export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
+export function CartHistoryCard({
+  cartId,
+  stop,
+}: CartHistoryCardProps): ReactElement {
   const navigation = useNavigation();
   const { formatInstant, formatUser } = useEventFormatters();
   const { document: booking } = useMergedDocument('bookings', stop.booking_id);
@@ -29,9 +33,9 @@ export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
     'inspections',
     stop.inspection_id ?? undefined
   );
-  const inspectedCart = useData(
-    (state) => state.carts[inspection?.cart_id ?? stop.cart_id]
-  );
+  const isPlannedCart = stop.cart_id === cartId;
+  const otherCartId = isPlannedCart ? inspection?.cart_id : stop.cart_id;
+  const otherCart = useData((state) => state.carts[otherCartId ?? cartId]);
   const isClosed = stop.close_reason !== null;
 
   return (
@@ -55,11 +59,16 @@ export function CartHistoryCard({ stop }: CartHistoryCardProps): ReactElement {
         <BadgeRow>
           <StopTypeBadge type={stop.type} />
           {inspection && <ProblemBadge inspection={inspection} />}
-          {inspectedCart && inspectedCart.id !== stop.cart_id && (
+          {otherCart && otherCart.id !== cartId && (
             <Badge
               tone="warning"
               icon={IconArrowsExchange}
-              label={t('evidence.otherCart', { number: inspectedCart.number })}
+              label={t(
+                isPlannedCart
+                  ? 'evidence.otherCart'
+                  : 'inspections.cart.insteadOf',
+                { number: otherCart.number }
+              )}
             />
           )}
           {isClosed && (

@@ -69,7 +69,10 @@ function followDeliveredCart(
     changedStops.push(
       pickup.status === 'canceled'
         ? createOpenStop({ ...pickup, ...getStopSchedule(booking, 'pickup') })
-        : pickup
+        : {
+            ...(pickup.inspection_id && { collected_cart_id: pickup.cart_id }),
+            ...pickup,
+          }
     );
   }
 
@@ -118,7 +121,7 @@ export function reconcileCarts(
       stop.cart_id
     );
     return {
-      stops,
+      stops: replaceStops(stops, { ...stop, collected_cart_id: cartId }),
       booking: { ...booking, uncollected_cart_ids: uncollectedCartIds },
     };
   }

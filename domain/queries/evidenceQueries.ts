@@ -47,3 +47,13 @@ export function queryCartHistory(
     { orderBy: ['completed_at', 'desc'] }
   );
 }
+
+/** The pickups that collected `cartId` although they were planned for another cart. */
+export function queryUnplannedPickups(
+  companyId: string,
+  cartId: string
+): Query<'stops'> {
+  return createCompanyQuery('stops', companyId, [
+    ['collected_cart_id', '==', cartId],
+  ]);
+}

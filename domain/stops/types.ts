@@ -35,6 +35,8 @@ export interface Stop extends CompanyDocument {
   inspection_id: string | null;
   /** Set when the office closed the stop without an inspection. */
   close_reason: string | null;
+  /** Set on a done pickup whose Check Out named an unplanned cart. */
+  collected_cart_id?: string;
 }
 
 type StopEventKind = 'arrived' | 'arrival_undone' | 'blocked';

@@ -226,6 +226,23 @@ describe('a different cart was picked up', () => {
     expect(server.listAlertDetails()).toEqual([]);
   });
 
+  it.each([
+    ['first', [buildCheckout(), buildInspection({ cart_id: 'cart-17' })]],
+    ['last', [buildInspection({ cart_id: 'cart-17' }), buildCheckout()]],
+  ])(
+    'stores the collected cart when the Check Out arrives %s',
+    async (_, inspections) => {
+      const server = createInspectionServer();
+
+      await server.receiveInspections(...inspections);
+
+      expect(server.getDocument('stops', 'pickup-1')).toMatchObject({
+        cart_id: 'cart-17',
+        collected_cart_id: 'cart-42',
+      });
+    }
+  );
+
   it('flags the booking when a late Check In names a cart that was not collected', async () => {
     const server = createInspectionServer();
 

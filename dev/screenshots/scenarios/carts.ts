@@ -22,6 +22,21 @@ const ownerScenarios: ScreenshotScenario[] = [
     prepareScreen: createScreenStep('CartDetail', AVAILABLE_CART, 'Damage'),
   },
   {
+    name: 'detail-wrong-pickup',
+    hasSmallVariant: true,
+    replaceDocuments: ({ carts, stops }) => ({
+      carts: carts.map((cart) =>
+        cart.id === RENTED_CART.cartId ? { ...cart, status: 'available' } : cart
+      ),
+      stops: stops.map((stop) =>
+        stop.id === 'sample-12-yaupon-way-pickup-1'
+          ? { ...stop, collected_cart_id: RENTED_CART.cartId }
+          : stop
+      ),
+    }),
+    prepareScreen: createScreenStep('CartDetail', RENTED_CART, 'Instead of'),
+  },
+  {
     name: 'detail-retired',
     replaceDocuments: ({ carts }) => ({
       carts: carts.map((cart) => ({ ...cart, retired: cart.number === '2' })),
