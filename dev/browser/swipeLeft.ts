@@ -2,6 +2,8 @@ import type { Locator } from '@playwright/test';
 
 const SWIPE_DISTANCE_PX = 160;
 const STEP_COUNT = 8;
+/** A touch that ends in motion starts a fling, and Chromium suppresses the next click. */
+const RELEASE_DELAY_MS = 150;
 
 /** Swipes with touch events. A mouse drag would also press the element. */
 export async function swipeLeft(locator: Locator): Promise<void> {
@@ -21,6 +23,7 @@ export async function swipeLeft(locator: Locator): Promise<void> {
       touchPoints: [{ x: startX - (SWIPE_DISTANCE_PX * step) / STEP_COUNT, y }],
     });
   }
+  await page.waitForTimeout(RELEASE_DELAY_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
