@@ -25,6 +25,13 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const SCREENS: { [Name in ScreenName]: ComponentType<StackScreenProps<Name>> } =
   { Tabs: RoleTabs, ...STACK_SCREENS };
 
+/** Keeps `navigate` with `pop` from reusing a form that holds another booking's edits. */
+const SCREEN_ID_GETTERS: {
+  [Name in ScreenName]?: (route: {
+    params: Readonly<StackParamList[Name]>;
+  }) => string | undefined;
+} = { BookingForm: ({ params }) => params?.bookingId };
+
 function isScreenName(name: string): name is ScreenName {
   return name in SCREENS;
 }
@@ -35,6 +42,7 @@ function renderScreen<Name extends ScreenName>(name: Name): ReactElement {
       key={name}
       name={name}
       component={SCREENS[name]}
+      getId={SCREEN_ID_GETTERS[name]}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { navigationRef } from '@/app/navigation/navigationRef';
 import { NOW, buildBooking, buildInspection } from '@/test/builders';
 import {
   buildDeliveredRental,
@@ -89,6 +90,49 @@ describe('evidence', () => {
     });
 
     expect(screen.getByLabelText('Manage cart 42')).toBeOnTheScreen();
+  });
+});
+
+describe('Edit booking', () => {
+  function listStackRouteNames() {
+    return navigationRef.getRootState().routes.map(({ name }) => name);
+  }
+
+  it('returns to the rental that opened it', async () => {
+    await renderRental();
+
+    await pressByRole('button', 'Edit booking');
+    await pressByRole('button', 'Timeline and videos');
+
+    expect(listStackRouteNames()).toEqual(['Tabs', 'RentalDetail']);
+  });
+
+  it.each([
+    ['reuses the open form of the same', 'booking-1', []],
+    [
+      'keeps the open form of another',
+      'booking-2',
+      ['RentalDetail', 'BookingForm'],
+    ],
+  ])('%s booking', async (_name, bookingId, expectedNames) => {
+    const app = await renderScreen(
+      'BookingForm',
+      { bookingId },
+      {
+        documents: {
+          bookings: [buildBooking(), buildBooking({ id: 'booking-2' })],
+        },
+      }
+    );
+    await app.openScreen('RentalDetail', { bookingId: 'booking-1' });
+
+    await pressByRole('button', 'Edit booking');
+
+    expect(listStackRouteNames()).toEqual([
+      'Tabs',
+      'BookingForm',
+      ...expectedNames,
+    ]);
   });
 });
 

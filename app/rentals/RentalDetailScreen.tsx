@@ -68,7 +68,9 @@ export function RentalDetailScreen({
           <IconButton
             icon={IconPencil}
             label={t('rentals.detail.edit')}
-            onPress={() => navigation.navigate('BookingForm', { bookingId })}
+            onPress={() =>
+              navigation.navigate('BookingForm', { bookingId }, { pop: true })
+            }
           />
         )
       }

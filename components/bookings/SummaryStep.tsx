@@ -70,7 +70,11 @@ export function SummaryStep({
           icon={IconVideo}
           title={t('bookings.form.evidence')}
           onPress={() =>
-            navigation.navigate('RentalDetail', { bookingId: booking.id })
+            navigation.navigate(
+              'RentalDetail',
+              { bookingId: booking.id },
+              { pop: true }
+            )
           }
         />
       )}
