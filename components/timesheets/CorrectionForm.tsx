@@ -164,7 +164,6 @@ export function CorrectionForm({ summary }: CorrectionFormProps): ReactElement {
         name="reason"
         multiline
         label={t('timesheets.correction.reason')}
-
         placeholder={t('timesheets.correction.reasonPlaceholder')}
         hint={t('timesheets.correction.reasonHint')}
         formatError={(code) =>

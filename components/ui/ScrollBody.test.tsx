@@ -1,10 +1,11 @@
 import { createRef } from 'react';
 
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { DeviceEventEmitter, ScrollView, TextInput, View } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ScrollBody } from './ScrollBody';
+import { TextField } from './TextField';
 import { MARGIN_BELOW_INPUT } from './useFocusedInputScroll';
 
 const VIEWPORT_HEIGHT = 300;
@@ -28,7 +29,6 @@ function showKeyboard(
   fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
     nativeEvent: { contentOffset: { y: offsetY } },
   });
-  ref.current.getNativeScrollRef = () => ({});
   ref.current.scrollTo = jest.fn();
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(
     inputFrame && {
@@ -72,4 +72,26 @@ describe('when the keyboard opens', () => {
   it('does not scroll without a focused input', () => {
     expect(showKeyboard(null)).not.toHaveBeenCalled();
   });
+});
+
+it('scrolls to the error of a field that receives focus without a keyboard event', () => {
+  const ref = createRef();
+  render(
+    <ScrollBody ref={ref}>
+      <TextField
+        label="Reason"
+        value=""
+        error="Enter a reason."
+      />
+    </ScrollBody>
+  );
+  setViewportHeight(VIEWPORT_HEIGHT);
+  ref.current.scrollTo = jest.fn();
+  View.prototype.measureLayout.mockImplementationOnce((_ancestor, onSuccess) =>
+    onSuccess(0, INPUT_FRAME.y, 350, INPUT_FRAME.height)
+  );
+
+  fireEvent(screen.getByLabelText('Reason'), 'focus');
+
+  expect(ref.current.scrollTo).toHaveBeenCalledWith(INPUT_OFFSET);
 });

@@ -5,12 +5,15 @@ import {
   useRef,
 } from 'react';
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { useBottomInset } from './insets';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
+import {
+  ScrollToViewContext,
+  useFocusedInputScroll,
+} from './useFocusedInputScroll';
 
 interface ScrollBodyProps {
   ref?: RefObject<ScrollView | null>;
@@ -28,7 +31,11 @@ export function ScrollBody({
   const paddingBottom = useBottomInset();
   const defaultRef = useRef<ScrollView>(null);
   const scrollRef = ref ?? defaultRef;
-  const scrollProps = useFocusedInputScroll(scrollRef);
+  const contentRef = useRef<View>(null);
+  const { scrollToView, ...scrollProps } = useFocusedInputScroll(
+    scrollRef,
+    contentRef
+  );
   // Yoga stretches a content-sized parent to its maximum when a child has flexGrow.
   const flexGrow = fitsContent ? 0 : 1;
 
@@ -37,10 +44,17 @@ export function ScrollBody({
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow }}
-      contentContainerStyle={[styles.content, { flexGrow, paddingBottom }]}
+      contentContainerStyle={{ flexGrow }}
       {...scrollProps}
     >
-      {children}
+      <View
+        ref={contentRef}
+        style={[styles.content, { flexGrow, paddingBottom }]}
+      >
+        <ScrollToViewContext value={scrollToView}>
+          {children}
+        </ScrollToViewContext>
+      </View>
     </ScrollView>
   );
 }

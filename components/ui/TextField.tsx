@@ -1,4 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -11,6 +17,7 @@ import { t } from '@/translation';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
+import { ScrollToViewContext } from './useFocusedInputScroll';
 
 export interface TextFieldProps extends Omit<
   BareInputProps,
@@ -35,9 +42,19 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const scrollToView = useContext(ScrollToViewContext);
+
+  // The platform scrolls to a focused input, but not to the message under it.
+  useEffect(() => {
+    if (isFocused && error) scrollToView?.(fieldRef.current);
+  }, [error, isFocused, scrollToView]);
 
   return (
-    <View style={style}>
+    <View
+      ref={fieldRef}
+      style={style}
+    >
       <FieldFrame
         label={label}
         error={error}

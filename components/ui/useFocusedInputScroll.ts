@@ -1,22 +1,36 @@
-import { type RefObject, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type RefObject,
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 
 import {
+  type HostInstance,
   Keyboard,
   type ScrollView,
   type ScrollViewProps,
   TextInput,
+  type View,
 } from 'react-native';
 
 /** Shows the field's message, and leaves a multiline input room to grow. */
 export const MARGIN_BELOW_INPUT = 96;
 
+type ScrollToView = (view: HostInstance | null) => void;
+
+/** Scrolls the enclosing `ScrollBody` down until `view` is visible. */
+export const ScrollToViewContext = createContext<ScrollToView | null>(null);
+
 /**
  * Scrolls the focused input into view after the keyboard has reduced the height
- * of `scrollRef`. Spread the result on that `ScrollView`.
+ * of `scrollRef`. Spread the returned props on that `ScrollView`.
  */
 export function useFocusedInputScroll(
-  scrollRef: RefObject<ScrollView | null>
-): Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'> {
+  scrollRef: RefObject<ScrollView | null>,
+  contentRef: RefObject<View | null>
+): ScrollViewProps & { scrollToView: ScrollToView } {
   const viewportRef = useRef({ offsetY: 0, height: 0 });
 
   function scrollToFrame(inputY: number, inputHeight: number): void {
@@ -28,14 +42,16 @@ export function useFocusedInputScroll(
     if (y > offsetY) scrollRef.current?.scrollTo({ y });
   }
 
-  function scrollToFocusedInput(): void {
-    const scrollView = scrollRef.current?.getNativeScrollRef();
-    if (!scrollView) return;
-    // The callback runs only for an input inside `scrollView`.
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      scrollView,
-      (_x, y, _width, height) => scrollToFrame(y, height)
+  function scrollToView(view: HostInstance | null): void {
+    if (!contentRef.current) return;
+    // The callback runs only for a view inside `contentRef`.
+    view?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+      scrollToFrame(y, height)
     );
+  }
+
+  function scrollToFocusedInput(): void {
+    scrollToView(TextInput.State.currentlyFocusedInput());
   }
 
   const onKeyboardShown = useEffectEvent(scrollToFocusedInput);
@@ -48,6 +64,7 @@ export function useFocusedInputScroll(
   }, []);
 
   return {
+    scrollToView,
     scrollEventThrottle: 16,
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;

@@ -64,6 +64,12 @@ const ownerScenarios: ScreenshotScenario[] = [
     prepareScreen: (page) => openTimesheets(page, CORRECTION_STEPS),
   },
   {
+    name: 'correction-no-reason',
+    hasSmallVariant: true,
+    prepareScreen: (page) =>
+      openTimesheets(page, [...CORRECTION_STEPS, /Save correction/]),
+  },
+  {
     name: 'correction-errors',
     async prepareScreen(page) {
       await openTimesheets(page, [...CORRECTION_STEPS, /Save correction/]);
