@@ -10,7 +10,7 @@ import {
   isSampleDue,
   selectSamples,
 } from './mileage';
-import { findNextTakeover } from './takeovers';
+import { getTakeoverInterval } from './takeovers';
 import type { LocationPoint, Odometer, Shift } from './types';
 
 const BATCH_INTERVAL_MS = 5 * MINUTE_MS;
@@ -56,7 +56,7 @@ export function isRecordingCurrent(
 ): boolean {
   return (
     recording !== undefined &&
-    findNextTakeover(shift, recording.takeoverAt) === null
+    getTakeoverInterval(shift, recording.takeoverAt).end === null
   );
 }
 

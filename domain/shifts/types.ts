@@ -54,11 +54,19 @@ export interface Shift extends CompanyDocument {
   /** A correction clears it, so it is newer than any of `corrections`. */
   closure?: ShiftClosure | null;
   flag?: ShiftFlag | null;
-  /** When the driver moved the recording to another phone, oldest first. */
-  takeovers?: Instant[];
+  /** Sorted by `effective_at`. */
+  takeovers?: ShiftTakeover[];
   /** Oldest first. The last one applies. */
   corrections?: ShiftCorrection[];
   applied_at?: Instant;
+}
+
+/** A move of the recording to another phone. */
+export interface ShiftTakeover {
+  /** By that phone's clock. It identifies the phone's batches. */
+  takeover_at: Instant;
+  /** `takeover_at`, capped at the time when the server received it. */
+  effective_at: Instant;
 }
 
 export interface PointBatch extends CompanyDocument {

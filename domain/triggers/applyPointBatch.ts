@@ -37,9 +37,8 @@ export function applyPointBatch(
   return database.runTransaction(async (transaction) => {
     const batch = await transaction.get('points', batchId);
     if (!batch || batch.applied_at) return;
-    transaction.update('points', batch.id, {
-      applied_at: clock.getNow().toISOString(),
-    });
+    const now = clock.getNow().toISOString();
+    transaction.update('points', batch.id, { applied_at: now });
 
     const shift = await getCompanyDocument(
       transaction,
@@ -51,7 +50,7 @@ export function applyPointBatch(
     removePointsAfterClockOut(transaction, shift, [batch]);
 
     // A takeover excludes points of the previous phone that are already counted.
-    const nextShift = addTakeover(shift, batch.takeover_at);
+    const nextShift = addTakeover(shift, batch.takeover_at, now);
     const odometer = await (nextShift === shift
       ? addBatchToOdometer(transaction, shift, batch)
       : recalculateOdometer(transaction, nextShift));

@@ -1,5 +1,5 @@
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
-import { MINUTE_MS } from '@/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
 import { flushTasks } from '@/test/fakes/createFakeClock';
 import { buildDrive, buildParkedFixes, driveTrack } from '@/test/gps/tracks';
@@ -113,9 +113,39 @@ describe('a takeover', () => {
 
       await sendRecordedPoints(getOfflinePhone());
 
-      expect(getStoredShift()).toMatchObject({ miles: 2, takeovers: [NOW] });
+      expect(getStoredShift()).toMatchObject({
+        miles: 2,
+        takeovers: [{ effective_at: NOW }],
+      });
     }
   );
+});
+
+describe('a takeover dated by a fast clock', () => {
+  beforeEach(async () => {
+    const { server, clock } = firstPhone;
+    const getNow = () => new Date(clock.getNow().getTime() + 2 * HOUR_MS);
+    secondPhone = await createTestPhone({
+      server,
+      services: { clock: { ...clock, getNow } },
+    });
+    await takeOverShift(secondPhone);
+  });
+
+  it("counts the spare's fixes that have the correct time", async () => {
+    await driveTrack(secondPhone, DRIVE);
+    await sendRecordedPoints(secondPhone);
+
+    expect(getStoredShift().miles).toBe(2);
+  });
+
+  it('can be reversed on the first phone', async () => {
+    await firstPhone.clock.advanceTime(MINUTE_MS);
+
+    await takeOverShift(firstPhone);
+
+    expect(listRunningStates()).toEqual([true, false]);
+  });
 });
 
 describe('a clock-out on the spare', () => {
