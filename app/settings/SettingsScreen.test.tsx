@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { palettes } from '@/constants/theme';
+import { HOUR_MS } from '@/domain/time/durations';
 import { buildAssignedStop, buildShift, buildUser } from '@/test/builders';
 import {
   CLOCK_IN_RECORD,
@@ -9,6 +10,8 @@ import {
 } from '@/test/builders/outboxRecords';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { buildUploadOptions } from '@/test/uploads/phoneUploads';
+import { getStoredVideo } from '@/test/uploads/serverUploads';
 
 async function openSettings(options) {
   const app = await renderApp(options);
@@ -85,6 +88,35 @@ describe('Settings', () => {
     expect(screen.getByText('Appearance')).toHaveStyle({
       color: palettes.dark.textHeading,
     });
+  });
+});
+
+describe("a promoted driver's video at the attempt limit", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp(
+      buildUploadOptions({
+        failure: 'network',
+        documents: { users: [buildUser({ role: 'office' })] },
+      })
+    );
+    await app.advanceTime(2 * HOUR_MS);
+    app.services.videoStore.setFailure(null);
+  });
+
+  it('is sent on Retry', async () => {
+    await app.openScreen('Settings');
+
+    await pressByRole('button', 'Retry');
+
+    expect(getStoredVideo(app.phone).state).toBe('uploaded');
+  });
+
+  it('is shown on a Lock Screen tap', async () => {
+    await runInAct(app.services.lockScreen.emitTap);
+
+    expect(screen.getByTestId('upload-video-1')).toBeOnTheScreen();
   });
 });
 

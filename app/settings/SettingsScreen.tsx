@@ -18,10 +18,14 @@ import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
+import { UploadCard } from '@/components/videos/UploadCard';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/contexts/sessionContext';
+import { useHasOfficeRole } from '@/hooks/useHasOfficeRole';
 import { useIsOwner } from '@/hooks/useIsOwner';
 import { useUnsentCounts } from '@/hooks/useUnsentCounts';
+import { useUploadItems } from '@/hooks/useUploadItems';
+import { needsAttention } from '@/lib/uploads/uploadPhases';
 import { t } from '@/translation';
 
 export function SettingsScreen(): ReactElement {
@@ -29,13 +33,22 @@ export function SettingsScreen(): ReactElement {
   const { appVersion, isDemo } = useSession().services;
   const { exitDemo } = useDemo();
   const isOwner = useIsOwner();
+  const hasOfficeRole = useHasOfficeRole();
+  const blockedUploads = useUploadItems().filter(needsAttention);
   const { refusedCount } = useUnsentCounts();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
     <StackScreen title={t('settings.title')}>
-      {/* A promoted driver has no other screen that shows refused records. */}
+      {/* A promoted driver has no other screen that shows refused records or uploads. */}
       {refusedCount > 0 && <OutboxStatusBanner />}
+      {hasOfficeRole &&
+        blockedUploads.map((item) => (
+          <UploadCard
+            key={item.video.id}
+            item={item}
+          />
+        ))}
       <ProfileCard />
       {isOwner && (
         <Card>

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from '@/contexts/sessionContext';
 import { useData } from '@/hooks/useData';
 
-/** Opens My Videos when a driver taps the upload status on the Lock Screen. */
+/** Opens My Videos, or Settings for a promoted driver, on a tap on the Lock Screen's upload status. */
 export function LockScreenTapListener(): null {
   const navigation = useNavigation();
   const { lockScreen } = useSession().services;
@@ -16,6 +16,8 @@ export function LockScreenTapListener(): null {
       lockScreen.subscribeToTaps(() => {
         if (hasVideosTab) {
           navigation.navigate('Tabs', { screen: 'Videos' }, { pop: true });
+        } else {
+          navigation.navigate('Settings');
         }
       }),
     [hasVideosTab, lockScreen, navigation]
