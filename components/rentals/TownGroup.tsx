@@ -67,23 +67,25 @@ export function TownGroup({
         >
           {town}
         </AppText>
-        {counts.dropoff > 0 && (
-          <VisitTag
-            type="dropoff"
-            count={counts.dropoff}
+        <View style={styles.counts}>
+          {counts.dropoff > 0 && (
+            <VisitTag
+              type="dropoff"
+              count={counts.dropoff}
+            />
+          )}
+          {counts.pickup > 0 && (
+            <VisitTag
+              type="pickup"
+              count={counts.pickup}
+            />
+          )}
+          <Icon
+            source={isExpanded ? IconChevronUp : IconChevronDown}
+            size={18}
+            color="textSecondary"
           />
-        )}
-        {counts.pickup > 0 && (
-          <VisitTag
-            type="pickup"
-            count={counts.pickup}
-          />
-        )}
-        <Icon
-          source={isExpanded ? IconChevronUp : IconChevronDown}
-          size={18}
-          color="textSecondary"
-        />
+        </View>
       </Touchable>
       {visits.slice(0, rowLimit).map((visit) => (
         <View
@@ -125,12 +127,15 @@ const styles = StyleSheet.create({
   header: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
   },
-  town: { flex: 1, minWidth: 0 },
+  town: { flexGrow: 1, flexShrink: 1 },
+  counts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   visit: {
     marginHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -6,6 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/appThemeContext';
 import type { RentalVisit } from '@/domain/rentals/rentalVisits';
@@ -22,6 +23,7 @@ export function VisitChip({
   visit: { booking, date, type },
 }: VisitChipProps): ReactElement {
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
 
   return (
@@ -37,11 +39,17 @@ export function VisitChip({
       }
       style={styles.target}
     >
-      <View style={[styles.chip, { backgroundColor: colors.surface }]}>
+      <View
+        style={[
+          styles.chip,
+          hasLargeText && styles.column,
+          { backgroundColor: colors.surface },
+        ]}
+      >
         <VisitTag type={type} />
         <AppText
           variant="captionMedium"
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.town}
         >
           {booking.town}
@@ -57,10 +65,12 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget - spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs + spacing.xxs,
+    columnGap: spacing.xs + spacing.xxs,
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.xs + spacing.xxs,
     paddingRight: spacing.sm + spacing.xxs,
     borderRadius: radii.row,
   },
+  column: { flexDirection: 'column', alignItems: 'flex-start' },
   town: { flexShrink: 1 },
 });
