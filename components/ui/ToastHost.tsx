@@ -64,31 +64,22 @@ function ToastCard({
   );
 }
 
+function createRenderer(tone: ToastTone): ToastConfig[string] {
+  return function renderToast(params): ReactElement {
+    return (
+      <ToastCard
+        tone={tone}
+        {...params}
+      />
+    );
+  };
+}
+
 const TOAST_RENDERERS: ToastConfig = {
-  success: (params) => (
-    <ToastCard
-      tone="success"
-      {...params}
-    />
-  ),
-  info: (params) => (
-    <ToastCard
-      tone="info"
-      {...params}
-    />
-  ),
-  warning: (params) => (
-    <ToastCard
-      tone="warning"
-      {...params}
-    />
-  ),
-  danger: (params) => (
-    <ToastCard
-      tone="danger"
-      {...params}
-    />
-  ),
+  success: createRenderer('success'),
+  info: createRenderer('info'),
+  warning: createRenderer('warning'),
+  danger: createRenderer('danger'),
 };
 
 /** Displays what `presentToast` requests. Render it last, so that it covers sheets and dialogs. */
