@@ -1,4 +1,9 @@
-import { buildAssignedStop, buildInspection } from '@/test/builders';
+import {
+  buildAssignedStop,
+  buildBooking,
+  buildInspection,
+  buildPickupStop,
+} from '@/test/builders';
 import {
   SERVER_TIME,
   createInspectionServer,
@@ -47,6 +52,26 @@ describe('closeStop', () => {
     expect(context.getDocument('bookings', 'booking-1').status).toBe(
       'completed'
     );
+  });
+
+  it('keeps a cart rented that has since been dropped off for another booking', async () => {
+    const context = createOfficeContext({
+      bookings: [
+        buildBooking(),
+        buildBooking({ id: 'booking-2', status: 'active' }),
+      ],
+      stops: [
+        buildAssignedStop(),
+        buildPickupStop(),
+        buildPickupStop({ id: 'pickup-2', booking_id: 'booking-2' }),
+      ],
+    });
+    await context.receiveInspections(buildInspection());
+
+    await closeStop(context, { stop_id: 'pickup-2', reason: REASON });
+
+    expect(context.getDocument('stops', 'pickup-2').status).toBe('done');
+    expect(context.getDocument('carts', 'cart-42').status).toBe('rented');
   });
 
   it("succeeds when repeated, and notifies the stop's driver once", async () => {

@@ -6,6 +6,7 @@ import { completeStop } from '@/domain/inspections/completeStop';
 import { loadCompletionTarget } from '@/domain/inspections/loadCompletionTarget';
 import { writeCompletion } from '@/domain/inspections/writeCompletion';
 import { notifyStopDrivers } from '@/domain/notifications/writeNotifications';
+import { queryCartHistory } from '@/domain/queries/evidenceQueries';
 import {
   type CommandContext,
   NOT_FOUND,
@@ -52,7 +53,20 @@ export function closeStop(
       lat: null,
       lng: null,
     });
-    await writeCompletion(transaction, stop.booking_id, changes);
+    const [lastStop] = await transaction.query({
+      ...queryCartHistory(company.id, stop.cart_id),
+      limit: 1,
+    });
+    const isWithNextGuest =
+      stop.type === 'pickup' &&
+      lastStop?.type === 'dropoff' &&
+      lastStop.booking_id !== stop.booking_id &&
+      lastStop.completed_at === target.cart.status_changed_at;
+    await writeCompletion(
+      transaction,
+      stop.booking_id,
+      isWithNextGuest ? { ...changes, carts: [] } : changes
+    );
     // For its driver, a closed stop is a canceled trip.
     await notifyStopDrivers(context, transaction, {
       kind: 'canceled',
