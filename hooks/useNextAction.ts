@@ -37,6 +37,7 @@ function useTruckCheckState(
 
 export function useNextAction(route: DriverRoute): NextActionHandle {
   const today = useData((data) => data.today);
+  const timeZone = useData((data) => data.company.timezone);
   const isClockedIn = useOpenShift() !== null;
   const [skipDates, setSkipDates] = useState<SkipDates>({});
   const truckChecks = {
@@ -45,7 +46,13 @@ export function useNextAction(route: DriverRoute): NextActionHandle {
   };
 
   return {
-    nextAction: getNextAction({ today, route, truckChecks, isClockedIn }),
+    nextAction: getNextAction({
+      today,
+      timeZone,
+      route,
+      truckChecks,
+      isClockedIn,
+    }),
     skipTruckCheck: (kind) => setSkipDates({ ...skipDates, [kind]: today }),
   };
 }

@@ -1,4 +1,4 @@
-import { getNextAction } from '@/domain/stops/getNextAction';
+import { findNextStop } from '@/domain/stops/getNextAction';
 import type { Stop } from '@/domain/stops/types';
 import type { CalendarDate } from '@/domain/time/types';
 
@@ -19,16 +19,5 @@ export function findCurrentStop(
   );
   if (arrivedStop) return arrivedStop;
 
-  const nextAction = getNextAction({
-    today: date,
-    route: {
-      dueStops: unfinishedStops,
-      doneStops,
-      upcomingStops: [],
-      openStops: [],
-    },
-    truckChecks: { truck_morning: 'skipped', truck_eod: 'skipped' },
-    isClockedIn: false,
-  });
-  return nextAction?.kind === 'stop' ? nextAction.stop : null;
+  return findNextStop(unfinishedStops, date) ?? null;
 }

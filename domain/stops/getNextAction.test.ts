@@ -3,6 +3,7 @@ import { NOW, TODAY, buildAssignedStop } from '@/test/builders';
 import { buildDriverRoute } from './buildDriverRoute';
 import { getNextAction } from './getNextAction';
 
+const TIME_ZONE = 'America/New_York';
 const FIRST_STOP = buildAssignedStop();
 const SECOND_STOP = buildAssignedStop({ id: 'stop-2', sequence: 2 });
 const OVERDUE_STOP = buildAssignedStop({ id: 'stop-3', date: '2027-07-09' });
@@ -12,7 +13,8 @@ const BLOCKED_STOP = buildAssignedStop({ blocked_reason: 'no_access' });
 function getAction(stops, { isClockedIn = true, ...truckChecks } = {}) {
   return getNextAction({
     today: TODAY,
-    route: buildDriverRoute(stops, 'driver-1', TODAY, 'America/New_York'),
+    timeZone: TIME_ZONE,
+    route: buildDriverRoute(stops, 'driver-1', TODAY, TIME_ZONE),
     truckChecks: { truck_morning: 'done', truck_eod: 'due', ...truckChecks },
     isClockedIn,
   });
@@ -32,6 +34,17 @@ it('omits the morning check once a stop is done', () => {
   expect(
     getAction([DONE_STOP, SECOND_STOP], { truck_morning: 'due' }).stop
   ).toBe(SECOND_STOP);
+});
+
+it.each([
+  ['closed by the office', { close_reason: 'The guest came to the yard' }],
+  ['completed yesterday evening', { completed_at: '2027-07-10T01:00:00.000Z' }],
+])('keeps the morning check when a stop was %s', (_, fields) => {
+  expect(
+    getAction([{ ...DONE_STOP, ...fields }, SECOND_STOP], {
+      truck_morning: 'due',
+    })
+  ).toEqual({ kind: 'truck_morning' });
 });
 
 it('omits the morning check once the driver has arrived at a stop', () => {

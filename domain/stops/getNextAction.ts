@@ -1,4 +1,5 @@
 import type { TruckInspectionKind } from '@/domain/inspections/types';
+import { getCompanyDate } from '@/domain/time/companyTime';
 import type { CalendarDate } from '@/domain/time/types';
 
 import type { DriverRoute } from './buildDriverRoute';
@@ -14,9 +15,19 @@ export type TruckCheckState = 'due' | 'done' | 'skipped';
 
 export interface DriverDay {
   today: CalendarDate;
+  timeZone: string;
   route: DriverRoute;
   truckChecks: Record<TruckInspectionKind, TruckCheckState>;
   isClockedIn: boolean;
+}
+
+export function findNextStop(
+  dueStops: readonly Stop[],
+  today: CalendarDate
+): Stop | undefined {
+  const unblockedStops = dueStops.filter((stop) => !stop.blocked_reason);
+  // Today's windows can still be met, so they come before overdue stops.
+  return unblockedStops.find(({ date }) => date === today) ?? unblockedStops[0];
 }
 
 /**
@@ -25,16 +36,19 @@ export interface DriverDay {
  */
 export function getNextAction({
   today,
+  timeZone,
   route,
   truckChecks,
   isClockedIn,
 }: DriverDay): NextAction | null {
-  const unblockedStops = route.dueStops.filter((stop) => !stop.blocked_reason);
-  // Today's windows can still be met, so they come before overdue stops.
-  const stop =
-    unblockedStops.find(({ date }) => date === today) ?? unblockedStops[0];
+  const stop = findNextStop(route.dueStops, today);
   const hasStartedRoute =
-    route.doneStops.length > 0 ||
+    route.doneStops.some(
+      ({ close_reason, completed_at }) =>
+        close_reason === null &&
+        completed_at !== null &&
+        getCompanyDate(completed_at, timeZone) === today
+    ) ||
     route.dueStops.some(
       ({ date, status, blocked_reason }) =>
         date === today && (status === 'arrived' || blocked_reason !== null)
@@ -45,7 +59,8 @@ export function getNextAction({
       ? { kind: 'truck_morning' }
       : { kind: 'stop', stop };
   }
-  if (!hasStartedRoute && truckChecks.truck_eod !== 'done') return null;
+  const hasFinishedRoute = hasStartedRoute || route.doneStops.length > 0;
+  if (!hasFinishedRoute && truckChecks.truck_eod !== 'done') return null;
   if (truckChecks.truck_eod === 'due') return { kind: 'truck_eod' };
   return isClockedIn ? { kind: 'clock_out' } : null;
 }
