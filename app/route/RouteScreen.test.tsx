@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time/durations';
-import { NOW, buildAssignedStop, buildStop } from '@/test/builders';
+import { NOW, buildAssignedStop, buildCart, buildStop } from '@/test/builders';
 import { buildRouteDocuments, buildSecondStop } from '@/test/builders/route';
 import { pressByRole } from '@/test/ui/pressByRole';
 import { renderApp } from '@/test/ui/renderApp';
@@ -83,6 +83,17 @@ describe('own stops', () => {
     await updateStop(app, pickup.id, { status: 'done', completed_at: NOW });
 
     expect(screen.queryByText('Cart not picked up yet')).toBeNull();
+  });
+
+  it('warns when the cart of a drop-off is already rented', async () => {
+    await renderApp({
+      documents: {
+        stops: [buildAssignedStop()],
+        carts: [buildCart({ status: 'rented' })],
+      },
+    });
+
+    expect(screen.getByText('Cart is with another guest')).toBeOnTheScreen();
   });
 
   it('removes a stop as soon as it is canceled', async () => {

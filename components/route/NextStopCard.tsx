@@ -14,7 +14,7 @@ import { spacing } from '@/constants/theme';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
 
-import { AwaitingPickupBadge } from './AwaitingPickupBadge';
+import { CartWarningBadge } from './CartWarningBadge';
 import { NextActionHeading } from './NextActionHeading';
 import { NextStopActions } from './NextStopActions';
 import { StopStatusBadge } from './StopStatusBadge';
@@ -71,7 +71,7 @@ export function NextStopCard({
             </>
           )}
           <StopStatusBadge stop={stop} />
-          <AwaitingPickupBadge stop={stop} />
+          <CartWarningBadge stop={stop} />
         </BadgeRow>
       </Touchable>
       <NextStopActions

@@ -23,7 +23,7 @@ import { isStopUnfinished } from '@/domain/stops/stopStatus';
 import { useData } from '@/hooks/useData';
 import { t } from '@/translation';
 
-import { AwaitingPickupBadge } from './AwaitingPickupBadge';
+import { CartWarningBadge } from './CartWarningBadge';
 import { StopStatusBadge } from './StopStatusBadge';
 import type { SwipeableStopProps } from './StopSwipeRow';
 import { formatStopSchedule } from './formatStopSchedule';
@@ -95,7 +95,7 @@ export function StopCard({
             <WaiverBadge isSigned={booking.waiver_signed} />
           </>
         )}
-        <AwaitingPickupBadge stop={stop} />
+        <CartWarningBadge stop={stop} />
       </BadgeRow>
     </Card>
   );

@@ -8,8 +8,8 @@ import IconSteeringWheel from '@tabler/icons-react-native/IconSteeringWheel';
 
 import { Banner } from '@/components/ui/Banner';
 import type { Stop } from '@/domain/stops/types';
+import { useCartWarning } from '@/hooks/useCartWarning';
 import { useData } from '@/hooks/useData';
-import { useIsAwaitingPickup } from '@/hooks/useIsAwaitingPickup';
 import { t } from '@/translation';
 
 import { DoneStopNotices } from './DoneStopNotices';
@@ -22,7 +22,7 @@ interface StopNoticesProps {
 export function StopNotices({ stop }: StopNoticesProps): ReactElement {
   const user = useData((data) => data.user);
   const isSynced = useData((data) => stop.id in data.stops);
-  const isAwaitingPickup = useIsAwaitingPickup(stop);
+  const cartWarning = useCartWarning(stop);
   const isOwnStop = stop.driver_id === user.id;
 
   if (stop.status === 'canceled') {
@@ -63,12 +63,12 @@ export function StopNotices({ stop }: StopNoticesProps): ReactElement {
           message={t(`route.blockedReason.${stop.blocked_reason}`)}
         />
       )}
-      {isAwaitingPickup && (
+      {cartWarning && (
         <Banner
           tone="warning"
           icon={IconHourglass}
-          title={t('stopDetail.notice.awaitingPickupTitle')}
-          message={t('stopDetail.notice.awaitingPickupMessage')}
+          title={t(`stopDetail.notice.${cartWarning}Title`)}
+          message={t(`stopDetail.notice.${cartWarning}Message`)}
         />
       )}
     </>

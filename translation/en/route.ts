@@ -14,6 +14,7 @@ export const route = {
   noVideo: 'No video',
   blocked: 'Can’t complete',
   awaitingPickup: 'Cart not picked up yet',
+  withOtherGuest: 'Cart is with another guest',
   draft: {
     resume: 'Resume',
     resumeNamed: 'Resume {{title}}',

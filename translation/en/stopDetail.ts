@@ -37,6 +37,8 @@ export const stopDetail = {
     blockedTitle: 'Can’t complete.',
     awaitingPickupTitle: 'Cart not picked up yet.',
     awaitingPickupMessage: 'It’s still with the previous guest.',
+    withOtherGuestTitle: 'Cart is with another guest.',
+    withOtherGuestMessage: 'Ask the office which cart to bring.',
     upcomingTitle: 'This stop is yours.',
     upcomingMessage: 'It joins your route the day before.',
   },

@@ -15,6 +15,12 @@ import {
 } from '../routeSteps';
 import type { ScreenshotScenario } from '../types';
 
+const markCartsRented: ScreenshotScenario['replaceDocuments'] = ({
+  carts,
+}) => ({
+  carts: carts.map((cart) => ({ ...cart, status: 'rented' })),
+});
+
 async function openStop(page: Page, stopId = NEXT_STOP_ID): Promise<void> {
   await openScreen(page, 'StopDetail', { stopId });
   await page.getByRole('button', { name: 'Call' }).waitFor();
@@ -69,6 +75,18 @@ export const scenarios: ScreenshotScenario[] = [
       await openStop(page);
       await tapButton(page, 'Give back');
     },
+  },
+  {
+    name: 'cart-rented',
+    hasSmallVariant: true,
+    replaceDocuments: markCartsRented,
+    prepareScreen: openStop,
+  },
+  {
+    name: 'cart-rented-route',
+    hasSmallVariant: true,
+    replaceDocuments: markCartsRented,
+    prepareScreen: (page) => waitForText(page, 'Cart is with another guest'),
   },
   buildChangedStopScenario('open', { status: 'open', driver_id: null }),
   buildChangedStopScenario('blocked', { blocked_reason: 'guest_absent' }),

@@ -1,4 +1,7 @@
-import { isAwaitingPickup } from '@/domain/stops/isAwaitingPickup';
+import {
+  type CartWarning,
+  getCartWarning,
+} from '@/domain/stops/getCartWarning';
 import type { Stop } from '@/domain/stops/types';
 import { groupByKeys } from '@/domain/utils/groupByKeys';
 
@@ -17,8 +20,13 @@ function listCartStops(stops: StopsById, cartId: string): Stop[] {
   return stopsByCartId.get(cartId) ?? [];
 }
 
-export function useIsAwaitingPickup(stop: Stop): boolean {
+export function useCartWarning(stop: Stop): CartWarning | null {
   return useData((data) =>
-    isAwaitingPickup(stop, listCartStops(data.stops, stop.cart_id), data.today)
+    getCartWarning(
+      stop,
+      data.carts[stop.cart_id],
+      listCartStops(data.stops, stop.cart_id),
+      data.today
+    )
   );
 }

@@ -4,21 +4,22 @@ import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 
 import { Badge } from '@/components/ui/Badge';
 import type { Stop } from '@/domain/stops/types';
-import { useIsAwaitingPickup } from '@/hooks/useIsAwaitingPickup';
+import { useCartWarning } from '@/hooks/useCartWarning';
 import { t } from '@/translation';
 
-interface AwaitingPickupBadgeProps {
+interface CartWarningBadgeProps {
   stop: Stop;
 }
 
-export function AwaitingPickupBadge({
+export function CartWarningBadge({
   stop,
-}: AwaitingPickupBadgeProps): ReactElement | null {
-  if (!useIsAwaitingPickup(stop)) return null;
+}: CartWarningBadgeProps): ReactElement | null {
+  const warning = useCartWarning(stop);
+  if (!warning) return null;
 
   return (
     <Badge
-      label={t('route.awaitingPickup')}
+      label={t(`route.${warning}`)}
       icon={IconHourglass}
       tone="warning"
     />
