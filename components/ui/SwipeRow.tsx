@@ -49,8 +49,11 @@ export function SwipeRow({
   const [openItemId, setOpenItemId] = useState<string | null>(null);
 
   useEffect(() => {
+    if (openItemId === null || openItemId === itemId) return;
+    // `reset` skips the animation, but only `close` hides the action.
     swipeableRef.current?.reset();
-  }, [itemId]);
+    swipeableRef.current?.close();
+  }, [itemId, openItemId]);
 
   if (!action) return children({});
   const { label, icon, tone = 'accent', onPress } = action;
