@@ -182,3 +182,63 @@ it('removes miles after a clock-out that arrives once the shift is corrected', a
 
   expect((await server.database.get('shifts', 'shift-1')).miles).toBe(1);
 });
+
+describe('a late clock-in from before the corrected start of an earlier shift', () => {
+  /** The office corrected `FIRST_SHIFT` to run from 13:00 to `correctedEnd`. */
+  async function deliverLateShift(correctedEnd, clockOut) {
+    const correction = {
+      clock_in: '2027-07-10T13:00:00.000Z',
+      clock_out: `2027-07-10T${correctedEnd}:00.000Z`,
+    };
+    const { database } = await deliverShifts(
+      { ...FIRST_SHIFT, corrections: [correction] },
+      SECOND_SHIFT,
+      { id: 'shift-2', clock_out: `2027-07-10T${clockOut}:00.000Z` }
+    );
+    return database.listDocuments('shifts');
+  }
+
+  it('pays both shifts when they do not overlap', async () => {
+    expect(await deliverLateShift('13:40', '12:30')).toMatchObject([
+      { minutes: 40, flag: null },
+      { minutes: 30, flag: null },
+    ]);
+  });
+
+  it('ends and flags the late shift at the corrected start', async () => {
+    expect(await deliverLateShift('13:40', '13:30')).toMatchObject([
+      { minutes: 40, flag: null },
+      { minutes: 60, flag: 'second_clock_in' },
+    ]);
+  });
+
+  it('flags neither shift when the earlier one is voided', async () => {
+    expect(await deliverLateShift('13:00', '13:30')).toMatchObject([
+      { minutes: 0, flag: null },
+      { minutes: 90, flag: null },
+    ]);
+  });
+});
+
+it.each([
+  ['11:20', '11:20'],
+  ['10:30', '11:00'],
+])(
+  'ends a late shift when the next one was corrected to start at %s',
+  async (correctedStart, expectedEnd) => {
+    const correction = {
+      clock_in: `2027-07-10T${correctedStart}:00.000Z`,
+      clock_out: NOW,
+    };
+
+    const { database } = await deliverShifts(
+      { ...SECOND_SHIFT, corrections: [correction] },
+      { ...FIRST_SHIFT, clock_out: '2027-07-10T11:50:00.000Z' }
+    );
+
+    expect(await database.get('shifts', 'shift-1')).toMatchObject({
+      closure: { closed_at: `2027-07-10T${expectedEnd}:00.000Z` },
+      flag: 'second_clock_in',
+    });
+  }
+);

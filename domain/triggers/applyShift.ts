@@ -8,22 +8,36 @@ import type { Trigger } from '@/domain/server/trigger';
 import type { Transaction } from '@/domain/services/database';
 import type { ServerServices } from '@/domain/services/serverServices';
 import { removePointsAfterClockOut } from '@/domain/shifts/removePointsAfterClockOut';
-import { compareShifts, getShiftEnd } from '@/domain/shifts/shiftTimes';
+import {
+  compareShifts,
+  getShiftEnd,
+  getShiftStart,
+} from '@/domain/shifts/shiftTimes';
 import type { Shift } from '@/domain/shifts/types';
 import { isShiftOutdated, writeShift } from '@/domain/shifts/writeShift';
+import type { Instant } from '@/domain/time/types';
 
-/** Returns `shift` closed at the start of `nextShift`, or null when they do not overlap. */
+/** Returns `shift` closed at `nextStart`, or null when it has ended by then. */
 function closeOverlap(
-  shift: Shift | undefined,
-  nextShift: Shift | undefined
+  shift: Shift,
+  nextStart: Instant | undefined
 ): Shift | null {
-  if (!shift || !nextShift) return null;
   const end = getShiftEnd(shift);
-  if (end !== null && end <= nextShift.clock_in) return null;
+  if (!nextStart || (end !== null && end <= nextStart)) return null;
   return {
     ...shift,
-    closure: { reason: 'second_clock_in', closed_at: nextShift.clock_in },
+    closure: { reason: 'second_clock_in', closed_at: nextStart },
   };
+}
+
+/** Ends `shift` before the paid time of `neighbor`, which a correction can have moved. */
+function closeBeforePaidTime(shift: Shift, neighbor: Shift | undefined): Shift {
+  const { clock_in } = shift;
+  if (!neighbor?.minutes || (getShiftEnd(neighbor) ?? '') <= clock_in) {
+    return shift;
+  }
+  const start = getShiftStart(neighbor);
+  return closeOverlap(shift, start > clock_in ? start : clock_in) ?? shift;
 }
 
 /** An offline phone can deliver the earlier clock-in last, so both neighbors are checked. */
@@ -41,13 +55,20 @@ async function applyClockIn(
     compareShifts
   );
   const index = shifts.indexOf(shift);
+  const previousShift = shifts[index - 1];
+  const nextShift = shifts[index + 1];
+  let newShift = closeBeforePaidTime(
+    closeOverlap(shift, nextShift?.clock_in) ?? shift,
+    nextShift
+  );
 
-  const closedPreviousShift = closeOverlap(shifts[index - 1], shift);
-  if (closedPreviousShift) {
-    await writeShift(transaction, closedPreviousShift, now);
+  if (previousShift && getShiftStart(previousShift) <= clock_in) {
+    const closedShift = closeOverlap(previousShift, clock_in);
+    if (closedShift) await writeShift(transaction, closedShift, now);
+  } else {
+    newShift = closeBeforePaidTime(newShift, previousShift);
   }
 
-  const newShift = closeOverlap(shift, shifts[index + 1]) ?? shift;
   await writeShift(
     transaction,
     { ...newShift, applied_at: now.toISOString() },
