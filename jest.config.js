@@ -107,10 +107,6 @@ function createAcceptanceProject(preset, options) {
 // Keeps Node's fetch. Expo otherwise replaces it with a mocked native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-// Workers inherit this flag. By default V8 lets their heaps grow to four times
-// the live size, and freeing that at exit can exceed the 500 ms that Jest allows.
-process.execArgv.push('--heap-growing-percent=50');
-
 module.exports = {
   // The first render in a file transpiles React Native when the cache is cold.
   testTimeout: 120_000,
