@@ -5,7 +5,7 @@ import type { CalendarDate } from '@/domain/time/types';
 import { pickDate } from './pickDateTime';
 import { tapButton } from './tapButtons';
 
-export interface BookingEntry {
+interface BookingEntry {
   cartNumber: string;
   guestName?: string;
   address?: string;

@@ -26,7 +26,7 @@ interface DevBucketOptions {
   clock?: Pick<Clock, 'getNow'>;
 }
 
-export interface DevBucket {
+interface DevBucket {
   endpoint: string;
   /** Stops the server and deletes its objects. */
   close(): Promise<void>;

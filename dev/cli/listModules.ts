@@ -6,7 +6,7 @@ import { ROOT_DIRECTORY } from './paths';
 
 const requireModule = createRequire(__filename);
 
-export interface ModuleFile<Exports> {
+interface ModuleFile<Exports> {
   /** The file name without `suffix`. */
   name: string;
   loadExports(): Exports;

@@ -38,6 +38,14 @@ export const FIREBASE_OPTIONS = {
   appId: 'dev-app-id',
 } as const;
 
+/** The `emulators` setting of `connectFirebase`. */
+export const EMULATOR_ADDRESSES = {
+  host: LOOPBACK_HOST,
+  authPort: PORTS.auth,
+  firestorePort: PORTS.firestore,
+  functionsPort: PORTS.functions,
+};
+
 /** Points firebase-admin and @firebase/rules-unit-testing at the emulators. */
 export const EMULATOR_ENVIRONMENT = {
   GCLOUD_PROJECT: PROJECT_ID,

@@ -5,7 +5,7 @@ import type { Session } from '@/lib/session/types';
 
 function addSampleRecording({ data, tracker, userId }: Session): void {
   const shift = findOpenShift(data.getState().shifts, userId);
-  // Only a sample shift has its user's id in its own.
+  // Only the id of a sample shift contains `userId`.
   if (!shift?.id.includes(userId) || shift.takeovers) return;
   if (shift.id in tracker.recordings.getState()) return;
   tracker.recordings.setState({ [shift.id]: createRecording(shift) });

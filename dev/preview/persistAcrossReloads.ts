@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-/** A reload stands for an app restart, which changes nothing about the phone. */
+/** Keeps `store` in `sessionStorage`, because a reload simulates an app restart. */
 export function persistAcrossReloads<State>(
   key: string,
   store: StoreApi<State>

@@ -13,11 +13,8 @@ export const EMULATOR_LOG_PATH = path.join(CACHE_DIRECTORY, 'emulators.log');
  * Starts the Auth, Firestore and Functions emulators. The functions sign video
  * URLs for `storageEndpoint`.
  */
-export async function startEmulators(
-  storageEndpoint: string,
-  logPath = EMULATOR_LOG_PATH
-): Promise<void> {
-  const readLog = (): string => readFileSync(logPath, 'utf8');
+export async function startEmulators(storageEndpoint: string): Promise<void> {
+  const readLog = (): string => readFileSync(EMULATOR_LOG_PATH, 'utf8');
   startServerProcess(
     'firebase',
     [
@@ -27,7 +24,7 @@ export async function startEmulators(
       `--project=${PROJECT_ID}`,
     ],
     {
-      logPath,
+      logPath: EMULATOR_LOG_PATH,
       environment: {
         STORAGE_ENDPOINT: storageEndpoint,
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
@@ -39,10 +36,12 @@ export async function startEmulators(
     }
   );
 
-  await waitUntil(`the emulators (${logPath})`, () =>
+  await waitUntil(`the emulators (${EMULATOR_LOG_PATH})`, () =>
     readLog().includes('All emulators ready')
   );
   if (readLog().includes('Failed to load function definition')) {
-    throw new ScriptError(`The functions failed to load. See ${logPath}.`);
+    throw new ScriptError(
+      `The functions failed to load. See ${EMULATOR_LOG_PATH}.`
+    );
   }
 }

@@ -13,7 +13,7 @@ export const STAND_IN_PUSH_TOKEN: PushToken = {
   platform: 'ios',
 };
 
-export interface StandInPushService extends PushService {
+interface StandInPushService extends PushService {
   /** Delivers the push for `notification` in the foreground. */
   emitPush(notification: StopNotification): void;
   /** Taps the push for `notification`. With no subscriber it is held, as on a cold start. */

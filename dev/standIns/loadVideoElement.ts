@@ -1,4 +1,4 @@
-/** Resolves once a frame of `url` is decoded, or to null when it is no video. */
+/** Resolves once a frame of `url` is decoded, or to null when decoding fails. */
 export function loadVideoElement(
   url: string
 ): Promise<HTMLVideoElement | null> {

@@ -3,19 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 
-import { FIREBASE_OPTIONS, LOOPBACK_HOST, PORTS } from '@/dev/config/servers';
+import { EMULATOR_ADDRESSES, FIREBASE_OPTIONS } from '@/dev/config/servers';
 import { TEST_PASSWORD } from '@/dev/logins';
 import { connectFirebase } from '@/lib/firebase/connectFirebase';
 
+// An open connection keeps the Jest worker from exiting.
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
 /** Returns the app's real `ServerConnection`. `ports` replaces emulator ports. */
 export function createEmulatorConnection(ports = {}) {
-  const emulators = {
-    host: LOOPBACK_HOST,
-    authPort: PORTS.auth,
-    firestorePort: PORTS.firestore,
-    functionsPort: PORTS.functions,
-    ...ports,
-  };
+  const emulators = { ...EMULATOR_ADDRESSES, ...ports };
   return connectFirebase(
     { options: FIREBASE_OPTIONS, emulators },
     inMemoryPersistence,
@@ -38,11 +35,3 @@ export async function signInBackend(
   }
   return connection.createBackend(result.userId);
 }
-
-/** An open connection keeps the process from exiting. */
-async function closeEmulatorConnections() {
-  await Promise.all(getApps().map(deleteApp));
-}
-
-// Outside Jest, the caller closes the connections.
-globalThis.afterAll?.(closeEmulatorConnections);

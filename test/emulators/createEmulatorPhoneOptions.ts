@@ -18,7 +18,7 @@ import { waitForValue } from './waitForValue';
 
 // A test can end while its phone has a request in flight, which the SDK cannot
 // abort. Until that socket closes, it keeps the Jest worker from exiting.
-globalThis.afterAll?.(() =>
+afterAll(() =>
   waitForValue(
     process.getActiveResourcesInfo,
     (resources) => !resources.includes('TCPSocketWrap')

@@ -1,4 +1,4 @@
-// Benchmarks use this fake outside Jest, where the `jest` object is missing.
+// Benchmarks use this fake outside Jest, where the `jest` global is undefined.
 import { fn } from 'jest-mock';
 
 /** Each method is a Jest mock that resolves to true. */

@@ -31,11 +31,7 @@ export function createFakeServices(server, overrides = {}) {
     overrides.deviceStatus ??
     createStore(() => ({ isConnected: true, isForeground: true }));
   const videoFiles = overrides.videoFiles ?? createFakeVideoFiles();
-  const videoStore = createFakeVideoStore({
-    ...server,
-    deviceStatus,
-    videoFiles,
-  });
+  const videoStore = createFakeVideoStore({ ...server, videoFiles });
 
   return {
     appVersion: '1.0.0',

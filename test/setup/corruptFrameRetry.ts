@@ -3,7 +3,7 @@ import { onLog } from 'firebase/app';
 // The Firestore emulator occasionally sends a corrupt gRPC frame to a listener,
 // and the SDK then waits about a minute before it reconnects:
 // https://github.com/firebase/firebase-tools/issues/8654
-// A test that received one runs again. Every other failure stands.
+// A test that received one is retried once. Any other retry fails in `beforeEach`.
 const CORRUPT_FRAME_MESSAGE = 'Received message larger than max';
 
 const attemptsByTestName = new Map<string, { hasCorruptFrame: boolean }>();

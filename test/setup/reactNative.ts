@@ -12,7 +12,7 @@ jest.mock(
 );
 
 // FlashList's own jestSetup replaces the list with an export that 2.0 lacks.
-// This is its other half: fixed sizes, under which a list renders 60 rows.
+// Only its layout mocks are used: at these sizes, a list renders 60 rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const listLayout = { x: 0, y: 0, width: 400, height: 6000 };
   return {

@@ -2,7 +2,7 @@ const MODULUS = 2_147_483_647;
 
 export const MAX_RANDOM_SEED = MODULUS - 1;
 
-/** The Park-Miller generator. A `seed` from 1 always gives the same numbers in (0, 1). */
+/** Returns a Park-Miller generator of numbers in (0, 1). `seed` is 1 to `MAX_RANDOM_SEED`. */
 export function createRandom(seed: number): () => number {
   let state = seed;
   return () => {

@@ -20,7 +20,7 @@ export function AccountSection(): ReactNode {
   if (!isSignedOut) return <p>Sign out in Settings to switch accounts.</p>;
   return (
     <>
-      {Object.values(TEST_LOGINS).map(({ email, label }) => (
+      {TEST_LOGINS.map(({ email, label }) => (
         <button
           key={email}
           title={email}
