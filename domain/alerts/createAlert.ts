@@ -4,7 +4,7 @@ import type { Instant } from '@/domain/time/types';
 import type { Alert, AlertDetails } from './types';
 
 /**
- * Returns an unresolved alert raised by the driver record `source`. The id is
+ * Returns an unresolved alert raised by the document `source`. The id is
  * derived from the arguments, so a repeated trigger creates no second alert.
  */
 export function createAlert(

@@ -123,7 +123,7 @@ export function listAlertFixes(
   subjects: AlertSubjects
 ): AlertFix[] {
   const fixes = listSpecificFixes(details, subjects);
-  if ('inspection_id' in details) {
+  if ('inspection_id' in details && details.inspection_id) {
     fixes.push({ kind: 'watch_video', inspectionId: details.inspection_id });
   }
   // `resolveAlert` refuses while a cart is left behind.

@@ -6,7 +6,8 @@ import type { Instant } from '@/domain/time/types';
 interface CartInspectionReferences {
   booking_id: string;
   cart_id: string;
-  inspection_id: string;
+  /** Null when the office closed the stop. */
+  inspection_id: string | null;
 }
 
 export type AlertDetails =

@@ -42,6 +42,33 @@ describe('closeStop', () => {
     expect(context.getDocument('bookings', 'booking-1').status).toBe('active');
   });
 
+  it('flags a booking that holds the cart before a drop-off that is closed early', async () => {
+    const context = createOfficeContext({
+      bookings: [
+        buildBooking({ start_date: '2027-07-24', end_date: '2027-07-31' }),
+        buildBooking({
+          id: 'booking-2',
+          start_date: '2027-07-19',
+          end_date: '2027-07-22',
+        }),
+      ],
+      stops: [
+        buildAssignedStop({ date: '2027-07-24' }),
+        buildPickupStop({ date: '2027-07-31' }),
+      ],
+    });
+
+    await closeStop(context, { stop_id: 'stop-1', reason: REASON });
+
+    expect(context.listAlertDetails()).toContainEqual({
+      kind: 'cart_delivered_elsewhere',
+      booking_id: 'booking-2',
+      other_booking_id: 'booking-1',
+      cart_id: 'cart-42',
+      inspection_id: null,
+    });
+  });
+
   it('gives a pickup the effects of a Check Out', async () => {
     const context = createOfficeContext();
     await context.receiveInspections(buildInspection());

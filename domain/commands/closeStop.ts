@@ -1,12 +1,15 @@
 import { object, string } from 'yup';
 
+import { createAlert } from '@/domain/alerts/createAlert';
 import { getCompanyDocument } from '@/domain/database/getCompanyDocument';
 import { idSchema } from '@/domain/database/idSchema';
 import { completeStop } from '@/domain/inspections/completeStop';
+import { listHolderAlerts } from '@/domain/inspections/listHolderAlerts';
 import { loadCompletionTarget } from '@/domain/inspections/loadCompletionTarget';
 import { writeCompletion } from '@/domain/inspections/writeCompletion';
 import { notifyStopDrivers } from '@/domain/notifications/writeNotifications';
 import { queryCartHistory } from '@/domain/queries/evidenceQueries';
+import { queryCartHolders } from '@/domain/queries/inspectionQueries';
 import {
   type CommandContext,
   NOT_FOUND,
@@ -44,7 +47,7 @@ export function closeStop(
     if (stop.status === 'done') return { ok: false, code: 'stop_done' };
     if (stop.status === 'canceled') return { ok: false, code: 'stop_canceled' };
 
-    const changes = completeStop(target, {
+    const completion = {
       driver_id: stop.driver_id,
       completed_by: caller.id,
       completed_at: clock.getNow().toISOString(),
@@ -52,11 +55,15 @@ export function closeStop(
       close_reason: input.reason,
       lat: null,
       lng: null,
-    });
-    const [lastStop] = await transaction.query({
-      ...queryCartHistory(company.id, stop.cart_id),
-      limit: 1,
-    });
+    };
+    const changes = completeStop(target, completion);
+    const [[lastStop], cartHolders] = await Promise.all([
+      transaction.query({
+        ...queryCartHistory(company.id, stop.cart_id),
+        limit: 1,
+      }),
+      transaction.query(queryCartHolders(company.id, stop.cart_id)),
+    ]);
     const isWithNextGuest =
       stop.type === 'pickup' &&
       lastStop?.type === 'dropoff' &&
@@ -67,6 +74,13 @@ export function closeStop(
       stop.booking_id,
       isWithNextGuest ? { ...changes, carts: [] } : changes
     );
+    const alertSource = { ...stop, user_id: caller.id };
+    for (const details of listHolderAlerts(target, completion, cartHolders)) {
+      transaction.set(
+        'alerts',
+        createAlert(alertSource, details, completion.completed_at)
+      );
+    }
     // For its driver, a closed stop is a canceled trip.
     await notifyStopDrivers(context, transaction, {
       kind: 'canceled',
