@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildNotification } from '@/test/builders';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 describe('tabs', () => {
   it.each([

@@ -12,8 +12,9 @@ import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { switchCaller } from '@/test/harness/createTestContext';
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
+import { runInAct } from '@/test/ui/runInAct';
 
 function openBooking(documents = buildBookedRental(), params = {}) {
   return renderScreen(

@@ -5,7 +5,8 @@ import { SEARCH_DEBOUNCE_MS } from '@/hooks/useBookingSearch';
 import { buildBooking, buildCart } from '@/test/builders';
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 const BOOKINGS = [
   buildBooking(),

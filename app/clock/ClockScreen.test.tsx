@@ -14,7 +14,7 @@ import {
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { openClockTab } from '@/test/ui/openClockTab';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 function getInstantBefore(durationMs) {
   return new Date(Date.parse(NOW) - durationMs).toISOString();

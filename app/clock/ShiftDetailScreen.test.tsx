@@ -4,7 +4,8 @@ import { NOW, buildAssignedStop, buildShift } from '@/test/builders';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { openClockTab } from '@/test/ui/openClockTab';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 async function openShift(documents) {
   const app = await renderApp({ documents });

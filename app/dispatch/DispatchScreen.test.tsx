@@ -14,7 +14,8 @@ import { DRIVER_NAMES, TOWNS, buildBusyDay } from '@/test/builders/dispatch';
 import { pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { switchCaller } from '@/test/harness/createTestContext';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 function renderDispatch(documents) {
   return renderApp({ userId: 'office-1', documents });

@@ -4,8 +4,8 @@ import { PLAYBACK_URL_LIFETIME_S } from '@/domain/commands/getPlaybackUrl';
 import { NOW, buildVideo } from '@/test/builders';
 import { buildDeliveredRental } from '@/test/builders/rentals';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
+import { runInAct } from '@/test/ui/runInAct';
 
 function renderInspection(videoFields, options) {
   return renderScreen(

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
+import { runInAct } from '@/test/ui/runInAct';
 
 describe('CartForm', () => {
   it('adds a range', async () => {

@@ -10,8 +10,8 @@ import {
   submitInspection,
 } from '@/test/ui/inspectionActions';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
 import { updateStop } from '@/test/ui/routeActions';
+import { runInAct } from '@/test/ui/runInAct';
 
 jest.mock('@/lib/utils/logError');
 

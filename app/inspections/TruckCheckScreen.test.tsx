@@ -10,7 +10,8 @@ import {
   submitInspection,
 } from '@/test/ui/inspectionActions';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 const TWO_TRUCKS = [
   buildTruck(),

@@ -10,8 +10,9 @@ import {
   buildTruck,
 } from '@/test/builders';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
 import { updateStop } from '@/test/ui/routeActions';
+import { runInAct } from '@/test/ui/runInAct';
 
 const DONE_STOP = buildAssignedStop({ status: 'done', completed_at: NOW });
 

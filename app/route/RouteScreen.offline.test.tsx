@@ -9,7 +9,8 @@ import {
   INSPECTION_RECORD,
   POINTS_RECORD,
 } from '@/test/builders/outboxRecords';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 const BEFORE_MIDNIGHT = '2027-07-11T03:30:00.000Z';
 

@@ -9,7 +9,8 @@ import {
   INSPECTION_RECORD,
 } from '@/test/builders/outboxRecords';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 import { buildUploadOptions } from '@/test/uploads/phoneUploads';
 import { getStoredVideo } from '@/test/uploads/serverUploads';
 

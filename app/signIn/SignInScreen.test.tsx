@@ -4,7 +4,8 @@ import { TEST_PASSWORD } from '@/dev/logins';
 import { AUTH_TIMEOUT_MS } from '@/lib/session/authenticateUser';
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 const DRIVER_EMAIL = 'driver-1@example.com';
 

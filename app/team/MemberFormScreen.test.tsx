@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildAssignedStop, buildUser } from '@/test/builders';
 import { enterText } from '@/test/ui/enterText';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
 import { renderScreen } from '@/test/ui/renderScreen';
+import { runInAct } from '@/test/ui/runInAct';
 
 const OWNER = buildUser({
   id: 'owner-1',

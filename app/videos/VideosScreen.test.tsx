@@ -7,7 +7,8 @@ import { useUploadItems } from '@/hooks/useUploadItems';
 import { buildAssignedStop, buildTruck } from '@/test/builders';
 import { INSPECTION_RECORD } from '@/test/builders/outboxRecords';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 import {
   buildNumberedVideo,
   buildUploadOptions,

@@ -10,7 +10,7 @@ import {
 import { FakeDateTimePicker, pickDate } from '@/test/fakes/FakeDateTimePicker';
 import { createTestPhone } from '@/test/harness/createTestPhone';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 import { ReplaceCartSheet } from './ReplaceCartSheet';
 import { RescheduleStopSheet } from './RescheduleStopSheet';

@@ -10,7 +10,8 @@ import {
   buildUser,
 } from '@/test/builders';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 const NOTIFICATION = buildNotification();
 const TITLE = 'New stop on your route';

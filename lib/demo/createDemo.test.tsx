@@ -4,7 +4,8 @@ import { createTestPhone } from '@/test/harness/createTestPhone';
 import { bookCart } from '@/test/ui/bookingForm';
 import { fillInspection, submitInspection } from '@/test/ui/inspectionActions';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 import { DEMO_TRANSFER_MS } from './createDemoVideoStorage';
 import { SAMPLE_USER_IDS } from './sample/sampleIds';

@@ -5,8 +5,9 @@ import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { signInBackend } from '@/test/emulators/createEmulatorConnection';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
 import { fireSwipeAction } from '@/test/ui/routeActions';
+import { runInAct } from '@/test/ui/runInAct';
 
 it('shows "Already taken" to the second driver, and the stop belongs to the first', async () => {
   const company = await createEmulatorCompany({ stops: [buildStop()] });

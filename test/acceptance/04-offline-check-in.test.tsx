@@ -9,7 +9,7 @@ import {
   renderCheckIn,
   submitInspection,
 } from '@/test/ui/inspectionActions';
-import { runInAct } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 let company;
 let app;

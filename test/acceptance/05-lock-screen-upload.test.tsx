@@ -8,7 +8,8 @@ import { buildVideo } from '@/test/builders';
 import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { waitForValue } from '@/test/emulators/waitForValue';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 import { hashStoredVideo } from '@/test/uploads/createBucketServer';
 import { createDeviceServices } from '@/test/uploads/createDeviceServices';
 import {

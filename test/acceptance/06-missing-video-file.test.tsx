@@ -3,7 +3,8 @@ import { screen, within } from '@testing-library/react-native';
 import { buildAssignedStop } from '@/test/builders';
 import { INSPECTION_RECORD } from '@/test/builders/outboxRecords';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 it('lists a video whose file was deleted under Needs attention, with Re-pick and Re-record', async () => {
   const app = await renderApp({ documents: { stops: [buildAssignedStop()] } });

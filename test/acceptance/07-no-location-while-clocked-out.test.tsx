@@ -5,7 +5,8 @@ import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 it('stores no points and reads no location during ten minutes of driving and a Check In while clocked out', async () => {
   const company = await createEmulatorCompany({ stops: [buildAssignedStop()] });

@@ -6,7 +6,8 @@ import { createEmulatorCompany } from '@/test/emulators/createEmulatorCompany';
 import { createEmulatorPhoneOptions } from '@/test/emulators/createEmulatorPhoneOptions';
 import { buildFix, driveTrack } from '@/test/gps/tracks';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { renderApp, runInAct } from '@/test/ui/renderApp';
+import { renderApp } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 it('shows an arrival time when a clocked-in driver comes within 150 m of a stop', async () => {
   const company = await createEmulatorCompany({ stops: [buildAssignedStop()] });

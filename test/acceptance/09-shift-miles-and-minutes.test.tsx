@@ -7,7 +7,7 @@ import { waitForValue } from '@/test/emulators/waitForValue';
 import { buildDrive, driveTrack } from '@/test/gps/tracks';
 import { openClockTab } from '@/test/ui/openClockTab';
 import { pressByRole } from '@/test/ui/pressByRole';
-import { runInAct } from '@/test/ui/renderApp';
+import { runInAct } from '@/test/ui/runInAct';
 
 it('shows 2.0 miles and the correct minutes after a shift with a 2-mile path', async () => {
   const company = await createEmulatorCompany();

@@ -9,8 +9,6 @@ import { createTestPhone } from '@/test/harness/createTestPhone';
 
 import { runInAct } from './runInAct';
 
-export { runInAct };
-
 const views = {
   DateTimePicker: FakeDateTimePicker,
   FleetMap: StandInFleetMap,
