@@ -15,6 +15,7 @@ import {
   defineCommand,
 } from '@/domain/server/defineCommand';
 import type { DatabaseReader } from '@/domain/services/database';
+import type { Instant } from '@/domain/time/types';
 import { OFFICE_ROLES } from '@/domain/users/types';
 
 const schema = object({
@@ -28,24 +29,28 @@ const schema = object({
 
 type SetCartStatusResult = { ok: true; status: CartStatus } | NotFound;
 
-/** Returns whether `cartId` is checked in and still has a pickup to come. */
-async function isCartOnRental(
+/** Returns when a stop last left `cartId` with a guest who still has it. */
+async function findRentedSince(
   reader: DatabaseReader,
   holders: readonly Booking[],
   cartId: string
-): Promise<boolean> {
+): Promise<Instant | undefined> {
   const stopLists = await Promise.all(
     holders
-      .filter(
-        (booking) =>
-          booking.status !== 'booked' &&
-          !booking.uncollected_cart_ids.includes(cartId)
-      )
-      .map((booking) =>
-        reader.query(queryBookingStops(booking.company_id, booking.id))
-      )
+      .filter((booking) => booking.status !== 'booked')
+      .map(async ({ id, company_id, uncollected_cart_ids }) => {
+        const stops = await reader.query(queryBookingStops(company_id, id));
+        const hasCart =
+          uncollected_cart_ids.includes(cartId) ||
+          isCartCheckedIn(stops, cartId);
+        return hasCart ? stops.filter((stop) => stop.cart_id === cartId) : [];
+      })
   );
-  return stopLists.some((stops) => isCartCheckedIn(stops, cartId));
+  return stopLists
+    .flat()
+    .flatMap((stop) => stop.completed_at ?? [])
+    .sort()
+    .at(-1);
 }
 
 /**
@@ -68,12 +73,16 @@ export function setCartStatus(
     const holders = await transaction.query(
       queryCartHolders(company.id, cart.id)
     );
-    const wasLeftBehind = holders.some((booking) =>
-      booking.uncollected_cart_ids.includes(cart.id)
+    const otherHolders = holders.filter(
+      (booking) => !booking.uncollected_cart_ids.includes(cart.id)
     );
-    const isWithGuest =
-      (wasLeftBehind && !input.is_recovered) ||
-      (await isCartOnRental(transaction, holders, cart.id));
+    const wasLeftBehind = otherHolders.length < holders.length;
+    const rentedSince = await findRentedSince(
+      transaction,
+      input.is_recovered ? otherHolders : holders,
+      cart.id
+    );
+    const isWithGuest = rentedSince !== undefined;
     if (input.is_recovered) {
       await releaseUncollectedCart(transaction, company.id, cart.id);
     }
@@ -81,9 +90,13 @@ export function setCartStatus(
     const now = clock.getNow().toISOString();
     const status =
       input.status === 'available' && isWithGuest ? 'rented' : input.status;
-    // Advancing `status_changed_at` would override an inspection that is still unsent.
+    // A newer `status_changed_at` overrides an inspection that is still unsent, so
+    // it advances only for a change to the status that the office chose.
     if (status !== cart.status) {
-      transaction.update('carts', cart.id, { status, status_changed_at: now });
+      transaction.update('carts', cart.id, {
+        status,
+        status_changed_at: status === 'rented' ? rentedSince : now,
+      });
     }
     const wasWithGuest = cart.status === 'rented' || wasLeftBehind;
     if (wasWithGuest && !isWithGuest && company.yard_lat !== null) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { setCartStatus } from '@/domain/commands/setCartStatus';
 import {
   buildAssignedStop,
   buildCart,
@@ -13,6 +14,7 @@ import {
   buildTwoCartRental,
   createInspectionServer,
 } from '@/test/harness/createInspectionServer';
+import { switchCaller } from '@/test/harness/createTestContext';
 
 describe('a forgotten Check In that is completed after the Check Out', () => {
   const checkin = buildInspection({ completed_at: '2027-07-17T16:00:00.000Z' });
@@ -102,6 +104,18 @@ describe('the stop changed before the inspection arrived', () => {
 
     expect(server.getDocument('stops', 'stop-1').status).toBe('done');
     expect(server.getDocument('carts', 'cart-42')).toEqual(cart);
+  });
+
+  it('frees a cart whose maintenance was cleared while its Check Out was unsent', async () => {
+    const server = createInspectionServer();
+    const context = switchCaller(server, 'office-1');
+    await server.receiveInspections(buildInspection());
+    await setCartStatus(context, { cart_id: 'cart-42', status: 'maintenance' });
+    await setCartStatus(context, { cart_id: 'cart-42', status: 'available' });
+
+    await server.receiveInspections(buildCheckout());
+
+    expect(server.getDocument('carts', 'cart-42').status).toBe('available');
   });
 });
 
