@@ -44,6 +44,8 @@ body {
 
 .phone * {
   scrollbar-width: none;
+  /* A phone does not scroll to compensate for content inserted above. */
+  overflow-anchor: none;
 }
 
 /*
