@@ -20,6 +20,10 @@ function getCartStops(
   return stops.filter((stop) => stop.cart_id === cartId && stop.type === type);
 }
 
+function isStopCanceled(stop: Stop): boolean {
+  return stop.status === 'canceled';
+}
+
 function replaceId(
   ids: readonly string[],
   oldId: string,
@@ -28,14 +32,15 @@ function replaceId(
   return [...new Set([...ids.map((id) => (id === oldId ? newId : id)), newId])];
 }
 
-/** Returns null unless `cartId` has another unfinished stop of the same type. */
+/** Returns null unless `cartId` has another stop of the same type that `isEligible`. */
 function exchangeStops(
   rental: Rental,
   stop: Stop,
-  cartId: string
+  cartId: string,
+  isEligible: (candidate: Stop) => boolean
 ): Rental | null {
   const otherStop = getCartStops(rental, cartId, stop.type).find(
-    (candidate) => candidate.id !== stop.id && isStopUnfinished(candidate)
+    (candidate) => candidate.id !== stop.id && isEligible(candidate)
   );
   if (!otherStop) return null;
   return {
@@ -62,7 +67,7 @@ function followDeliveredCart(
   const pickups = getCartStops(rental, dropoff.cart_id, 'pickup');
   const pickup =
     pickups.find(isStopUnfinished) ??
-    pickups.find((stop) => stop.status === 'canceled') ??
+    pickups.find(isStopCanceled) ??
     pickups[0];
   const changedStops = [dropoff];
   if (pickup) {
@@ -110,7 +115,7 @@ export function reconcileCarts(
   cartId: string
 ): Rental {
   if (cartId === stop.cart_id && stop.status !== 'canceled') return rental;
-  const exchangedRental = exchangeStops(rental, stop, cartId);
+  const exchangedRental = exchangeStops(rental, stop, cartId, isStopUnfinished);
   if (exchangedRental) return exchangedRental;
 
   const { booking, stops } = rental;
@@ -130,5 +135,12 @@ export function reconcileCarts(
   // guest too, so it keeps its pickup.
   const isRepeatedCart =
     cartId !== stop.cart_id && booking.held_cart_ids.includes(cartId);
-  return isRepeatedCart ? rental : followDeliveredCart(rental, stop, cartId);
+  if (isRepeatedCart) return rental;
+
+  // Two canceled drop-offs exchange carts too, so that each cart keeps its pickup.
+  const canceledRental =
+    isStopCanceled(stop) && exchangeStops(rental, stop, cartId, isStopCanceled);
+  return canceledRental
+    ? followDeliveredCart(canceledRental, { ...stop, cart_id: cartId }, cartId)
+    : followDeliveredCart(rental, stop, cartId);
 }

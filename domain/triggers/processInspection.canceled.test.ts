@@ -4,7 +4,10 @@ import {
   buildInspection,
   buildPickupStop,
 } from '@/test/builders';
-import { createInspectionServer } from '@/test/harness/createInspectionServer';
+import {
+  buildTwoCartRental,
+  createInspectionServer,
+} from '@/test/harness/createInspectionServer';
 
 const CANCELED_STOPS = [
   buildAssignedStop({ status: 'canceled' }),
@@ -61,6 +64,26 @@ describe('the booking was canceled', () => {
       ]);
     }
   );
+
+  it('holds both carts when each was delivered at the stop of the other', async () => {
+    const { bookings, stops } = buildTwoCartRental();
+    const server = createInspectionServer({
+      bookings: [{ ...bookings[0], status: 'canceled', held_cart_ids: [] }],
+      stops: stops.map((stop) => ({ ...stop, status: 'canceled' })),
+    });
+
+    await server.receiveInspections(
+      buildInspection({ cart_id: 'cart-17' }),
+      buildInspection({
+        id: 'inspection-2',
+        stop_id: 'stop-2',
+        cart_id: 'cart-42',
+      })
+    );
+
+    const { held_cart_ids } = server.getDocument('bookings', 'booking-1');
+    expect([...held_cart_ids].sort()).toEqual(['cart-17', 'cart-42']);
+  });
 });
 
 describe('the driver delivered the cart that an edit removed', () => {
