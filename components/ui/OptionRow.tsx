@@ -52,6 +52,13 @@ export function OptionRow({
     onPress();
   }
 
+  // The text of a disabled row says why, so it keeps its contrast.
+  const mark = (
+    <View style={disabled && styles.disabled}>
+      <SelectionMark checked={checked} />
+    </View>
+  );
+
   return (
     <Touchable
       role={role}
@@ -61,14 +68,13 @@ export function OptionRow({
       onPress={selectOption}
       style={[
         styles.row,
-        disabled && styles.disabled,
         {
           backgroundColor: checked ? colors.surfaceSelected : colors.background,
           borderColor: checked ? colors.accent : colors.border,
         },
       ]}
     >
-      {markPosition === 'leading' && <SelectionMark checked={checked} />}
+      {markPosition === 'leading' && mark}
       {leading}
       {icon && (
         <Icon
@@ -77,7 +83,10 @@ export function OptionRow({
         />
       )}
       <View style={styles.text}>
-        <AppText variant={markPosition === 'leading' ? 'bodyStrong' : 'option'}>
+        <AppText
+          variant={markPosition === 'leading' ? 'bodyStrong' : 'option'}
+          color={disabled ? 'textSecondary' : 'textPrimary'}
+        >
           {label}
         </AppText>
         <Caption>{hint}</Caption>
@@ -89,7 +98,7 @@ export function OptionRow({
       {trailing && !hasLargeText ? (
         <View style={styles.trailing}>{trailing}</View>
       ) : null}
-      {markPosition === 'trailing' && <SelectionMark checked={checked} />}
+      {markPosition === 'trailing' && mark}
     </Touchable>
   );
 }
@@ -109,5 +118,5 @@ const styles = StyleSheet.create({
   extra: { paddingTop: spacing.xs },
   trailing: { maxWidth: '50%' },
   stackedTrailing: { alignItems: 'flex-start' },
-  disabled: { opacity: 0.55 },
+  disabled: { opacity: 0.4 },
 });

@@ -12,6 +12,7 @@ import Toast, {
 } from 'react-native-toast-message';
 
 import { spacing } from '@/constants/theme';
+import { useAppTheme } from '@/contexts/appThemeContext';
 
 import { AppText } from './AppText';
 import { Caption } from './Caption';
@@ -39,6 +40,8 @@ function ToastCard({
   isVisible,
   onPress,
 }: ToastCardProps): ReactElement {
+  const { colors } = useAppTheme();
+
   return (
     <View
       aria-hidden={!isVisible}
@@ -48,7 +51,7 @@ function ToastCard({
         role="alert"
         variant="floating"
         onPress={onPress}
-        style={styles.card}
+        style={[styles.card, { backgroundColor: colors.surface }]}
       >
         <IconTile
           icon={TONE_ICONS[tone]}
