@@ -57,6 +57,11 @@ body {
   visibility: hidden;
 }
 
+/* react-native-web ignores `thumbColor` while a switch is on, and uses this teal. */
+.phone [style*='background-color: rgb(0, 150, 136)'] {
+  background-color: #054535 !important;
+}
+
 .wide {
   align-items: center;
   justify-content: center;
