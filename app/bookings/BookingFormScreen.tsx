@@ -5,7 +5,7 @@ import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { BookingForm } from '@/components/bookings/BookingForm';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useSession } from '@/contexts/sessionContext';
 import { createIdQuery } from '@/domain/database/query';
@@ -13,7 +13,6 @@ import { useDocuments } from '@/hooks/useDocuments';
 import { t } from '@/translation';
 
 export function BookingFormScreen({
-  navigation,
   route,
 }: StackScreenProps<'BookingForm'>): ReactElement {
   const { companyId } = useSession();
@@ -39,14 +38,10 @@ export function BookingFormScreen({
   return (
     <StackScreen title={t('bookings.form.editTitle')}>
       <LoadGuard {...loadState}>
-        <EmptyState
+        <NotFoundState
           icon={IconCalendarX}
           title={t('bookings.notFound.title')}
           message={t('bookings.notFound.message')}
-          action={{
-            label: t('common.close'),
-            onPress: () => navigation.goBack(),
-          }}
         />
       </LoadGuard>
     </StackScreen>

@@ -5,7 +5,7 @@ import IconVideoOff from '@tabler/icons-react-native/IconVideoOff';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { InspectionReport } from '@/components/evidence/InspectionReport';
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { isTruckCheck } from '@/domain/inspections/checklists';
 import { useMergedDocument } from '@/hooks/useMergedDocument';
@@ -33,7 +33,7 @@ export function InspectionDetailScreen({
         <InspectionReport inspection={inspection} />
       ) : (
         <LoadGuard {...loadState}>
-          <EmptyState
+          <NotFoundState
             icon={IconVideoOff}
             title={t('evidence.detail.missingTitle')}
             message={t('evidence.detail.missingMessage')}

@@ -11,8 +11,8 @@ import { RentalSummary } from '@/components/rentals/RentalSummary';
 import { RentalTimeline } from '@/components/rentals/RentalTimeline';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { hasRentalStarted } from '@/domain/bookings/bookingProgress';
@@ -45,7 +45,7 @@ export function RentalDetailScreen({
     return (
       <StackScreen title={t('rentals.detail.title')}>
         <LoadGuard {...combineLoadStates(loadState, evidence)}>
-          <EmptyState
+          <NotFoundState
             icon={IconCalendarOff}
             title={t('rentals.detail.missingTitle')}
             message={t('rentals.detail.missingMessage')}

@@ -5,13 +5,12 @@ import IconMapPinOff from '@tabler/icons-react-native/IconMapPinOff';
 import type { StackScreenProps } from '@/app/navigation/routes';
 import { LoadGuard } from '@/components/shell/LoadGuard';
 import { StopDetailView } from '@/components/stopDetail/StopDetailView';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useStopDetail } from '@/hooks/useStopDetail';
 import { t } from '@/translation';
 
 export function StopDetailScreen({
-  navigation,
   route,
 }: StackScreenProps<'StopDetail'>): ReactElement {
   const { stop, booking, ...loadState } = useStopDetail(route.params.stopId);
@@ -30,14 +29,10 @@ export function StopDetailScreen({
   return (
     <StackScreen title={t('stopDetail.title')}>
       <LoadGuard {...loadState}>
-        <EmptyState
+        <NotFoundState
           icon={IconMapPinOff}
           title={t('stopDetail.missing.title')}
           message={t('stopDetail.missing.message')}
-          action={{
-            label: t('stopDetail.missing.action'),
-            onPress: navigation.goBack,
-          }}
         />
       </LoadGuard>
     </StackScreen>

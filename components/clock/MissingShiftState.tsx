@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconClockQuestion from '@tabler/icons-react-native/IconClockQuestion';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import type { LoadState } from '@/hooks/useLoadState';
 import { t } from '@/translation';
 
@@ -11,7 +11,7 @@ import { t } from '@/translation';
 export function MissingShiftState(loadState: LoadState): ReactElement {
   return (
     <LoadGuard {...loadState}>
-      <EmptyState
+      <NotFoundState
         icon={IconClockQuestion}
         title={t('clock.detail.notFoundTitle')}
         message={t('clock.detail.notFoundMessage')}

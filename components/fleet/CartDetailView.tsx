@@ -6,6 +6,7 @@ import { BookingCard } from '@/components/bookings/BookingCard';
 import { CartActionsButton } from '@/components/rentals/CartActionsButton';
 import { PartialDataBanner } from '@/components/shell/PartialDataBanner';
 import { Caption } from '@/components/ui/Caption';
+import { Card } from '@/components/ui/Card';
 import { ItemList } from '@/components/ui/ItemList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonList } from '@/components/ui/SkeletonList';
@@ -150,7 +151,9 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
             )}
             {upcoming.map(renderBooking)}
             {hasLoadedHolders && upcoming.length === 0 && (
-              <Caption>{t('fleet.detail.noUpcoming')}</Caption>
+              <Card variant="filled">
+                <Caption>{t('fleet.detail.noUpcoming')}</Caption>
+              </Card>
             )}
             {(history.status === 'ready' || historyStops.length > 0) && (
               <SectionHeader title={t('fleet.detail.history')} />
@@ -159,7 +162,9 @@ export function CartDetailView({ cart }: CartDetailViewProps): ReactElement {
         }
         ListEmptyComponent={
           history.status === 'ready' ? (
-            <Caption>{t('fleet.detail.noHistory')}</Caption>
+            <Card variant="filled">
+              <Caption>{t('fleet.detail.noHistory')}</Caption>
+            </Card>
           ) : null
         }
         ListFooterComponent={

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconCarOff from '@tabler/icons-react-native/IconCarOff';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { t } from '@/translation';
@@ -15,7 +15,7 @@ export function MissingCart(): ReactElement {
   return (
     <StackScreen title={t('common.cart')}>
       <LoadGuard {...loadState}>
-        <EmptyState
+        <NotFoundState
           icon={IconCarOff}
           title={t('fleet.detail.missingTitle')}
           message={t('fleet.detail.missingMessage')}

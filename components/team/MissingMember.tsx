@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import IconUserOff from '@tabler/icons-react-native/IconUserOff';
 
 import { LoadGuard } from '@/components/shell/LoadGuard';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { StackScreen } from '@/components/ui/StackScreen';
 import { useDataLoadState } from '@/hooks/useDataLoadState';
 import { t } from '@/translation';
@@ -15,7 +15,7 @@ export function MissingMember(): ReactElement {
   return (
     <StackScreen title={t('team.detail.title')}>
       <LoadGuard {...loadState}>
-        <EmptyState
+        <NotFoundState
           icon={IconUserOff}
           title={t('team.detail.missingTitle')}
           message={t('team.detail.missingMessage')}

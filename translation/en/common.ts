@@ -3,6 +3,7 @@ export const common = {
   add: 'Add',
   all: 'All',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   change: 'Change',
   close: 'Close',

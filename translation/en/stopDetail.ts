@@ -21,7 +21,6 @@ export const stopDetail = {
   missing: {
     title: 'This stop isn’t here',
     message: 'The office may have removed it.',
-    action: 'Go back',
   },
   notice: {
     canceledTitle: 'This stop was canceled.',

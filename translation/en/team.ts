@@ -30,8 +30,7 @@ export const team = {
   detail: {
     title: 'Team member',
     missingTitle: 'Member not found',
-    missingMessage:
-      'This person isn’t on your team. Go back and pick someone from the list.',
+    missingMessage: 'This person isn’t on your team.',
     timesheet: 'Timesheet',
     edit: 'Edit member',
     timeClock: 'Time clock',

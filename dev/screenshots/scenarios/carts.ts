@@ -26,7 +26,13 @@ const ownerScenarios: ScreenshotScenario[] = [
     hasSmallVariant: true,
     replaceDocuments: ({ carts, stops }) => ({
       carts: carts.map((cart) =>
-        cart.id === RENTED_CART.cartId ? { ...cart, status: 'available' } : cart
+        cart.id === RENTED_CART.cartId
+          ? {
+              ...cart,
+              status: 'available',
+              last_seen_at: '2027-07-10T13:00:00.000Z',
+            }
+          : cart
       ),
       stops: stops.map((stop) =>
         stop.id === 'sample-12-yaupon-way-pickup-1'
