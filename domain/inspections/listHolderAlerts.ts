@@ -18,9 +18,11 @@ export function listHolderAlerts(
   const isDropoff = stop.type === 'dropoff';
   const date = getCompanyDate(completed_at, company.timezone);
   const isEarlyDropoff = isDropoff && date < booking.start_date;
+  // Only the newest handover releases a cart that was left behind.
+  const isNewest = completed_at >= cart.status_changed_at;
 
   function isAffected(holder: Booking): boolean {
-    if (holder.uncollected_cart_ids.includes(cart.id)) return false;
+    if (isNewest && holder.uncollected_cart_ids.includes(cart.id)) return false;
     if (!booking.held_cart_ids.includes(cart.id)) {
       return holder.start_date <= (isDropoff ? booking.end_date : date);
     }

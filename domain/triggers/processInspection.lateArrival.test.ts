@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { setCartStatus } from '@/domain/commands/setCartStatus';
 import {
   buildAssignedStop,
+  buildBooking,
   buildCart,
   buildInspection,
   buildPickupStop,
@@ -104,6 +105,33 @@ describe('the stop changed before the inspection arrived', () => {
 
     expect(server.getDocument('stops', 'stop-1').status).toBe('done');
     expect(server.getDocument('carts', 'cart-42')).toEqual(cart);
+  });
+
+  it('flags a booking that keeps a left-behind cart because the Check In is older', async () => {
+    const server = createInspectionServer({
+      carts: [
+        buildCart({
+          number: '17',
+          status: 'rented',
+          status_changed_at: PICKUP_TIME,
+        }),
+      ],
+      bookings: [
+        buildBooking(),
+        buildBooking({
+          id: 'booking-2',
+          status: 'active',
+          cart_ids: ['cart-17'],
+          uncollected_cart_ids: ['cart-17'],
+        }),
+      ],
+    });
+
+    await server.receiveInspections(buildInspection({ cart_id: 'cart-17' }));
+
+    expect(server.listAlertDetails()).toMatchObject([
+      { kind: 'cart_delivered_elsewhere', booking_id: 'booking-2' },
+    ]);
   });
 
   it('frees a cart whose maintenance was cleared while its Check Out was unsent', async () => {
