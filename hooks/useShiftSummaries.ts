@@ -15,14 +15,12 @@ import { useNow } from './useNow';
 export function useShiftSummaries(shifts: readonly Shift[]): ShiftSummary[] {
   const now = useNow();
   const timeZone = useData((state) => state.company.timezone);
-  const localOdometers = useStore(
+  const shiftRecordings = useStore(
     useSession().tracker.recordings,
-    useShallow((recordings) =>
-      shifts.map((shift) => recordings[shift.id]?.odometer)
-    )
+    useShallow((recordings) => shifts.map((shift) => recordings[shift.id]))
   );
   return shifts.map((shift, index) =>
-    summarizeShift(shift, now, timeZone, localOdometers[index])
+    summarizeShift(shift, now, timeZone, shiftRecordings[index])
   );
 }
 

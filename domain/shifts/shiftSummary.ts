@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import type { CalendarDate, Instant } from '@/domain/time/types';
 
 import { getOdometerMiles } from './mileage';
+import { type Recording, isRecordingCurrent } from './recording';
 import {
   getLastCorrection,
   getShiftEnd,
@@ -51,9 +52,13 @@ function isMileageIncomplete(shift: Shift, odometer: Odometer): boolean {
 /** The phone's odometer applies until the server has its points or excludes some. */
 function selectOdometer(
   shift: Shift,
-  localOdometer?: Odometer
+  recording?: Recording
 ): Odometer | undefined {
-  if (!localOdometer || !shift.odometer) return localOdometer ?? shift.odometer;
+  if (!recording || !isRecordingCurrent(shift, recording)) {
+    return shift.odometer;
+  }
+  const localOdometer = recording.odometer;
+  if (!shift.odometer) return localOdometer;
   const lastPointAt = localOdometer.last_point_at ?? '';
   const isLocalNewer = lastPointAt > (shift.odometer.last_point_at ?? '');
   const isPastClockOut =
@@ -68,10 +73,10 @@ export function summarizeShift(
   shift: Shift,
   now: Date,
   timeZone: string,
-  localOdometer?: Odometer
+  recording?: Recording
 ): ShiftSummary {
   const start = getShiftStart(shift);
-  const odometer = selectOdometer(shift, localOdometer);
+  const odometer = selectOdometer(shift, recording);
   const miles = odometer ? getOdometerMiles(odometer) : 0;
   const isIncomplete =
     odometer !== undefined && isMileageIncomplete(shift, odometer);

@@ -39,8 +39,8 @@ function getStoredShift() {
 
 function getDisplayedMiles({ session, clock }) {
   const shift = getStoredShift();
-  const { odometer } = session.tracker.recordings.getState()[shift.id];
-  return summarizeShift(shift, clock.getNow(), 'UTC', odometer).miles;
+  const recording = session.tracker.recordings.getState()[shift.id];
+  return summarizeShift(shift, clock.getNow(), 'UTC', recording).miles;
 }
 
 beforeEach(async () => {
@@ -59,6 +59,17 @@ describe('a takeover', () => {
     await takeOverShift(secondPhone);
 
     expect(listRunningStates()).toEqual([false, true]);
+  });
+
+  it("removes the first phone's later miles when it arrives after the clock-out", async () => {
+    await secondPhone.setConnected(false);
+    await takeOverShift(secondPhone);
+    await driveTrack(firstPhone, FIRST_MILE);
+    await clockOutPhone(firstPhone);
+
+    await secondPhone.setConnected(true);
+
+    expect(getDisplayedMiles(firstPhone)).toBeNull();
   });
 
   it('can be reversed on the first phone', async () => {

@@ -43,12 +43,11 @@ export function assertPhonesShowServerMiles({ clock, phones }) {
     const { timezone } = phone.getData().company;
     const recordings = phone.session.tracker.recordings.getState();
     for (const shift of phone.listDocuments('shifts')) {
-      const localOdometer = recordings[shift.id]?.odometer;
       const { miles } = summarizeShift(
         shift,
         clock.getNow(),
         timezone,
-        localOdometer
+        recordings[shift.id]
       );
       assert.ok(
         (miles ?? 0) === shift.miles,
