@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import IconCalendarOff from '@tabler/icons-react-native/IconCalendarOff';
+import IconCalendarX from '@tabler/icons-react-native/IconCalendarX';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 
 import type { StackScreenProps } from '@/app/navigation/routes';
@@ -46,7 +46,7 @@ export function RentalDetailScreen({
       <StackScreen title={t('rentals.detail.title')}>
         <LoadGuard {...combineLoadStates(loadState, evidence)}>
           <NotFoundState
-            icon={IconCalendarOff}
+            icon={IconCalendarX}
             title={t('rentals.detail.missingTitle')}
             message={t('rentals.detail.missingMessage')}
           />
