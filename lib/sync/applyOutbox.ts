@@ -12,6 +12,7 @@ import { applyStopEvent } from '@/domain/stops/applyStopEvent';
 import type { DocumentWrite } from '@/lib/services/backend';
 
 import { getRecordWrites } from './getRecordWrites';
+import { isVideoRecordSettled } from './isVideoRecordSettled';
 import type { OutboxEntry, OutboxRecord } from './outboxTypes';
 
 /** A write that has `id` creates a document; any other changes an existing one. */
@@ -57,7 +58,7 @@ function listRecordChanges(
   }
   if (
     'video_id' in record &&
-    documents.videos[record.video_id]?.state !== 'queued'
+    isVideoRecordSettled(documents.videos[record.video_id], record)
   ) {
     return [];
   }

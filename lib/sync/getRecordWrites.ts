@@ -21,7 +21,9 @@ export function getRecordWrites(record: OutboxRecord): DocumentWrite[] {
         {
           collection: 'videos',
           id: record.video_id,
-          fields: { state: 'discarded' },
+          // The rules deny a discard that changes `file_id`, which protects a
+          // replacement from another phone.
+          fields: { state: 'discarded', file_id: record.file_id },
         },
       ];
     case 'stop_event':

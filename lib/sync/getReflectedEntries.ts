@@ -5,6 +5,7 @@ import { isStopEventCurrent } from '@/domain/stops/applyStopEvent';
 import { HOUR_MS } from '@/domain/time/durations';
 
 import { getFieldsKey } from './getRecordWrites';
+import { isVideoRecordSettled } from './isVideoRecordSettled';
 import { dependsOnEntry } from './outboxDependencies';
 import type { OutboxEntry, OutboxRecord } from './outboxTypes';
 
@@ -25,12 +26,9 @@ export function isRecordReflected(
         (!stop || stop.status === 'done')
       );
     }
-    case 'video_replaced': {
-      const video = documents.videos[record.video_id];
-      return video?.state !== 'queued' || video.file_id === record.file.file_id;
-    }
+    case 'video_replaced':
     case 'video_discarded':
-      return documents.videos[record.video_id]?.state !== 'queued';
+      return isVideoRecordSettled(documents.videos[record.video_id], record);
     case 'stop_event': {
       const stop = documents.stops[record.event.stop_id];
       return (

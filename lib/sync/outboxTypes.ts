@@ -9,7 +9,7 @@ import type { Video, VideoFile } from '@/domain/videos/types';
 export type OutboxRecord =
   | { kind: 'inspection'; inspection: Inspection; video: Video }
   | { kind: 'video_replaced'; video_id: string; file: VideoFile }
-  | { kind: 'video_discarded'; video_id: string }
+  | { kind: 'video_discarded'; video_id: string; file_id: string }
   | { kind: 'stop_event'; event: StopEvent }
   | { kind: 'clock_in'; shift: Shift }
   | { kind: 'clock_out'; shift_id: string; clock_out: Instant }

@@ -24,6 +24,11 @@ const INSPECTION = {
   inspection: buildInspection(),
   video: buildVideo(),
 };
+const DISCARD = {
+  kind: 'video_discarded',
+  video_id: 'video-1',
+  file_id: buildVideo().file_id,
+};
 const CLOCK_IN = { kind: 'clock_in', shift: buildShift() };
 const CLOCK_OUT = { kind: 'clock_out', shift_id: 'shift-1', clock_out: NOW };
 
@@ -53,7 +58,7 @@ it.each([
     documents: { videos: [buildVideo()] },
   },
   {
-    record: { kind: 'video_discarded', video_id: 'video-1' },
+    record: DISCARD,
     documents: { videos: [buildVideo()] },
   },
   { record: { kind: 'stop_event', event: buildStopEvent() } },
@@ -115,6 +120,15 @@ it('keeps a video uploaded when its inspection is resent', async () => {
   expect((await company.getDocument('videos', 'video-1')).state).toBe(
     'uploaded'
   );
+});
+
+it('keeps a video queued when the discard names the file that it replaced', async () => {
+  const { company, sendScopedRecord } = await signInDriver({
+    videos: [buildVideo({ file_id: 'file-2' })],
+  });
+
+  expect(await sendScopedRecord(DISCARD)).toBe('delivered');
+  expect((await company.getDocument('videos', 'video-1')).state).toBe('queued');
 });
 
 it('keeps clock_out when the clock-in is resent', async () => {

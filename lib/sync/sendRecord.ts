@@ -3,6 +3,7 @@ import { type Backend, getBackendErrorKind } from '@/lib/services/backend';
 import { runWithTimeout } from '@/lib/utils/runWithTimeout';
 
 import { getRecordWrites } from './getRecordWrites';
+import { isVideoRecordSettled } from './isVideoRecordSettled';
 import type { OutboxRecord, OutboxStatus } from './outboxTypes';
 
 export const SEND_TIMEOUT_MS = 20_000;
@@ -45,7 +46,7 @@ async function isRecordStored(
     case 'video_replaced':
     case 'video_discarded': {
       const video = await backend.fetchDocument('videos', record.video_id);
-      return video !== null && video.state !== 'queued';
+      return video !== null && isVideoRecordSettled(video, record);
     }
     case 'user_settings':
     case 'notifications_read':

@@ -120,7 +120,11 @@ export async function openUploadQueue(core: SessionCore): Promise<UploadQueue> {
     // A file that is not here may still be uploading from another phone.
     if (!(await services.videoFiles.resolveUri(video.local_uri))) return;
     await registerVideo(video);
-    await outbox.enqueueRecord({ kind: 'video_discarded', video_id: video.id });
+    await outbox.enqueueRecord({
+      kind: 'video_discarded',
+      video_id: video.id,
+      file_id: video.file_id,
+    });
     for (const upload of uploadStorage.getUploads().values()) {
       if (upload.key.video_id === video.id) {
         await cleaner.deleteUploadFiles(upload);

@@ -4,7 +4,11 @@ import { BackendError } from '@/lib/services/backend';
 
 function isUpdateAllowed(stored, { collection, fields }) {
   if (isDeepStrictEqual({ ...stored, ...fields }, stored)) return true;
-  if (collection === 'videos') return stored.state === 'queued';
+  if (collection === 'videos') {
+    const discardsOtherFile =
+      fields.state === 'discarded' && fields.file_id !== stored.file_id;
+    return stored.state === 'queued' && !discardsOtherFile;
+  }
   if (collection === 'shifts') return stored.clock_out === null;
   return collection === 'users' || collection === 'notifications';
 }
