@@ -22,11 +22,17 @@ function getRequiredId(record: OutboxRecord): string | null {
   }
 }
 
-/** Returns whether `entry` needs a document that `parent` creates. */
+/** Returns whether `entry` needs a document or a video file that `parent` creates. */
 export function dependsOnEntry(
   entry: OutboxEntry,
   parent: OutboxEntry
 ): boolean {
+  if (
+    entry.record.kind === 'video_discarded' &&
+    parent.record.kind === 'video_replaced'
+  ) {
+    return entry.record.file_id === parent.record.file.file_id;
+  }
   const createdId = getCreatedId(parent.record);
   return createdId !== null && createdId === getRequiredId(entry.record);
 }
