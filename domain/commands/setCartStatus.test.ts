@@ -1,4 +1,10 @@
-import { NOW, buildCart, buildCompany } from '@/test/builders';
+import {
+  NOW,
+  buildAssignedStop,
+  buildCart,
+  buildCompany,
+  buildPickupStop,
+} from '@/test/builders';
 import { createOwnerContext } from '@/test/builders/bookings';
 import {
   buildDeliveredRental,
@@ -64,6 +70,20 @@ describe('setCartStatus', () => {
     expect(context.database.listDocuments('bookings')).toMatchObject([
       { status: 'active', uncollected_cart_ids: ['cart-42'] },
     ]);
+  });
+
+  it('does not rent a cart that was left behind but never dropped off', async () => {
+    const rental = buildLeftBehindRental();
+    const context = createOwnerContext({
+      ...rental,
+      carts: [buildCart({ status: 'maintenance' })],
+      stops: [
+        buildAssignedStop(),
+        buildPickupStop({ status: 'done', completed_at: NOW }),
+      ],
+    });
+
+    expect((await applyStatus(context, 'available')).status).toBe('available');
   });
 
   it('moves a recovered cart that stays in maintenance to the yard', async () => {

@@ -29,7 +29,7 @@ const schema = object({
 
 type SetCartStatusResult = { ok: true; status: CartStatus } | NotFound;
 
-/** Returns when a stop last left `cartId` with a guest who still has it. */
+/** Returns when `cartId` was dropped off with a guest who still has it. */
 async function findRentedSince(
   reader: DatabaseReader,
   holders: readonly Booking[],
@@ -43,7 +43,11 @@ async function findRentedSince(
         const hasCart =
           uncollected_cart_ids.includes(cartId) ||
           isCartCheckedIn(stops, cartId);
-        return hasCart ? stops.filter((stop) => stop.cart_id === cartId) : [];
+        return hasCart
+          ? stops.filter(
+              (stop) => stop.type === 'dropoff' && stop.cart_id === cartId
+            )
+          : [];
       })
   );
   return stopLists
@@ -82,14 +86,13 @@ export function setCartStatus(
       input.is_recovered ? otherHolders : holders,
       cart.id
     );
-    const isWithGuest = rentedSince !== undefined;
     if (input.is_recovered) {
       await releaseUncollectedCart(transaction, company.id, cart.id);
     }
 
     const now = clock.getNow().toISOString();
     const status =
-      input.status === 'available' && isWithGuest ? 'rented' : input.status;
+      input.status === 'available' && rentedSince ? 'rented' : input.status;
     // A newer `status_changed_at` overrides an inspection that is still unsent, so
     // it advances only for a change to the status that the office chose.
     if (status !== cart.status) {
@@ -99,6 +102,8 @@ export function setCartStatus(
       });
     }
     const wasWithGuest = cart.status === 'rented' || wasLeftBehind;
+    const isWithGuest =
+      rentedSince !== undefined || (wasLeftBehind && !input.is_recovered);
     if (wasWithGuest && !isWithGuest && company.yard_lat !== null) {
       transaction.update('carts', cart.id, {
         last_lat: company.yard_lat,
