@@ -2,6 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useSession } from '@/contexts/sessionContext';
+import { getCurrentOdometer } from '@/domain/shifts/recording';
 import {
   type ShiftSummary,
   summarizeShift,
@@ -15,12 +16,14 @@ import { useNow } from './useNow';
 export function useShiftSummaries(shifts: readonly Shift[]): ShiftSummary[] {
   const now = useNow();
   const timeZone = useData((state) => state.company.timezone);
-  const shiftRecordings = useStore(
+  const localOdometers = useStore(
     useSession().tracker.recordings,
-    useShallow((recordings) => shifts.map((shift) => recordings[shift.id]))
+    useShallow((recordings) =>
+      shifts.map((shift) => getCurrentOdometer(shift, recordings[shift.id]))
+    )
   );
   return shifts.map((shift, index) =>
-    summarizeShift(shift, now, timeZone, shiftRecordings[index])
+    summarizeShift(shift, now, timeZone, localOdometers[index])
   );
 }
 

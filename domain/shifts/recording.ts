@@ -60,6 +60,14 @@ export function isRecordingCurrent(
   );
 }
 
+/** Returns undefined once another phone has taken `shift` over. */
+export function getCurrentOdometer(
+  shift: Shift,
+  recording: Recording | undefined
+): Odometer | undefined {
+  return isRecordingCurrent(shift, recording) ? recording?.odometer : undefined;
+}
+
 /** Samples the last fix and any turn before it, unless it already is a sample. */
 export function sampleLastFix(recording: Recording): Recording {
   const { lastFix, lastSample, unsampledFixes, odometer } = recording;

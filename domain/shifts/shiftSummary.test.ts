@@ -14,7 +14,7 @@ function buildSummary(fields, localOdometer = undefined) {
     buildShift(fields),
     new Date(NOW),
     'America/New_York',
-    localOdometer && { odometer: localOdometer }
+    localOdometer
   );
 }
 

@@ -3,7 +3,6 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import type { CalendarDate, Instant } from '@/domain/time/types';
 
 import { getOdometerMiles } from './mileage';
-import { type Recording, isRecordingCurrent } from './recording';
 import {
   getLastCorrection,
   getShiftEnd,
@@ -52,13 +51,9 @@ function isMileageIncomplete(shift: Shift, odometer: Odometer): boolean {
 /** The phone's odometer applies until the server has its points or excludes some. */
 function selectOdometer(
   shift: Shift,
-  recording?: Recording
+  localOdometer?: Odometer
 ): Odometer | undefined {
-  if (!recording || !isRecordingCurrent(shift, recording)) {
-    return shift.odometer;
-  }
-  const localOdometer = recording.odometer;
-  if (!shift.odometer) return localOdometer;
+  if (!localOdometer || !shift.odometer) return localOdometer ?? shift.odometer;
   const lastPointAt = localOdometer.last_point_at ?? '';
   const isLocalNewer = lastPointAt > (shift.odometer.last_point_at ?? '');
   const isPastClockOut =
@@ -73,10 +68,10 @@ export function summarizeShift(
   shift: Shift,
   now: Date,
   timeZone: string,
-  recording?: Recording
+  localOdometer?: Odometer
 ): ShiftSummary {
   const start = getShiftStart(shift);
-  const odometer = selectOdometer(shift, recording);
+  const odometer = selectOdometer(shift, localOdometer);
   const miles = odometer ? getOdometerMiles(odometer) : 0;
   const isIncomplete =
     odometer !== undefined && isMileageIncomplete(shift, odometer);

@@ -1,3 +1,4 @@
+import { getCurrentOdometer } from '@/domain/shifts/recording';
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { NOW } from '@/test/builders';
@@ -40,7 +41,8 @@ function getStoredShift() {
 function getDisplayedMiles({ session, clock }) {
   const shift = getStoredShift();
   const recording = session.tracker.recordings.getState()[shift.id];
-  return summarizeShift(shift, clock.getNow(), 'UTC', recording).miles;
+  const odometer = getCurrentOdometer(shift, recording);
+  return summarizeShift(shift, clock.getNow(), 'UTC', odometer).miles;
 }
 
 beforeEach(async () => {

@@ -4,6 +4,7 @@ import { COLLECTION_NAMES } from '@/domain/database/collections';
 import { evaluateQuery } from '@/domain/database/evaluateQuery';
 import { indexById } from '@/domain/database/mergeDocuments';
 import { createIdQuery } from '@/domain/database/query';
+import { getCurrentOdometer } from '@/domain/shifts/recording';
 import { summarizeShift } from '@/domain/shifts/shiftSummary';
 import {
   getRangeQueries,
@@ -43,11 +44,12 @@ export function assertPhonesShowServerMiles({ clock, phones }) {
     const { timezone } = phone.getData().company;
     const recordings = phone.session.tracker.recordings.getState();
     for (const shift of phone.listDocuments('shifts')) {
+      const localOdometer = getCurrentOdometer(shift, recordings[shift.id]);
       const { miles } = summarizeShift(
         shift,
         clock.getNow(),
         timezone,
-        recordings[shift.id]
+        localOdometer
       );
       assert.ok(
         (miles ?? 0) === shift.miles,
